@@ -1,0 +1,20 @@
+import { fold } from '../text/fold';
+
+// One collator is twelve times as fast on Hermes as localeCompare.
+const collator = new Intl.Collator('en');
+
+export const INDEX_LETTERS: readonly string[] = [...'#ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
+
+export function titleSortOf(title: string): string {
+  return title.replace(/^(A|An|The) /, '');
+}
+
+export function byTitle(a: { titleSort: string }, b: { titleSort: string }): number {
+  return collator.compare(a.titleSort, b.titleSort);
+}
+
+/** The letter of the index that a title is under: É is under E, and digits are under #. */
+export function indexLetterOf(titleSort: string): string {
+  const initial = fold(titleSort.charAt(0)).toUpperCase();
+  return /^[A-Z]$/.test(initial) ? initial : '#';
+}
