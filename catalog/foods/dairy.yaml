@@ -177,6 +177,19 @@ feta:
   kind: dairy
   rennet: true
 
+fontina:
+  name: fontina
+  mentions: [cheese, fontina]
+  source: sr:01020
+  sourceDescription: Cheese, fontina
+  per100g: { kcal: 389, fatG: 31.14, proteinG: 25.6, carbsG: 1.55, fibreG: 0, sodiumMg: 800, potassiumMg: 64, magnesiumMg: 14 }
+  refusePct: 0
+  measures: { cup: 108 }
+  form: scooped
+  allergens: [milk]
+  kind: dairy
+  rennet: true
+
 ghee:
   name: ghee
   aliases: [clarified butter]
