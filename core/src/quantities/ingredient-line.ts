@@ -1,0 +1,119 @@
+import type { Food, Ingredient } from '../catalog/schema';
+import { foodName, type NamedFood } from './food-name';
+import {
+  A_PINCH,
+  LEAST_OUNCE_GRAMS,
+  formatCount,
+  formatSpoons,
+  formatVolume,
+  formatWeight,
+} from './format';
+import {
+  GRAMS_IN,
+  ML_IN,
+  isVolumeUnit,
+  isWeightUnit,
+  type CountUnit,
+  type UnitSystem,
+  type VolumeUnit,
+} from './units';
+import { volumeOf, weightOf } from './weight';
+
+export interface Scale {
+  /** The servings wanted, divided by the recipe's own. */
+  factor: number;
+  system: UnitSystem;
+}
+
+export interface IngredientLine {
+  /** "4 cloves" */
+  amount: string;
+  /** "garlic, thinly sliced" */
+  name: string;
+  /** "4 cloves garlic, thinly sliced" */
+  text: string;
+}
+
+type MeasuredFood = NamedFood & Pick<Food, 'measures' | 'form'>;
+
+const A_LITTLE = 'a little';
+/** Nobody counts out more spoons than this, so metric turns to the scale or the jug. */
+const MOST_SPOONS_ML = 8.25 * ML_IN.tbsp;
+/** Kitchen scales cannot weigh less. */
+const LEAST_WEIGHED_GRAMS = 2;
+const LEAST_COUNT = 0.11;
+
+function fromWeight(grams: number, food: MeasuredFood, system: UnitSystem): string {
+  const ml = volumeOf(grams, food);
+  if (ml === null) return formatWeight(grams, system);
+  if (food.form === 'poured') return formatVolume(ml, system);
+  if (grams < LEAST_WEIGHED_GRAMS) return formatSpoons(ml);
+  if (system === 'metric') return formatWeight(grams, system);
+  if (food.form === 'scooped')
+    return `${formatVolume(ml, system)} (${formatWeight(grams, 'metric')})`;
+  return grams < LEAST_OUNCE_GRAMS ? formatVolume(ml, system) : formatWeight(grams, system);
+}
+
+function fromVolume(
+  amount: number,
+  unit: VolumeUnit,
+  food: MeasuredFood,
+  system: UnitSystem,
+): string {
+  const ml = amount * ML_IN[unit];
+  if (unit === 'pinch' && Math.round(amount) === 2) return '2 pinches';
+  const isSpooned = unit === 'pinch' || unit === 'tsp' || unit === 'tbsp';
+  if (isSpooned && system === 'us') return formatVolume(ml, system);
+  if (isSpooned && ml <= MOST_SPOONS_ML) return formatSpoons(ml);
+  const grams = weightOf(amount, unit, food);
+  if (grams === null || food.form === 'poured') return formatVolume(ml, system);
+  return fromWeight(grams, food, system);
+}
+
+/** An egg is "large" only while it is counted. */
+function uncountedName(food: NamedFood, system: UnitSystem, isPlural: boolean): string {
+  return foodName(food, system, isPlural).replace(/^(large|medium|small) /, '');
+}
+
+function fromCount(
+  count: number,
+  unit: CountUnit,
+  food: MeasuredFood,
+  system: UnitSystem,
+): [amount: string, name: string] {
+  if (count < LEAST_COUNT) {
+    const grams = weightOf(count, unit, food) ?? 0;
+    const amount = grams < LEAST_WEIGHED_GRAMS ? A_LITTLE : formatWeight(grams, system);
+    return [amount, uncountedName(food, system, unit === 'can')];
+  }
+  // "2 bay leaves", not "2 leaves bay leaf".
+  const isOwnUnit = unit === 'each' || foodName(food, system, false).endsWith(` ${unit}`);
+  const { text, isPlural } = formatCount(count, isOwnUnit ? 'each' : unit);
+  if (isOwnUnit) return [text, foodName(food, system, isPlural)];
+  return [text, uncountedName(food, system, unit === 'can' || unit === 'bunch')];
+}
+
+function amountAndName(
+  { amount, unit }: Pick<Ingredient, 'amount' | 'unit'>,
+  food: MeasuredFood,
+  { factor, system }: Scale,
+): [amount: string, name: string] {
+  const name = uncountedName(food, system, true);
+  if (amount === null) return [A_LITTLE, name];
+  const scaled = amount * factor;
+  if (isWeightUnit(unit)) return [fromWeight(scaled * GRAMS_IN[unit], food, system), name];
+  if (isVolumeUnit(unit)) return [fromVolume(scaled, unit, food, system), name];
+  return fromCount(scaled, unit, food, system);
+}
+
+/** An ingredient as a cook would write it. The list, cook mode, email and print all use this. */
+export function ingredientLine(
+  ingredient: Pick<Ingredient, 'amount' | 'unit' | 'prep'>,
+  food: MeasuredFood,
+  scale: Scale,
+): IngredientLine {
+  const [amount, bareName] = amountAndName(ingredient, food, scale);
+  const name = ingredient.prep ? `${bareName}, ${ingredient.prep}` : bareName;
+  const isPinched = amount === A_PINCH || amount.endsWith('pinches');
+  return { amount, name, text: `${amount}${isPinched ? ' of' : ''} ${name}` };
+}

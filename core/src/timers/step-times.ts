@@ -1,0 +1,58 @@
+/** A time in a step: `text.slice(start, end)` is its words. A range runs from `seconds` to `maxSeconds`. */
+export interface StepTime {
+  start: number;
+  end: number;
+  seconds: number;
+  maxSeconds: number;
+}
+
+const FRACTIONS: Record<string, number> = { '¼': 0.25, '½': 0.5, '¾': 0.75 };
+const SECONDS_IN: Record<string, number> = { h: 3600, m: 60, s: 1 };
+
+const NUMBER = String.raw`(?:\d+(?:\.\d+| ?[¼½¾])?|[¼½¾])`;
+const GAP = String.raw`[\s-](?:more |further )?`;
+const HOURS = `${NUMBER}${GAP}(?:hours?|hrs?)\\b`;
+const MINUTES = `${NUMBER}${GAP}(?:minutes?|mins?)\\b`;
+const SECONDS = `${NUMBER}${GAP}(?:seconds?|secs?)\\b`;
+const DURATION = `${HOURS}(?: (?:and )?${MINUTES})?|${MINUTES}(?: (?:and )?${SECONDS})?|${SECONDS}`;
+const RANGE_START = `(${DURATION})(?: to | ?[–-] ?)|(${NUMBER})(?: to | or | ?[–-] ?)`;
+
+const TIME = new RegExp(`(?:${RANGE_START})?(${DURATION})`, 'gi');
+const PART = new RegExp(`(${NUMBER})${GAP}([hms])`, 'gi');
+
+function valueOf(number: string): number {
+  return (parseFloat(number) || 0) + (FRACTIONS[number.slice(-1)] ?? 0);
+}
+
+function partsOf(duration: string): { value: number; unitSeconds: number }[] {
+  return [...duration.matchAll(PART)].map(([, number = '', unit = '']) => ({
+    value: valueOf(number),
+    unitSeconds: SECONDS_IN[unit.toLowerCase()] ?? 0,
+  }));
+}
+
+function secondsOf(duration: string): number {
+  return Math.round(
+    partsOf(duration).reduce((sum, part) => sum + part.value * part.unitSeconds, 0),
+  );
+}
+
+/** The times in a step that can start a timer. Temperatures, sizes and days are not among them. */
+export function timesIn(text: string): StepTime[] {
+  const times: StepTime[] = [];
+  for (const match of text.matchAll(TIME)) {
+    const [words, fromDuration, fromNumber, duration = ''] = match;
+    const end = match.index + words.length;
+    const maxSeconds = secondsOf(duration);
+    const seconds = fromNumber
+      ? Math.round(valueOf(fromNumber) * (partsOf(duration)[0]?.unitSeconds ?? 0))
+      : secondsOf(fromDuration ?? duration);
+    if (seconds > 0 && seconds <= maxSeconds) {
+      times.push({ start: match.index, end, seconds, maxSeconds });
+    } else if (maxSeconds > 0) {
+      // What came before was no lower bound, as in "heat to 350 - 5 minutes".
+      times.push({ start: end - duration.length, end, seconds: maxSeconds, maxSeconds });
+    }
+  }
+  return times;
+}
