@@ -1,0 +1,112 @@
+import type { SyncRecord } from '@keto/core/records/record';
+import type { Reader, SqlValue, Transaction } from '../database';
+
+/**
+ * - `edited`: written here, and its time not yet checked against the server's clock.
+ * - `unsent`: ready to push, until a pull brings this very version back.
+ * - `synced`: the server has it.
+ * - `unconfirmed`: synced once, and not yet seen again in a full pull.
+ * - `local`: never leaves this device.
+ */
+export type RowState = 'edited' | 'unsent' | 'synced' | 'unconfirmed' | 'local';
+
+export interface Row {
+  record: SyncRecord;
+  state: RowState;
+  /** While `edited`: no correction of the clock may move its time before this. */
+  notBefore?: number;
+}
+
+export interface StoredRow extends Row {
+  /** Rises with every write to the table. */
+  position: number;
+}
+
+interface Columns {
+  position: number;
+  key: string;
+  value: string | null;
+  created_at: string;
+  updated_at: string;
+  replaces: string | null;
+  state: RowState;
+  not_before: number;
+}
+
+export const PENDING = `state in ('edited', 'unsent')`;
+
+export function isPending({ state }: Row): boolean {
+  return state === 'edited' || state === 'unsent';
+}
+
+function toRow(columns: Columns): StoredRow {
+  const record: SyncRecord = {
+    key: columns.key,
+    value: columns.value === null ? null : (JSON.parse(columns.value) as object),
+    createdAt: columns.created_at,
+    updatedAt: columns.updated_at,
+  };
+  if (columns.replaces !== null) record.replaces = JSON.parse(columns.replaces) as string[];
+  return {
+    record,
+    state: columns.state,
+    notBefore: columns.not_before,
+    position: columns.position,
+  };
+}
+
+export async function selectRows(
+  reader: Reader,
+  where: string,
+  ...params: SqlValue[]
+): Promise<StoredRow[]> {
+  return (await reader.all<Columns>(`select * from records where ${where}`, ...params)).map(toRow);
+}
+
+export async function rowsByKey(reader: Reader, keys: string[]): Promise<Map<string, Row>> {
+  const rows = await selectRows(
+    reader,
+    'key in (select value from json_each(?))',
+    JSON.stringify(keys),
+  );
+  return new Map(rows.map((row) => [row.record.key, row]));
+}
+
+export async function putRows(transaction: Transaction, rows: Row[]): Promise<void> {
+  if (rows.length === 0) return;
+  const columns = rows.map(({ record, state, notBefore }) => [
+    record.key,
+    record.value && JSON.stringify(record.value),
+    record.createdAt,
+    record.updatedAt,
+    record.replaces ? JSON.stringify(record.replaces) : null,
+    state,
+    notBefore ?? 0,
+  ]);
+  await transaction.run(
+    `insert or replace into records (key, value, created_at, updated_at, replaces, state, not_before)
+     select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
+     from json_each(?)`,
+    JSON.stringify(columns),
+  );
+}
+
+/** Returns the keys of the live records among those removed. */
+export async function deleteRows(
+  transaction: Transaction,
+  where: string,
+  ...params: SqlValue[]
+): Promise<string[]> {
+  const removed = await transaction.all<{ key: string; live: number }>(
+    `delete from records where ${where} returning key, value is not null as live`,
+    ...params,
+  );
+  return removed.filter(({ live }) => live).map(({ key }) => key);
+}
+
+export async function countPending(reader: Reader): Promise<number> {
+  const [row] = await reader.all<{ count: number }>(
+    `select count(*) as count from records where ${PENDING}`,
+  );
+  return row?.count ?? 0;
+}

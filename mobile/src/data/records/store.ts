@@ -1,0 +1,120 @@
+import { recipeIdOfEarlierVersion } from '@keto/core/records/earlier';
+import type { RecordKind, RecordValues, SettingValues } from '@keto/core/records/kinds';
+import { keyOf, splitKey, type RecordName } from '@keto/core/records/record';
+import type { Database } from '../database';
+import { deleteAllRecords } from './delete-all';
+import { selectRows, type Row } from './rows';
+import { writeChanges, type RecordChange } from './write';
+
+/** The device's time in milliseconds: `Date.now`. */
+export type Clock = () => number;
+
+export interface UserRecord<Kind extends RecordKind> {
+  id: string;
+  value: RecordValues[Kind];
+  createdAt: string;
+  updatedAt: string;
+}
+
+export interface EarlierVersion {
+  id: string;
+  text: string;
+  /** When the text was written. */
+  updatedAt: string;
+}
+
+type Listener = (changed: RecordName[]) => void;
+
+export interface RecordStore {
+  list<Kind extends RecordKind>(kind: Kind): Promise<UserRecord<Kind>[]>;
+  ids(kind: RecordKind): Promise<string[]>;
+  get<Kind extends RecordKind>(kind: Kind, id: string): Promise<UserRecord<Kind> | null>;
+  setting<Name extends keyof SettingValues>(name: Name): Promise<SettingValues[Name] | null>;
+  /** Applies all of the changes or none. */
+  write(changes: RecordChange[]): Promise<void>;
+  /** The texts that this recipe's note lost to a conflict or an import, newest first. */
+  earlierVersions(recipeId: string): Promise<EarlierVersion[]>;
+  dismissEarlierVersion(id: string): Promise<void>;
+  recipesWithEarlierVersions(): Promise<string[]>;
+  /** Covers every kind but `setting`: on every device when signed in, otherwise on this one. */
+  deleteAll(): Promise<void>;
+  /** Hears of local writes, pulls and imports alike. */
+  subscribe(listener: Listener): () => void;
+  /** For sync, accounts and import, which write the table themselves. */
+  announce(keys: string[]): void;
+}
+
+const LIVE_WITH_PREFIX = 'key >= ? and key < ? and value is not null';
+
+/** The bounds of the keys that begin with `prefix`, for a search of the index. */
+function range(prefix: string): [string, string] {
+  return [
+    prefix,
+    prefix.slice(0, -1) + String.fromCharCode(prefix.charCodeAt(prefix.length - 1) + 1),
+  ];
+}
+
+function toUserRecord<Kind extends RecordKind>({ record }: Row): UserRecord<Kind> {
+  const { key, value, createdAt, updatedAt } = record;
+  return { id: splitKey(key).id, value: value as RecordValues[Kind], createdAt, updatedAt };
+}
+
+export function createRecordStore(database: Database, clock: Clock): RecordStore {
+  const listeners = new Set<Listener>();
+
+  async function startingWith<Kind extends RecordKind>(
+    kind: Kind,
+    id: string,
+  ): Promise<UserRecord<Kind>[]> {
+    const rows = await selectRows(database, LIVE_WITH_PREFIX, ...range(keyOf({ kind, id })));
+    return rows.map(toUserRecord<Kind>);
+  }
+
+  const store: RecordStore = {
+    list: (kind) => startingWith(kind, ''),
+    async ids(kind) {
+      const rows = await database.all<{ key: string }>(
+        `select key from records where ${LIVE_WITH_PREFIX}`,
+        ...range(`${kind}:`),
+      );
+      return rows.map(({ key }) => splitKey(key).id);
+    },
+    async get(kind, id) {
+      const [row] = await selectRows(
+        database,
+        'key = ? and value is not null',
+        keyOf({ kind, id }),
+      );
+      return row ? toUserRecord(row) : null;
+    },
+    async setting<Name extends keyof SettingValues>(name: Name) {
+      return ((await store.get('setting', name))?.value ?? null) as SettingValues[Name] | null;
+    },
+    async write(changes) {
+      store.announce(
+        await database.write((transaction) => writeChanges(transaction, changes, clock())),
+      );
+    },
+    async earlierVersions(recipeId) {
+      return (await startingWith('earlier', `${recipeId}/`))
+        .map(({ id, value, createdAt }) => ({ id, text: value.text, updatedAt: createdAt }))
+        .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+    },
+    dismissEarlierVersion: (id) => store.write([{ kind: 'earlier', id, value: null }]),
+    async recipesWithEarlierVersions() {
+      return [...new Set((await store.ids('earlier')).map(recipeIdOfEarlierVersion))];
+    },
+    async deleteAll() {
+      store.announce(await database.write((transaction) => deleteAllRecords(transaction, clock())));
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    announce(keys) {
+      const changed = keys.map(splitKey);
+      for (const listener of listeners) listener(changed);
+    },
+  };
+  return store;
+}
