@@ -1,0 +1,30 @@
+import { mergeTables } from '../tables';
+import { BREADS_FOODS } from './breads/table';
+import { DAIRY_FOODS } from './dairy/table';
+import { DRINKS_FOODS } from './drinks/table';
+import { EGGS_FOODS } from './eggs/table';
+import { FRUIT_FOODS } from './fruit/table';
+import { HERBS_FOODS } from './herbs/table';
+import { MEAT_FOODS } from './meat/table';
+import { NUTS_FOODS } from './nuts/table';
+import { POULTRY_FOODS } from './poultry/table';
+import { SEAFOOD_FOODS } from './seafood/table';
+import { SNACKS_FOODS } from './snacks/table';
+import { SWEETS_FOODS } from './sweets/table';
+import { VEGETABLES_FOODS } from './vegetables/table';
+
+export const FOODS = mergeTables([
+  MEAT_FOODS,
+  POULTRY_FOODS,
+  SEAFOOD_FOODS,
+  EGGS_FOODS,
+  DAIRY_FOODS,
+  VEGETABLES_FOODS,
+  FRUIT_FOODS,
+  NUTS_FOODS,
+  HERBS_FOODS,
+  BREADS_FOODS,
+  SWEETS_FOODS,
+  SNACKS_FOODS,
+  DRINKS_FOODS,
+]);

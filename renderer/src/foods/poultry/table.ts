@@ -1,0 +1,16 @@
+import { cube } from '../../shapes/cuts';
+import { mergeTables, type Table } from '../../tables';
+import { cut, type Food, modelled } from '../food';
+import { chickenBreast, chickenThigh } from './chicken';
+
+const BASICS: Table<Food> = {
+  'chicken-thigh': modelled('chicken-thigh*', chickenThigh, 4),
+  'chicken-cube': cut(
+    'chicken-breast|chicken-thigh*|chicken-cooked|turkey-breast|turkey-cooked',
+    cube(20),
+    chickenBreast,
+    14,
+  ),
+};
+
+export const POULTRY_FOODS: Table<Food> = mergeTables([BASICS]);

@@ -1,0 +1,16 @@
+import { mergeTables } from '../tables';
+import { CREAMY_SAUCES } from './creamy';
+import { DRESSINGS } from './dressings';
+import { DRINKS } from './drinks';
+import { SIMMERED_SAUCES } from './simmered';
+import { SOUPS } from './soups';
+import { SWEET_SAUCES } from './sweet';
+
+export const SAUCES = mergeTables([
+  CREAMY_SAUCES,
+  SIMMERED_SAUCES,
+  DRESSINGS,
+  SOUPS,
+  SWEET_SAUCES,
+  DRINKS,
+]);
