@@ -522,6 +522,18 @@ dill-fresh:
   allergens: []
   kind: plant
 
+edamame:
+  name: frozen shelled edamame
+  mentions: [edamame]
+  source: sr:11211
+  sourceDescription: Edamame, frozen, unprepared
+  per100g: { kcal: 109, fatG: 4.73, proteinG: 11.22, carbsG: 7.61, fibreG: 4.8, sodiumMg: 6, potassiumMg: 482, magnesiumMg: 61 }
+  refusePct: 0
+  measures: { cup: 118 }
+  form: scooped
+  allergens: [soy]
+  kind: plant
+
 eggplant:
   name: eggplant
   plural: eggplants
