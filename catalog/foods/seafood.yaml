@@ -68,6 +68,21 @@ haddock:
   kind: fish
   raw: seafood
 
+hake:
+  name: hake
+  mentions: [hake, fish, fillet]
+  source: sr:15132
+  sourceDescription: Fish, whiting, mixed species, raw
+  standIn: No row exists for hake; whiting, which covers the silver hake, is the nearest.
+  per100g: { kcal: 90, fatG: 1.31, proteinG: 18.31, carbsG: 0, fibreG: 0, sodiumMg: 72, potassiumMg: 249, magnesiumMg: 21 }
+  refusePct: 0
+  measures: { fillet: 170 }
+  estimated: [fillet]
+  form: weighed
+  allergens: [fish]
+  kind: fish
+  raw: seafood
+
 halibut:
   name: halibut
   mentions: [halibut, fish, steak]
