@@ -165,6 +165,22 @@ salmon-smoked:
   allergens: [fish]
   kind: fish
 
+sardine-fresh:
+  name: gutted fresh sardine
+  plural: gutted fresh sardines
+  mentions: [sardine, fish]
+  source: sr:15039
+  sourceDescription: Fish, herring, Atlantic, raw
+  standIn: No row exists for raw sardines; Atlantic herring is the nearest, at an estimated 60% flesh.
+  per100g: { kcal: 158, fatG: 9.04, proteinG: 17.96, carbsG: 0, fibreG: 0, sodiumMg: 90, potassiumMg: 327, magnesiumMg: 32 }
+  refusePct: 0
+  yield: 0.6
+  measures: {}
+  form: weighed
+  allergens: [fish]
+  kind: fish
+  raw: seafood
+
 scallop:
   name: sea scallop
   plural: sea scallops
