@@ -1,3 +1,20 @@
+branzino-whole:
+  name: gutted whole branzino
+  british: gutted whole sea bass
+  mentions: [branzino, sea bass, fish]
+  source: sr:15091
+  sourceDescription: Fish, sea bass, mixed species, raw
+  per100g: { kcal: 97, fatG: 2, proteinG: 18.43, carbsG: 0, fibreG: 0, sodiumMg: 68, potassiumMg: 256, magnesiumMg: 41 }
+  refusePct: 0
+  yield: 0.5
+  measures: { each: 450 }
+  estimated: [each]
+  form: weighed
+  buy: each
+  allergens: [fish]
+  kind: fish
+  raw: seafood
+
 catfish:
   name: catfish
   mentions: [catfish, fish]
