@@ -127,6 +127,23 @@ lobster:
   kind: shellfish
   raw: seafood
 
+lobster-tail:
+  name: raw lobster tail
+  plural: raw lobster tails
+  mentions: [lobster, tail, meat]
+  source: sr:15147
+  sourceDescription: Crustaceans, lobster, northern, raw
+  per100g: { kcal: 77, fatG: 0.75, proteinG: 16.52, carbsG: 0, fibreG: 0, sodiumMg: 423, potassiumMg: 200, magnesiumMg: 38 }
+  refusePct: 0
+  yield: 0.65
+  measures: { each: 170 }
+  estimated: [each]
+  form: weighed
+  buy: each
+  allergens: [crustacean]
+  kind: shellfish
+  raw: seafood
+
 mackerel:
   name: mackerel
   mentions: [mackerel, fish]
