@@ -1,0 +1,44 @@
+import { isVegetarian } from '../catalog/avoid';
+import type { RecipeOutline } from '../catalog/outline';
+import type { Allergen } from '../catalog/vocabulary';
+
+/** A filter that is left out is off. */
+export interface SearchFilters {
+  categoryId?: string;
+  /** For one serving. */
+  maxNetCarbsG?: number;
+  maxMinutes?: number;
+  vegetarian?: boolean;
+  freeOf?: readonly Allergen[];
+}
+
+export type RecipeTest = (recipe: RecipeOutline, position: number) => boolean;
+
+/** One test for each filter that is on. */
+export function testsOf({
+  categoryId,
+  maxNetCarbsG,
+  maxMinutes,
+  vegetarian,
+  freeOf = [],
+}: SearchFilters): RecipeTest[] {
+  const tests: RecipeTest[] = [];
+  if (categoryId !== undefined) tests.push(({ categoryIds }) => categoryIds.includes(categoryId));
+  if (maxNetCarbsG !== undefined) tests.push(({ netCarbsG }) => netCarbsG <= maxNetCarbsG);
+  if (maxMinutes !== undefined) tests.push(({ readyInMinutes }) => readyInMinutes <= maxMinutes);
+  if (vegetarian) tests.push(isVegetarian);
+  for (const allergen of freeOf) tests.push(({ allergens }) => !allergens.includes(allergen));
+  return tests;
+}
+
+export function hasFilters(filters: SearchFilters): boolean {
+  return testsOf(filters).length > 0;
+}
+
+/** Null when there is nothing to test. */
+export function allOf(tests: readonly RecipeTest[]): RecipeTest | null {
+  if (tests.length === 0) return null;
+  return tests.reduce(
+    (first, second) => (recipe, position) => first(recipe, position) && second(recipe, position),
+  );
+}

@@ -1,0 +1,79 @@
+import { fold } from '../text/fold';
+import { PLACE, type Phrase } from './phrases';
+import { createSpeller, type Speller } from './spelling';
+import { stemOf, wordsOf } from './words';
+
+/** The book's own words. Lists of phrases have the best places first. */
+export interface Lexicon {
+  /** The phrases that have this word in any of its forms. */
+  phrasesWith(word: string): readonly Phrase[] | undefined;
+  /** The phrases that have a word that starts this way. */
+  phrasesStarting(prefix: string): readonly Phrase[];
+  /** Whether the two words stand side by side in a food's name, as "sour cream" does. */
+  namesOneFood(first: string, second: string): boolean;
+  spell: Speller;
+}
+
+/** The known word that ends a compound: "burger" in "cheeseburger", "berry" in "raspberry". */
+function endingOf(word: string, known: ReadonlyMap<string, Phrase[]>): Phrase[] | undefined {
+  for (let at = 3; at <= word.length - 4; at++) {
+    const phrases = known.get(stemOf(word.slice(at)));
+    // Only the words of titles count, which keeps chance endings rare.
+    if (phrases?.[0]?.place === PLACE.title) return phrases;
+  }
+  return undefined;
+}
+
+function byPlace(a: Phrase, b: Phrase): number {
+  return a.place - b.place;
+}
+
+export function createLexicon(phrases: readonly Phrase[]): Lexicon {
+  const byStem = new Map<string, Phrase[]>();
+  const byWord = new Map<string, Phrase[]>();
+  const foodPairs = new Set<string>();
+
+  for (const phrase of phrases) {
+    const words = wordsOf(fold(phrase.text));
+    for (const word of words) {
+      let list = byWord.get(word);
+      if (!list) {
+        list = byStem.get(stemOf(word)) ?? [];
+        byStem.set(stemOf(word), list);
+        byWord.set(word, list);
+      }
+      list.push(phrase);
+    }
+    if (phrase.place !== PLACE.ingredient) continue;
+    const stems = words.map(stemOf);
+    stems.slice(1).forEach((stem, at) => foodPairs.add(`${stems[at]} ${stem}`));
+  }
+
+  for (const [word, list] of byWord) {
+    const ending = endingOf(word, byStem);
+    if (!ending || ending === list) continue;
+    // A food's other names are left out: "hamburger" means ground beef, which is not a burger.
+    ending.push(...list.filter(({ isAlias }) => !isAlias));
+    ending.sort(byPlace);
+  }
+
+  const commonestFirst = [...byWord]
+    .sort((a, b) => b[1].length - a[1].length)
+    .map(([word]) => word);
+  const wordList = ` ${commonestFirst.join(' ')} `;
+
+  return {
+    phrasesWith: (word) => byWord.get(word) ?? byStem.get(stemOf(word)),
+    phrasesStarting(prefix) {
+      const lists = new Set<Phrase[]>();
+      const needle = ` ${prefix}`;
+      for (let at = wordList.indexOf(needle); at >= 0; at = wordList.indexOf(needle, at + 1)) {
+        lists.add(byWord.get(wordList.slice(at + 1, wordList.indexOf(' ', at + 1))) ?? []);
+      }
+      const found = ([] as Phrase[]).concat(...lists);
+      return lists.size > 1 ? found.sort(byPlace) : found;
+    },
+    namesOneFood: (first, second) => foodPairs.has(`${stemOf(first)} ${stemOf(second)}`),
+    spell: createSpeller(commonestFirst),
+  };
+}

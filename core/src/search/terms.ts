@@ -1,0 +1,86 @@
+import type { Lexicon } from './lexicon';
+import type { Phrase } from './phrases';
+import { isFiller } from './words';
+
+/** One thing that a recipe must have: any of these phrases. */
+export type Term = readonly Phrase[];
+
+export interface Reading {
+  terms: Term[];
+  /** The words that were searched for, if a typo was put right. */
+  correction: string | null;
+}
+
+/** Rejoins words that the book writes as one, such as "cheese cake". */
+export function joinCompounds(words: readonly string[], lexicon: Lexicon): string[] {
+  const joined: string[] = [];
+  for (let at = 0; at < words.length; at++) {
+    const [word = '', next = ''] = [words[at], words[at + 1]];
+    const isCompound = next.length > 1 && !isFiller(next) && lexicon.phrasesWith(word + next);
+    joined.push(isCompound ? word + next : word);
+    if (isCompound) at++;
+  }
+  return joined;
+}
+
+/** Two of the book's words that were run together, such as "porkchop". */
+function splitCompound(word: string, lexicon: Lexicon): string[] | null {
+  for (let at = 3; at <= word.length - 3; at++) {
+    const [first, second] = [word.slice(0, at), word.slice(at)];
+    if (lexicon.phrasesWith(first) && lexicon.phrasesWith(second)) return [first, second];
+  }
+  return null;
+}
+
+function repair(word: string, lexicon: Lexicon): string[] | null {
+  const spelling = lexicon.spell(word);
+  if (spelling?.slips === 1) return [spelling.word];
+  return splitCompound(word, lexicon) ?? (spelling && [spelling.word]);
+}
+
+/** The phrases that are in both terms. */
+export function shared(first: Term, second: Term): Term {
+  const others = new Set(second);
+  return first.filter((phrase) => others.has(phrase));
+}
+
+/** Reads a query's words as terms, or gives null if one of them means nothing in this book. */
+export function readTerms(
+  words: readonly string[],
+  lexicon: Lexicon,
+  mayCorrect: boolean,
+): Reading | null {
+  const terms: Term[] = [];
+  const read: string[] = [];
+  let isCorrected = false;
+
+  function add(word: string, term: Term): void {
+    const [wordBefore, termBefore] = [read[read.length - 1], terms[terms.length - 1]];
+    // "Red pepper" is one food, so a red onion and some black pepper do not make a match.
+    const isOneFood = wordBefore && termBefore && lexicon.namesOneFood(wordBefore, word);
+    const together = isOneFood ? shared(termBefore, term) : [];
+    if (together.length > 0) terms[terms.length - 1] = together;
+    else terms.push(term);
+    read.push(word);
+  }
+
+  for (const word of words) {
+    if (isFiller(word)) {
+      read.push(word);
+      continue;
+    }
+    const term = lexicon.phrasesWith(word) ?? lexicon.phrasesStarting(word);
+    if (term.length > 0) {
+      add(word, term);
+      continue;
+    }
+    const repaired = mayCorrect ? repair(word, lexicon) : null;
+    if (!repaired) return null;
+    isCorrected = true;
+    for (const meant of repaired) {
+      if (isFiller(meant)) read.push(meant);
+      else add(meant, lexicon.phrasesWith(meant) ?? []);
+    }
+  }
+  return { terms, correction: isCorrected ? read.join(' ') : null };
+}

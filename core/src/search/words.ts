@@ -1,0 +1,35 @@
+/** Words that say nothing about which recipe is meant. */
+const FILLER = new Set(
+  `a an the and n or with without of in on for to my me some something i can eat what how make
+   keto ketogenic low carb carbs lowcarb lchf recipe recipes dish dishes meal meals idea ideas style
+   easy simple best healthy homemade`.split(/\s+/),
+);
+
+/** Spellings of one word that are too far apart to pass as typos. */
+const SPELLINGS = new Map([
+  ['bbq', 'barbecu'],
+  ['chilli', 'chili'],
+  ['donut', 'doughnut'],
+  ['macaroni', 'mac'],
+]);
+
+/** The words of folded text. "za'atar" is one word, and "stir-fry" is two. */
+export function wordsOf(folded: string): string[] {
+  return folded.replace(/['’]/g, '').match(/[\p{L}\d]+/gu) ?? [];
+}
+
+export function isFiller(word: string): boolean {
+  return FILLER.has(word);
+}
+
+/** What the forms of a word share: "berry" and "berries", "leaf" and "leaves", "mash" and "mashed". */
+export function stemOf(word: string): string {
+  let stem = word;
+  if (stem.length > 3 && stem.endsWith('s')) {
+    stem = stem.replace(/(ea|oa|al)ves$/, '$1f').replace(/([^su])s$/, '$1');
+  }
+  if (stem.length > 4 && stem.endsWith('ed') && !/[ei]ed$/.test(stem)) stem = stem.slice(0, -2);
+  else if (stem.length > 3 && stem.endsWith('e')) stem = stem.slice(0, -1);
+  else if (stem.length > 2 && stem.endsWith('y')) stem = `${stem.slice(0, -1)}i`;
+  return SPELLINGS.get(stem) ?? stem;
+}

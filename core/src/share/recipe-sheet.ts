@@ -1,0 +1,52 @@
+import type { FoodsById, Recipe } from '../catalog/schema';
+import { ALLERGEN_NAMES } from '../catalog/vocabulary';
+import { nutritionRows, type NutritionRow } from '../nutrition/nutrition-rows';
+import {
+  formatServings,
+  inGroups,
+  scaledIngredients,
+  scalingNote,
+  type Portions,
+} from '../quantities/scaled-recipe';
+import { formatMinutes } from '../timers/duration';
+
+/** A recipe as the cook has set it. The note goes with it only if it is given. */
+export interface SharedRecipe extends Portions {
+  recipe: Recipe;
+  foods: FoodsById;
+  note?: string | null;
+}
+
+/** The words of a shared recipe, which text and print each lay out in their own way. */
+export interface RecipeSheet {
+  title: string;
+  summary: string;
+  facts: string;
+  /** The pan, or what scaling leaves unchanged. */
+  panLine: string | null;
+  groups: ReturnType<typeof inGroups>;
+  steps: readonly string[];
+  servingLine: string;
+  nutrition: NutritionRow[];
+  allergenLine: string | null;
+  note: string | null;
+}
+
+export function recipeSheet({ recipe, foods, note, ...portions }: SharedRecipe): RecipeSheet {
+  const allergens = recipe.allergens.map((allergen) => ALLERGEN_NAMES[allergen]).join(', ');
+  return {
+    title: recipe.title,
+    summary: recipe.summary,
+    facts: `${formatServings(portions.servings)} · ${formatMinutes(recipe.readyInMinutes)}`,
+    panLine: scalingNote(recipe, portions.servings) ?? (recipe.pan ? `Pan: ${recipe.pan}` : null),
+    groups: inGroups(scaledIngredients(recipe, foods, portions)),
+    steps: recipe.steps,
+    servingLine:
+      portions.servings === recipe.servings
+        ? `One serving: ${recipe.serving}`
+        : `One serving of the original ${recipe.servings}: ${recipe.serving}`,
+    nutrition: nutritionRows(recipe.nutrition),
+    allergenLine: allergens ? `Contains ${allergens}. Check the labels of what you use.` : null,
+    note: note?.trim() ? note : null,
+  };
+}
