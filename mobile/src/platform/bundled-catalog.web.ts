@@ -1,0 +1,11 @@
+import type { Catalog } from '@keto/core/catalog/schema';
+import { catalogVersion } from '../../../catalog/dist/catalog-version.json';
+
+export const BUNDLED_CATALOG_VERSION: number = catalogVersion;
+
+/** The web build puts the catalogue beside the script, and the service worker keeps it. */
+export async function loadBundledCatalog(): Promise<Catalog> {
+  const response = await fetch(`/bundled/catalog-${catalogVersion}.json`);
+  if (!response.ok) throw new Error(`The recipes could not be loaded (HTTP ${response.status}).`);
+  return (await response.json()) as Catalog;
+}

@@ -1,0 +1,19 @@
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+
+export function onForeground(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') listener();
+  });
+  return () => subscription.remove();
+}
+
+/** Any network counts, with or without the internet: the server may be in the next room. */
+export function onReconnect(listener: () => void): () => void {
+  let wasConnected = false;
+  const subscription = addNetworkStateListener(({ isConnected = false }) => {
+    if (isConnected && !wasConnected) listener();
+    wasConnected = isConnected;
+  });
+  return () => subscription.remove();
+}

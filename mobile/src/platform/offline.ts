@@ -1,0 +1,2 @@
+/** An installed app is all on the phone already. */
+export function installOfflineShell(): void {}

@@ -1,0 +1,20 @@
+import { isRunningInExpoGo } from 'expo';
+import { AccessibilityInfo, Alert, Platform } from 'react-native';
+import { TOAST_SECONDS, type ToastKind } from './toast-kind';
+
+export function showToast(title: string, kind: ToastKind = 'done'): void {
+  if (Platform.OS === 'ios') {
+    // Expo Go lacks burnt's native half, and merely importing it there is fatal.
+    if (isRunningInExpoGo()) return Alert.alert(title);
+    // Android's toasts announce themselves.
+    AccessibilityInfo.announceForAccessibility(title);
+  }
+  void import('burnt').then(({ toast }) =>
+    toast({ title, preset: kind, duration: TOAST_SECONDS[kind] }),
+  );
+}
+
+/** A phone draws toasts natively, so there is nothing to mount. */
+export function ToastHost(): null {
+  return null;
+}

@@ -1,0 +1,20 @@
+import { toast } from 'burnt';
+import { Toaster } from 'burnt/web';
+import { useEffect, type ReactNode } from 'react';
+import { TOAST_SECONDS, type ToastKind } from './toast-kind';
+
+/** Clear of the tab bar and of a screen's own bottom actions. */
+const OFFSET = { bottom: 'calc(88px + env(safe-area-inset-bottom))' };
+
+interface Props {
+  /** Each new object is shown once. */
+  message: { title: string; kind: ToastKind };
+}
+
+export function WebToaster({ message }: Props): ReactNode {
+  // An effect runs after the Toaster has subscribed; a toast sent any earlier is dropped.
+  useEffect(() => {
+    toast({ title: message.title, preset: message.kind, duration: TOAST_SECONDS[message.kind] });
+  }, [message]);
+  return <Toaster theme="system" position="bottom-center" offset={OFFSET} mobileOffset={OFFSET} />;
+}

@@ -1,0 +1,39 @@
+import { cp, readFile, rename, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { EXPO_ENV, Failure, fromRoot, run, tool } from '../run';
+import { writeServiceWorker } from './service-worker';
+
+const FONT_PACKAGE = fromRoot('node_modules/@fontsource/fraunces');
+
+async function addFont(site: string): Promise<void> {
+  const font = join(FONT_PACKAGE, 'files/fraunces-latin-600-normal.woff2');
+  await cp(font, join(site, 'fonts/fraunces-600.woff2'));
+  await cp(join(FONT_PACKAGE, 'LICENSE'), join(site, 'fonts/LICENSE.txt'));
+}
+
+async function bundledCatalogVersion(): Promise<number> {
+  const text = await readFile(fromRoot('catalog/dist/catalog-version.json'), 'utf8').catch(() => {
+    throw new Failure('The web app includes the catalogue. Run `npm run catalog` first.');
+  });
+  return (JSON.parse(text) as { catalogVersion: number }).catalogVersion;
+}
+
+/** Builds beside mobile/dist and swaps at the end, so a failed build leaves the last good one. */
+export async function buildWeb(): Promise<void> {
+  const catalogVersion = await bundledCatalogVersion();
+  const site = fromRoot('mobile/.cache/web');
+  await run([...tool('expo'), 'export', '--platform', 'web', '--output-dir', site], {
+    cwd: fromRoot('mobile'),
+    env: { ...EXPO_ENV, EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' },
+  });
+  await rm(join(site, 'metadata.json'), { force: true });
+  await addFont(site);
+  await cp(
+    fromRoot('catalog/dist/catalog.json'),
+    join(site, `bundled/catalog-${catalogVersion}.json`),
+  );
+  await writeServiceWorker(site);
+
+  await rm(fromRoot('mobile/dist'), { recursive: true, force: true });
+  await rename(site, fromRoot('mobile/dist'));
+}
