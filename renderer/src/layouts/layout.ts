@@ -53,5 +53,9 @@ export interface Layout<Needed extends LayoutField = LayoutField> {
 }
 
 /** Has the compiler check that `arrange` counts only on the fields listed in `needs`. */
-export const defineLayout = <Needed extends LayoutField = never>(layout: Layout<Needed>): Layout =>
-  layout as Layout;
+export const defineLayout = <Needed extends LayoutField = never>(
+  layout: Layout<Needed>,
+): Layout => ({
+  ...layout,
+  arrange: layout.arrange as (stage: Stage, given: Offered) => Arrangement,
+});

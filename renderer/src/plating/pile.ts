@@ -23,10 +23,11 @@ function bilinear(map: Float32Array, size: number, x: number, y: number): number
   x = clamp(x, 0, size - 2);
   y = clamp(y, 0, size - 2);
   const i = (y | 0) * size + (x | 0);
+  const across = x - (x | 0);
   return lerp(
-    lerp(map[i], map[i + 1], x % 1),
-    lerp(map[i + size], map[i + size + 1], x % 1),
-    y % 1,
+    lerp(map[i], map[i + 1], across),
+    lerp(map[i + size], map[i + size + 1], across),
+    y - (y | 0),
   );
 }
 
@@ -40,7 +41,11 @@ export const heightAt = (stage: Stage, x: number, y: number): number => readMap(
 export function add(stage: Stage, piece: Piece): void {
   for (const mesh of [piece].flat()) {
     stage.meshes.push(mesh);
-    const onMap = mesh.positions.map((value, i) => (i % 3 < 2 ? value + MAP_SIZE / 2 : value));
+    const onMap = mesh.positions.slice();
+    for (let i = 0; i < onMap.length; i += 3) {
+      onMap[i] += MAP_SIZE / 2;
+      onMap[i + 1] += MAP_SIZE / 2;
+    }
     rasterise(onMap, mesh.triangles, stage.pile, MAP_SIZE, MAP_SIZE);
   }
 }
@@ -78,8 +83,8 @@ export function drop(
       gaps.push((height > ceiling ? 0 : height) - p[i + 2]);
     }
   }
-  gaps.sort((a, b) => b - a);
-  add(stage, move(meshes, 0, 0, gaps[(gaps.length * give) | 0] - sink));
+  const widestFirst = new Float32Array(gaps).sort().reverse();
+  add(stage, move(meshes, 0, 0, widestFirst[(gaps.length * give) | 0] - sink));
   return meshes;
 }
 

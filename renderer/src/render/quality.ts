@@ -9,16 +9,21 @@ export interface Quality {
   skyLights: number;
   windowMapSize: number;
   skyMapSize: number;
+  /** Detail smaller than this many millimetres casts no shadow. */
+  windowWeld: number;
+  skyWeld: number;
 }
 
 export const FINAL: Quality = {
   width: 1024,
   height: 768,
-  oversample: 1.5,
-  windowLights: 28,
-  skyLights: 24,
-  windowMapSize: 900,
-  skyMapSize: 520,
+  oversample: 1.25,
+  windowLights: 24,
+  skyLights: 18,
+  windowMapSize: 760,
+  skyMapSize: 380,
+  windowWeld: 0.85,
+  skyWeld: 1.8,
 };
 
 /** The same scene as the final picture, as cheaply as it can still be judged. */
@@ -26,8 +31,10 @@ export const DRAFT: Quality = {
   width: 480,
   height: 360,
   oversample: 1.2,
-  windowLights: 8,
-  skyLights: 12,
-  windowMapSize: 600,
-  skyMapSize: 360,
+  windowLights: 10,
+  skyLights: 10,
+  windowMapSize: 460,
+  skyMapSize: 260,
+  windowWeld: 1.4,
+  skyWeld: 2.4,
 };
