@@ -22,6 +22,8 @@ export const TARGETS = {
       'catalog/src',
       'catalog/recipes',
       'catalog/foods',
+      'catalog/categories.yaml',
+      'catalog/catalog.lock.json',
       'catalog/photos',
       'catalog/photographs',
       'renderer/src',
