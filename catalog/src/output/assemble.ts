@@ -1,0 +1,38 @@
+import { catalogSchema, type Catalog } from '@keto/core/catalog/schema';
+import { byTitle } from '@keto/core/catalog/sort';
+import type { Book } from '../book/read-book';
+import type { Pictured } from '../pictures/find-pictures';
+
+/**
+ * The catalogue of the admitted recipes, with the foods that they use or buy. It passes through the schema
+ * that the app checks downloads with, which also drops the fields that only the checks need.
+ */
+export function assembleCatalog(
+  book: Book,
+  admitted: readonly Pictured[],
+  catalogVersion: number,
+): Catalog {
+  const recipes = admitted.map(({ draft: { recipe }, picture }) => ({
+    ...recipe,
+    imageUrl: `/photos/${recipe.id}.webp`,
+    thumbnailUrl: `/photos/thumbs/${recipe.id}.webp`,
+    imageVersion: picture.version,
+    thumbhash: picture.thumbhash,
+    imageLocalPath: null,
+    catalogVersion,
+  }));
+  const used = new Set(
+    admitted.flatMap(({ draft }) => draft.listed.flatMap(({ food }) => [food.id, food.boughtAs])),
+  );
+  return catalogSchema.parse({
+    catalogVersion,
+    categories: book.categories.map(({ id, name }, sortOrder) => ({
+      id,
+      name,
+      sortOrder,
+      recipeCount: recipes.filter(({ categoryIds }) => categoryIds.includes(id)).length,
+    })),
+    foods: [...book.foods.values()].filter(({ id }) => used.has(id)),
+    recipes: recipes.sort(byTitle),
+  });
+}
