@@ -142,6 +142,21 @@ beef-roast-deli:
   allergens: []
   kind: beef
 
+beef-shank:
+  name: bone-in beef shank
+  british: bone-in beef shin
+  mentions: [beef, shank, meat]
+  source: sr:13227
+  sourceDescription: Beef, shank crosscuts, separable lean only, trimmed to 1/4" fat, choice, raw
+  per100g: { kcal: 128, fatG: 3.85, proteinG: 21.75, carbsG: 0, fibreG: 0, sodiumMg: 63, potassiumMg: 387, magnesiumMg: 14 }
+  refusePct: 40
+  yield: 0.6
+  measures: {}
+  form: weighed
+  allergens: []
+  kind: beef
+  raw: red-cut
+
 beef-short-rib-boneless:
   name: boneless beef short rib
   plural: boneless beef short ribs
