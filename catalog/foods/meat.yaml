@@ -86,6 +86,20 @@ beef-corned:
   allergens: []
   kind: beef
 
+beef-corned-uncooked:
+  name: uncooked corned beef brisket
+  british: uncooked salt beef
+  mentions: [beef, corned beef, brisket, meat]
+  source: sr:13346
+  sourceDescription: Beef, cured, corned beef, brisket, raw
+  per100g: { kcal: 198, fatG: 14.9, proteinG: 14.68, carbsG: 0.14, fibreG: 0, sodiumMg: 1217, potassiumMg: 297, magnesiumMg: 14 }
+  refusePct: 1
+  measures: {}
+  form: weighed
+  allergens: [celery, mustard]
+  kind: beef
+  raw: red-cut
+
 beef-flank:
   name: flank steak
   aliases: [bavette]
