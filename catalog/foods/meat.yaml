@@ -245,6 +245,20 @@ beef-tenderloin:
   kind: beef
   raw: red-cut
 
+beef-top-round:
+  name: top round steak
+  british: topside steak
+  mentions: [beef, steak, meat]
+  source: sr:13891
+  sourceDescription: Beef, round, top round, steak, separable lean and fat, trimmed to 1/8" fat, all grades, raw
+  per100g: { kcal: 166, fatG: 7.93, proteinG: 22.06, carbsG: 0, fibreG: 0, sodiumMg: 60, potassiumMg: 349, magnesiumMg: 24 }
+  refusePct: 0
+  measures: {}
+  form: weighed
+  allergens: []
+  kind: beef
+  raw: red-cut
+
 chicken-bones:
   name: chicken backs and bones
   british: chicken carcasses
