@@ -1,0 +1,20 @@
+import { createHash } from 'node:crypto';
+
+/** Best first, with each one's file extension. */
+export const ENCODINGS = { br: '.br', gzip: '.gz' } as const;
+export type Encoding = keyof typeof ENCODINGS;
+
+export const COMPRESSED_FOLDER = '.compressed';
+
+export function isCompressible(path: string): boolean {
+  return /\.(html|js|css|json|webmanifest|wasm|svg|ttf|otf|ico|txt|wav)$/.test(path);
+}
+
+export function hashOf(content: Buffer): string {
+  return createHash('sha256').update(content).digest('hex').slice(0, 32);
+}
+
+/** Named by the original's content, so a copy is never served for a file that has since changed. */
+export function compressedName(hash: string, encoding: Encoding): string {
+  return hash + ENCODINGS[encoding];
+}
