@@ -47,7 +47,8 @@ export async function writeChanges(
     written.set(key, next);
     if (previous && overwritesUnseenText(change, previous, next)) {
       const earlier = asEarlierVersion(previous.record);
-      written.set(earlier.key, editedRow(earlier, undefined, now));
+      const state = previous.state === 'edited' ? 'edited' : 'unsent';
+      written.set(earlier.key, { record: earlier, state });
     }
   }
   await putRows(transaction, [...written.values()]);

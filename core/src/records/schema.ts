@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { valueProblem } from './kinds';
+import type { SyncRecord } from './record';
+
+/** Of a value's JSON, in UTF-16 units. A note of nothing but escaped characters still fits. */
+export const MAX_VALUE_LENGTH = 16_000;
+
+const time = z.iso.datetime({
+  precision: 3,
+  error: 'Expected a time like 2027-01-31T09:30:00.000Z',
+});
+
+export const recordSchema = z.object({
+  key: z.string().regex(/^[a-z][\w-]{0,31}:[^\p{Cc}\p{Cs}]{1,200}$/u, 'Expected <kind>:<id>'),
+  value: z.record(z.string(), z.unknown()).nullable(),
+  createdAt: time,
+  updatedAt: time,
+  replaces: z.array(z.string().max(32)).max(8).optional(),
+});
+
+/** Returns the record, or what is wrong with it. */
+export function checkRecord(input: unknown): { record: SyncRecord } | { problem: string } {
+  const { data: record, error } = recordSchema.safeParse(input);
+  if (!record) {
+    const [issue] = error.issues;
+    return { problem: `${issue?.path.join('.') || 'record'}: ${issue?.message}` };
+  }
+  if (record.value === null) return { record };
+  const problem =
+    JSON.stringify(record.value).length > MAX_VALUE_LENGTH
+      ? `value: Longer than ${MAX_VALUE_LENGTH} characters`
+      : valueProblem(record.key, record.value);
+  return problem === null ? { record } : { problem };
+}

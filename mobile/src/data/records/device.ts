@@ -1,0 +1,9 @@
+import type { Database } from '../database';
+import type { Clock, RecordStore } from './store';
+
+/** What sync, accounts and import need of the device. */
+export interface Device {
+  database: Database;
+  store: RecordStore;
+  clock: Clock;
+}

@@ -1,0 +1,26 @@
+import { DELETE_ALL_KEY } from '@keto/core/records/delete-all';
+import { formatExport } from '@keto/core/records/export-file';
+import { isoTime } from '@keto/core/records/record';
+import type { Database } from '../database';
+import { selectRows } from '../records/rows';
+import type { Clock } from '../records/store';
+
+/** Every live record as one JSON file, including kinds that this release does not know. */
+export async function exportRecords(
+  database: Database,
+  clock: Clock,
+): Promise<{ name: string; text: string }> {
+  const rows = await selectRows(
+    database,
+    'value is not null and key <> ? order by key',
+    DELETE_ALL_KEY,
+  );
+  const now = isoTime(clock());
+  return {
+    name: `keto-recipe-${now.slice(0, 10)}.json`,
+    text: formatExport(
+      rows.map(({ record }) => record),
+      now,
+    ),
+  };
+}

@@ -1,0 +1,120 @@
+import { SPARED_PREFIX } from '@keto/core/records/delete-all';
+import type { SyncRecord } from '@keto/core/records/record';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../database/open';
+import { openLedger, type Ledger } from './ledger';
+import type { AccountRow } from './tables';
+
+type Db = Database['db'];
+
+/**
+ * Any number of rows as one parameter, so that a statement's text never changes. `json_each` over
+ * an object, with `->>`, means the same in SQLite and PostgreSQL.
+ */
+function table(rows: (string | number | null)[][]): RawBuilder<unknown> {
+  return sql`json_each(${JSON.stringify({ ...rows })}) as given`;
+}
+
+/** Locks in a fixed order, so that instances cannot deadlock. Deleted accounts are left out. */
+export async function lockAccounts(db: Db, accountIds: string[]): Promise<Map<string, Ledger>> {
+  const { rows } = await sql<AccountRow & { server_epoch: string }>`
+    insert into sync_accounts (account_id)
+    select "user".id from "user"
+    where "user".id in (select given.value ->> 0 from ${table(accountIds.map((id) => [id]))})
+    order by "user".id
+    on conflict (account_id) do update set head = sync_accounts.head
+    returning *, (select sync_epoch.epoch from sync_epoch) as server_epoch`.execute(db);
+  return new Map(rows.map((row) => [row.account_id, openLedger(row, row.server_epoch)]));
+}
+
+export async function readRecords(
+  db: Db,
+  ledgers: Map<string, Ledger>,
+  wanted: [accountId: string, key: string][],
+): Promise<void> {
+  if (wanted.length === 0) return;
+  // A subquery for each key is an index look-up on both databases; a join may become a scan.
+  const { rows } = await sql<{ account_id: string; body: string }>`
+    with found as materialized (
+      select given.value ->> 0 as account_id, (
+        select body from sync_records stored
+        where stored.account_id = given.value ->> 0 and stored.key = given.value ->> 1
+      ) as body
+      from ${table(wanted)}
+    )
+    select * from found where body is not null`.execute(db);
+  for (const { account_id, body } of rows) {
+    const record = JSON.parse(body) as SyncRecord;
+    const known = ledgers.get(account_id)?.known;
+    if (!known?.has(record.key)) known?.set(record.key, record);
+  }
+}
+
+async function writeRecords(db: Db, ledgers: Ledger[], now: string): Promise<void> {
+  const rows = ledgers.flatMap(({ account, known, positions }) =>
+    [...known.values()].flatMap((record) => {
+      const position = positions.get(record.key);
+      if (position === undefined) return [];
+      const deletedAt = record.value === null ? now : null;
+      return [
+        [
+          account.account_id,
+          position,
+          record.key,
+          record.updatedAt,
+          deletedAt,
+          JSON.stringify(record),
+        ],
+      ];
+    }),
+  );
+  await sql`
+    insert into sync_records (account_id, position, key, updated_at, deleted_at, body)
+    select given.value ->> 0, cast(given.value ->> 1 as integer), given.value ->> 2,
+      given.value ->> 3, given.value ->> 4, given.value ->> 5
+    from ${table(rows)} where true
+    on conflict (account_id, key) do update set position = excluded.position,
+      updated_at = excluded.updated_at, deleted_at = excluded.deleted_at, body = excluded.body`.execute(
+    db,
+  );
+}
+
+/** Needs no tombstones: each device deletes the same records when it pulls the marker. */
+async function applyDeleteAll(db: Db, account: AccountRow): Promise<void> {
+  const { numDeletedRows } = await db
+    .deleteFrom('sync_records')
+    .where('account_id', '=', account.account_id)
+    .where('updated_at', '<', account.deleted_all_at)
+    .where('key', 'not like', `${SPARED_PREFIX}%`)
+    .executeTakeFirstOrThrow();
+  account.record_count -= Number(numDeletedRows);
+}
+
+async function closePastEpochs(db: Db, ledgers: Ledger[]): Promise<void> {
+  const past = ledgers
+    .filter(({ before, account }) => before.head > 0 && before.epoch !== account.epoch)
+    .map(({ before: { account_id, epoch, head } }) => ({ account_id, epoch, head }));
+  if (past.length > 0) await db.insertInto('sync_past_epochs').values(past).execute();
+}
+
+export async function saveLedgers(db: Db, ledgers: Ledger[], now: string): Promise<void> {
+  await writeRecords(db, ledgers, now);
+  for (const { before, account } of ledgers) {
+    if (account.deleted_all_at !== before.deleted_all_at) await applyDeleteAll(db, account);
+  }
+  await closePastEpochs(db, ledgers);
+  const rows = ledgers.map(({ account }) => [
+    account.account_id,
+    account.head,
+    account.epoch,
+    account.record_count,
+    account.deleted_all_at,
+  ]);
+  await sql`
+    insert into sync_accounts (account_id, head, epoch, record_count, deleted_all_at)
+    select given.value ->> 0, cast(given.value ->> 1 as integer), given.value ->> 2,
+      cast(given.value ->> 3 as integer), given.value ->> 4
+    from ${table(rows)} where true
+    on conflict (account_id) do update set head = excluded.head, epoch = excluded.epoch,
+      record_count = excluded.record_count, deleted_all_at = excluded.deleted_all_at`.execute(db);
+}

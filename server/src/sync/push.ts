@@ -1,0 +1,52 @@
+import type { SyncRecord } from '@keto/core/records/record';
+import type { Database } from '../database/open';
+import { enter, type Ledger } from './ledger';
+import { lockAccounts, readRecords, saveLedgers } from './ledger-queries';
+
+export interface Push {
+  accountId: string;
+  records: SyncRecord[];
+}
+
+/** The records for which there was no room, or null if the account no longer exists. */
+export type PushOutcome = SyncRecord[] | null;
+
+function keysOf(pushes: Push[]): [string, string][] {
+  return pushes.flatMap(({ accountId, records }) =>
+    records.map(({ key }): [string, string] => [accountId, key]),
+  );
+}
+
+async function enterAll(
+  db: Database['db'],
+  ledgers: Map<string, Ledger>,
+  pushes: Push[],
+): Promise<PushOutcome[]> {
+  await readRecords(db, ledgers, keysOf(pushes));
+  return pushes.map(({ accountId, records }) => {
+    const ledger = ledgers.get(accountId);
+    return ledger ? records.filter((record) => !enter(ledger, record)) : null;
+  });
+}
+
+/** Stores any number of pushes in one transaction of four statements. */
+export function storePushes(
+  db: Database['db'],
+  pushes: Push[],
+  now: string,
+): Promise<PushOutcome[]> {
+  return db.transaction().execute(async (transaction) => {
+    const ledgers = await lockAccounts(
+      transaction,
+      pushes.map(({ accountId }) => accountId),
+    );
+    const outcomes = await enterAll(transaction, ledgers, pushes);
+    const conflicts = [...ledgers].map(([accountId, { earlier }]) => ({
+      accountId,
+      records: earlier.splice(0),
+    }));
+    await enterAll(transaction, ledgers, conflicts);
+    await saveLedgers(transaction, [...ledgers.values()], now);
+    return outcomes;
+  });
+}
