@@ -90,10 +90,11 @@ beef-corned-uncooked:
   name: uncooked corned beef brisket
   british: uncooked salt beef
   mentions: [beef, corned beef, brisket, meat]
-  source: sr:13346
-  sourceDescription: Beef, cured, corned beef, brisket, raw
-  per100g: { kcal: 198, fatG: 14.9, proteinG: 14.68, carbsG: 0.14, fibreG: 0, sodiumMg: 1217, potassiumMg: 297, magnesiumMg: 14 }
+  source: sr:13347
+  sourceDescription: Beef, cured, corned beef, brisket, cooked
+  per100g: { kcal: 251, fatG: 18.98, proteinG: 18.17, carbsG: 0.47, fibreG: 0, sodiumMg: 973, potassiumMg: 145, magnesiumMg: 12 }
   refusePct: 1
+  yield: 0.71 # simmered and drained: the row gives 320 g cooked from 1 lb raw
   measures: {}
   form: weighed
   allergens: [celery, mustard]
@@ -637,11 +638,11 @@ lamb-rack:
   name: rack of lamb
   aliases: [lamb cutlets, lamb rib chops]
   mentions: [lamb, lamb chop, cutlet]
-  source: sr:17240
-  sourceDescription: Lamb, rib, separable lean and fat, trimmed to 1/8" fat, choice, cooked, broiled
-  per100g: { kcal: 340, fatG: 26.82, proteinG: 23.06, carbsG: 0, fibreG: 0, sodiumMg: 77, potassiumMg: 277, magnesiumMg: 24 }
-  refusePct: 32
-  yield: 0.68
+  source: sr:17239
+  sourceDescription: Lamb, rib, separable lean and fat, trimmed to 1/8" fat, choice, raw
+  per100g: { kcal: 342, fatG: 30.71, proteinG: 15.32, carbsG: 0, fibreG: 0, sodiumMg: 58, potassiumMg: 201, magnesiumMg: 19 }
+  refusePct: 29
+  yield: 0.71
   measures: {}
   form: weighed
   allergens: []
@@ -668,10 +669,10 @@ lamb-shank:
 lamb-shoulder:
   name: boneless lamb shoulder
   mentions: [lamb]
-  source: sr:17244
-  sourceDescription: Lamb, shoulder, whole (arm and blade), separable lean and fat, trimmed to 1/8" fat, choice, cooked, broiled
-  per100g: { kcal: 268, fatG: 18.39, proteinG: 23.84, carbsG: 0, fibreG: 0, sodiumMg: 82, potassiumMg: 335, magnesiumMg: 25 }
-  refusePct: 26
+  source: sr:17242
+  sourceDescription: Lamb, shoulder, whole (arm and blade), separable lean and fat, trimmed to 1/8" fat, choice, raw
+  per100g: { kcal: 244, fatG: 18.96, proteinG: 17.07, carbsG: 0, fibreG: 0, sodiumMg: 63, potassiumMg: 237, magnesiumMg: 21 }
+  refusePct: 22
   measures: {}
   form: weighed
   allergens: []
