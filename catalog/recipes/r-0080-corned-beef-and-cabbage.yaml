@@ -1,0 +1,35 @@
+id: r-0080
+title: Corned Beef and Cabbage
+summary: Cured brisket simmered until tender, with cabbage and turnips cooked in its spiced liquor.
+categories: [beef-lamb]
+cuisine: american
+course: main
+meals: [dinner]
+alsoCalled: [New England boiled dinner, salt beef and cabbage]
+standsInFor: [corned beef with potatoes]
+servings: 6
+serving: a sixth of the beef and vegetables
+minutes: { handsOn: 15, total: 225 }
+keeps: { fridgeDays: 4, freezes: false, advice: "Keep the beef in a little of its cooking liquid. Chopped with the vegetables, it fries into a good hash." }
+pan: 7 litre (7 quart) pot
+ingredients:
+  - { food: beef-corned-uncooked, amount: 1400, unit: g }
+  - { food: bay-leaf, amount: 2, unit: each }
+  - { food: mustard-seed, amount: 2, unit: tsp, eaten: 0.2 }
+  - { food: black-pepper, amount: 1, unit: tsp, prep: cracked, eaten: 0.2 }
+  - { food: garlic, amount: 3, unit: clove, prep: smashed, eaten: 0.2 }
+  - { food: turnip, amount: 250, unit: g, prep: peeled and quartered }
+  - { food: cabbage-green, amount: 700, unit: g, prep: cut into wedges through the core }
+  - { food: parsley-fresh, amount: 2, unit: tbsp, prep: chopped }
+  - { food: mustard-dijon, amount: 2, unit: tbsp }
+steps:
+  - text: Rinse the brine from the corned beef and cover it generously with cold water. Bring slowly to the boil and skim.
+    uses: [beef-corned-uncooked]
+  - text: Add the bay leaves, mustard seeds, pepper and garlic. Cover and hold at the faintest simmer for 3 hours, until a fork slides in and out freely.
+    uses: [bay-leaf, mustard-seed, black-pepper, garlic]
+  - text: Lift the beef onto a board and cover it. Boil the turnips in the pot for 6 minutes.
+    uses: [turnip]
+  - text: Add the cabbage and cook for 12 minutes, until the cores are tender. The cure will have seasoned the liquid well enough.
+    uses: [cabbage-green]
+  - text: Slice the beef against the grain and plate it with the vegetables, a ladle of the liquid, the parsley and the Dijon mustard.
+    uses: [parsley-fresh, mustard-dijon]
