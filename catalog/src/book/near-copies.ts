@@ -9,10 +9,6 @@ const SAME_FOODS = 0.6;
 const SAME_STEPS = 0.5;
 const RUN_LENGTH = 3;
 
-function foodsOf({ recipe }: Draft): Set<string> {
-  return new Set(recipe.ingredients.map(({ foodId }) => foodId));
-}
-
 function runsOf({ recipe }: Draft): Set<string> {
   const words = wordsOf(recipe.steps.join(' '));
   return new Set(words.map((_, start) => words.slice(start, start + RUN_LENGTH).join(' ')));
@@ -20,8 +16,17 @@ function runsOf({ recipe }: Draft): Set<string> {
 
 /** Recipes with nearly the foods and the steps of an earlier one. */
 export function* nearCopies(drafts: readonly Draft[]): Iterable<Problem> {
-  for (const [earlier, later] of similarPairs(drafts, runsOf, SAME_STEPS)) {
-    if (similarity(foodsOf(earlier), foodsOf(later)) < SAME_FOODS) continue;
+  const entries = drafts.map((draft) => ({
+    ...draft,
+    foodIds: new Set(draft.listed.map(({ food }) => food.id)),
+  }));
+  const pairs = similarPairs(
+    entries,
+    runsOf,
+    SAME_STEPS,
+    (a, b) => similarity(a.foodIds, b.foodIds) >= SAME_FOODS,
+  );
+  for (const [earlier, later] of pairs) {
     const { id, title } = earlier.recipe;
     yield later.file.place({
       path: ['steps'],

@@ -14,6 +14,7 @@ export function* similarPairs<T>(
   items: readonly T[],
   setOf: (item: T) => ReadonlySet<string>,
   least: number,
+  isWorthComparing: (earlier: T, later: T) => boolean = () => true,
 ): Iterable<[T, T]> {
   const entries = items.map((item) => ({ item, set: setOf(item) }));
   const counts = new Map<string, number>();
@@ -34,7 +35,9 @@ export function* similarPairs<T>(
       holders.push(entry);
       index.set(member, holders);
     }
-    for (const { item, set } of candidates)
-      if (similarity(set, entry.set) >= least) yield [item, entry.item];
+    for (const { item, set } of candidates) {
+      if (isWorthComparing(item, entry.item) && similarity(set, entry.set) >= least)
+        yield [item, entry.item];
+    }
   }
 }

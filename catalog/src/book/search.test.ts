@@ -1,0 +1,127 @@
+import { outlineOf } from '@keto/core/catalog/outline';
+import { ALLERGENS, ALLERGEN_NAMES } from '@keto/core/catalog/vocabulary';
+import type { SearchFilters } from '@keto/core/search/filters';
+import type { SearchScope } from '@keto/core/search/hits';
+import { createSearch } from '@keto/core/search/search';
+import { plainSearch } from '@keto/core/testing/plain-search';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { readBuiltCatalog } from '../testing/built-catalog';
+
+const catalog = readBuiltCatalog();
+const search = createSearch({ ...catalog, recipes: catalog.recipes.map(outlineOf) });
+const found = (query: string, filters?: SearchFilters, scope?: SearchScope) => {
+  const { exact, forgiving } = search({ query, filters, scope });
+  return [...exact, ...forgiving].map(({ recipe }) => recipe);
+};
+const idsUsing = (foodId: RegExp) =>
+  catalog.recipes
+    .filter(({ ingredients }) => ingredients.some((used) => foodId.test(used.foodId)))
+    .map(({ id }) => id);
+
+it("gives the specification's matches first, in its order", () => {
+  const texts = [
+    ...catalog.recipes.map(({ title }) => title),
+    ...catalog.foods.map(({ name }) => name),
+  ];
+  const scopes = fc.constantFrom<SearchScope>('title', 'ingredient', 'all');
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...texts),
+      fc.nat(10),
+      fc.integer({ min: 2, max: 30 }),
+      scopes,
+      (text, from, length, scope) => {
+        const query = text.slice(from, from + length);
+        fc.pre(query.trim().length >= 2);
+        // An allergen that is ruled out overrules the plain rule: "gluten-free" is also in a food's name.
+        const freeOf = search({ query }).queryFilters.flatMap(
+          ({ filters }) => filters.freeOf ?? [],
+        );
+        const allowed = catalog.recipes.filter(
+          ({ allergens }) => !allergens.some((allergen) => freeOf.includes(allergen)),
+        );
+        const expected = plainSearch(allowed, query, scope);
+        expect(
+          found(query, {}, scope)
+            .slice(0, expected.length)
+            .map(({ id }) => id),
+        ).toEqual(expected);
+      },
+    ),
+    { seed: 1, numRuns: 500 },
+  );
+});
+
+it('finds every recipe by its title, its other names and what it stands in for', () => {
+  const missed = catalog.recipes.flatMap(({ id, title, alsoCalled, standsInFor }) =>
+    [title, title.split(' ').reverse().join(' '), ...alsoCalled, ...standsInFor].filter(
+      (query) => !found(query).some((recipe) => recipe.id === id),
+    ),
+  );
+  expect(missed).toEqual([]);
+});
+
+it.each(ALLERGENS)('never lets %s through', (allergen) => {
+  const name = ALLERGEN_NAMES[allergen];
+  const safe = catalog.recipes.filter(({ allergens }) => !allergens.includes(allergen));
+  expect(found('', { freeOf: [allergen] })).toHaveLength(safe.length);
+  const results = [
+    ...catalog.foods.map((food) => found(food.name, { freeOf: [allergen] })),
+    ...[`no ${name}`, `${name} free`, `${name}-free`, `chicken without ${name}`].map((query) =>
+      found(query),
+    ),
+  ];
+  expect(results.flat().filter(({ allergens }) => allergens.includes(allergen))).toEqual([]);
+});
+
+it.each([
+  ['JALAPEÑO', /^Jalapeño/],
+  ['avocado', /^Avocado/],
+  ['avocados', /Avocado/],
+  ['strawberries', /Strawberr/],
+  ['chicken garlic', /Garlic.*Chicken|Chicken.*Garlic/],
+  ['salmon asparagus', /Salmon.*Asparagus/],
+  ['keto bread', /Bread/],
+  ['cheese cake', /Cheesecake/],
+  ['mac & cheese', /Cauliflower Mac and Cheese/],
+  ['courgette', /Zucchini/],
+  ['prawns', /Shrimp/],
+  ['zoodles', /Zucchini Noodles/],
+  ['mashed potatoes', /Cauliflower Mash/],
+])('"%s" leads with the dish meant', (query, title) => {
+  expect(found(query)[0]?.title).toMatch(title);
+});
+
+it.each([
+  ['brocolli', 'broccoli'],
+  ['zuchini', 'zucchini'],
+  ['ceasar', 'caesar'],
+])('reads "%s" as "%s"', (query, correction) => {
+  expect(search({ query }).correction).toBe(correction);
+  expect(found(query)[0]?.title.toLowerCase()).toContain(correction);
+});
+
+it.each([
+  ['courgette', /^zucchini$/],
+  ['prawns', /^shrimp/],
+  ['double cream', /^heavy-cream$/],
+])('"%s" finds every recipe with that food', (query, foodId) => {
+  expect(idsUsing(foodId)).not.toEqual([]);
+  expect(found(query).map(({ id }) => id)).toEqual(expect.arrayContaining(idsUsing(foodId)));
+});
+
+it.each(['%%', 'chicken zzqx'])('finds nothing for "%s"', (query) => {
+  expect(found(query)).toEqual([]);
+});
+
+it.each<[string, SearchFilters]>([
+  ['dairy free dessert', { categoryId: 'desserts', freeOf: ['milk'] }],
+  ['breakfast no eggs', { categoryId: 'breakfast', freeOf: ['egg'] }],
+])('"%s" switches its filters on', (query, filters) => {
+  expect(Object.assign({}, ...search({ query }).queryFilters.map((chip) => chip.filters))).toEqual(
+    filters,
+  );
+  expect(found(query)).toEqual(found('', filters));
+  expect(found(query)).not.toEqual([]);
+});
