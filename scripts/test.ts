@@ -15,14 +15,14 @@ const CHECKS = {
     runTool('prettier', '--check', '--cache', `--cache-location=${CACHE}/prettier`, '.'),
   // No cache: a rule that reads types can change its verdict on a file that has not changed.
   lint: () => runTool('eslint', '--max-warnings=0', '.'),
-  async types() {
+  types: async () => {
     const tsc: Command = tool('typescript', 'tsc');
     for (const project of TYPESCRIPT_PROJECTS) await run([...tsc, '--project', project]);
   },
   unused: () => runTool('knip'),
   unit: () => runTool('vitest', 'run'),
   phones: () => run(tool('jest'), { cwd: fromRoot('mobile'), env: EXPO_ENV }),
-  async browser() {
+  browser: async () => {
     await ensureChromium();
     await build();
     await run([...tool('@playwright/test', 'playwright'), 'test']);

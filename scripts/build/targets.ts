@@ -1,4 +1,5 @@
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { precompress } from '@keto/server/static/precompress';
 import { fromRoot, run, step, tool } from '../run';
 import { fingerprint } from './fingerprint';
 
@@ -51,10 +52,17 @@ export const TARGETS = {
   },
   server: {
     title: 'Building the server',
-    // It also compresses the files that it will serve.
-    inputs: ['server/src', 'server/build.ts', '.cache/build/catalog', '.cache/build/web'],
+    inputs: ['server/src', 'server/build.ts'],
     outputs: ['server/dist/main.js'],
     make: () => run([...tool('tsx'), 'server/build.ts']),
+  },
+  compress: {
+    title: 'Compressing the files that are served',
+    inputs: ['server/src/static', 'catalog/dist/catalog.json', 'mobile/dist'],
+    outputs: ['catalog/dist/.compressed', 'mobile/dist/.compressed'],
+    make: async () => {
+      for (const folder of ['catalog/dist', 'mobile/dist']) await precompress(fromRoot(folder));
+    },
   },
 } satisfies Record<string, Target>;
 
@@ -66,15 +74,14 @@ async function buildIfStale(name: TargetName): Promise<void> {
   const inputs = fingerprint(fromRoot(), [...COMMON_INPUTS, ...target.inputs]);
   const isFresh =
     [stamp, ...target.outputs.map((path) => fromRoot(path))].every((path) => existsSync(path)) &&
-    readFileSync(stamp, 'utf8').startsWith(inputs);
+    readFileSync(stamp, 'utf8') === inputs;
   if (isFresh) return;
 
   // No stamp stands while the build runs, so one that is interrupted counts as stale.
   rmSync(stamp, { force: true });
   await step(target.title, () => target.make());
   mkdirSync(STAMPS, { recursive: true });
-  // The time makes a target that lists this stamp as an input follow every rebuild.
-  writeFileSync(stamp, `${inputs} ${new Date().toISOString()}`);
+  writeFileSync(stamp, inputs);
 }
 
 export async function build(names = Object.keys(TARGETS) as TargetName[]): Promise<void> {

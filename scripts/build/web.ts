@@ -24,7 +24,8 @@ export async function buildWeb(): Promise<void> {
   const site = fromRoot('mobile/.cache/web');
   await run([...tool('expo'), 'export', '--platform', 'web', '--output-dir', site], {
     cwd: fromRoot('mobile'),
-    env: { ...EXPO_ENV, EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' },
+    // Expo's tree shaking stays off: it leaves out SQLite's worker.
+    env: EXPO_ENV,
   });
   await rm(join(site, 'metadata.json'), { force: true });
   await addFont(site);

@@ -1,4 +1,4 @@
-const builtIn = process.env.EXPO_PUBLIC_SERVER_URL as string | undefined;
+const builtIn = process.env.EXPO_PUBLIC_SERVER_URL;
 
 /** Null in a build that was given no server. It works offline until one is set in Settings. */
 export const DEFAULT_SERVER_URL: string | null = builtIn ? builtIn.replace(/\/+$/, '') : null;

@@ -9,9 +9,9 @@ export function showToast(title: string, kind: ToastKind = 'done'): void {
     // Android's toasts announce themselves.
     AccessibilityInfo.announceForAccessibility(title);
   }
-  void import('burnt').then(({ toast }) =>
-    toast({ title, preset: kind, duration: TOAST_SECONDS[kind] }),
-  );
+  void import('burnt').then(({ toast }) => {
+    toast({ title, preset: kind, duration: TOAST_SECONDS[kind] });
+  });
 }
 
 /** A phone draws toasts natively, so there is nothing to mount. */
