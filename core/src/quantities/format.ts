@@ -1,10 +1,18 @@
-import { HALVES, QUARTERS, QUARTERS_AND_THIRDS, WHOLES, nearestFraction } from './fractions';
+import {
+  HALVES,
+  QUARTERS,
+  QUARTERS_AND_THIRDS,
+  WHOLES,
+  nearestFraction,
+  type Fraction,
+} from './fractions';
 import { GRAMS_IN, ML_IN, type CountUnit, type UnitSystem } from './units';
 
 export const A_PINCH = 'a pinch';
 
 /** A larger measure is used only where it is this close: 4 tbsp is ¼ cup, but 6 tbsp is not ⅓. */
 const CLOSE_ENOUGH = 0.06;
+const CLOSE_ENOUGH_IN_POUNDS = 0.041;
 
 const SMALL_SPOONS = [1 / 8, 1 / 4, 3 / 8, 1 / 2, 5 / 8, 3 / 4];
 
@@ -32,7 +40,7 @@ function ouncesAndPounds(grams: number): string {
     return `${nearestFraction(ounces, parts).text} oz`;
   }
   const pounds = nearestFraction(ounces / 16, QUARTERS);
-  if (pounds.error <= CLOSE_ENOUGH) return `${pounds.text} lb`;
+  if (pounds.error <= CLOSE_ENOUGH_IN_POUNDS) return `${pounds.text} lb`;
   const wholeOunces = Math.round(ounces);
   return `${Math.floor(wholeOunces / 16)} lb ${wholeOunces % 16} oz`;
 }
@@ -52,10 +60,15 @@ export function formatSpoons(ml: number): string {
   const teaspoons = ml / ML_IN.tsp;
   if (teaspoons < 3 / 32) return A_PINCH;
   if (teaspoons < 1) return `${nearestFraction(teaspoons, SMALL_SPOONS).text} tsp`;
-  if (teaspoons < 2.8) return `${nearestFraction(teaspoons, QUARTERS).text} tsp`;
+  if (teaspoons < 2.875) return `${nearestFraction(teaspoons, QUARTERS).text} tsp`;
   const tablespoons = nearestFraction(teaspoons / 3, teaspoons < 15 ? HALVES : WHOLES);
   if (tablespoons.error <= CLOSE_ENOUGH || teaspoons > 6) return `${tablespoons.text} tbsp`;
-  return `${nearestFraction(teaspoons, teaspoons < 3.75 ? HALVES : WHOLES).text} tsp`;
+  const { text, value } = nearestFraction(teaspoons, teaspoons < 3.75 ? HALVES : WHOLES);
+  return value === 3 ? '1 tbsp' : `${text} tsp`;
+}
+
+function cupsText({ text, value }: Fraction): string {
+  return `${text} ${value > 1 ? 'cups' : 'cup'}`;
 }
 
 function cupsAndSpoons(ml: number): string {
@@ -64,10 +77,10 @@ function cupsAndSpoons(ml: number): string {
     exact,
     exact < 2 ? QUARTERS_AND_THIRDS : exact < 6 ? QUARTERS : HALVES,
   );
-  if (cups.error <= CLOSE_ENOUGH) return `${cups.text} ${cups.value > 1 ? 'cups' : 'cup'}`;
-  if (exact < 1) return formatSpoons(ml);
-  const whole = Math.floor(exact);
-  return `${whole} ${whole > 1 ? 'cups' : 'cup'} + 2 tbsp`;
+  if (cups.error <= CLOSE_ENOUGH) return cupsText(cups);
+  if (exact < 1 / 2) return formatSpoons(ml);
+  const filled = nearestFraction(Math.floor(exact * 4) / 4, QUARTERS);
+  return `${cupsText(filled)} + ${Math.round((exact - filled.value) * 16)} tbsp`;
 }
 
 function millilitres(ml: number): string {
@@ -86,6 +99,10 @@ export function formatVolume(ml: number, system: UnitSystem): string {
 
 const IRREGULAR_PLURALS: Partial<Record<CountUnit, string>> = { leaf: 'leaves', bunch: 'bunches' };
 
+export function unitName(unit: CountUnit, isPlural: boolean): string {
+  return isPlural ? (IRREGULAR_PLURALS[unit] ?? `${unit}s`) : unit;
+}
+
 /** "1½", "4 cloves", "½ bunch". */
 export function formatCount(count: number, unit: CountUnit): { text: string; isPlural: boolean } {
   const parts =
@@ -99,5 +116,5 @@ export function formatCount(count: number, unit: CountUnit): { text: string; isP
   const { text, value } = nearestFraction(count, parts);
   const isPlural = value > 1;
   if (unit === 'each') return { text, isPlural };
-  return { text: `${text} ${isPlural ? (IRREGULAR_PLURALS[unit] ?? `${unit}s`) : unit}`, isPlural };
+  return { text: `${text} ${unitName(unit, isPlural)}`, isPlural };
 }

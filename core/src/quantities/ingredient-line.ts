@@ -7,6 +7,7 @@ import {
   formatSpoons,
   formatVolume,
   formatWeight,
+  unitName,
 } from './format';
 import {
   GRAMS_IN,
@@ -42,6 +43,12 @@ const MOST_SPOONS_ML = 8.25 * ML_IN.tbsp;
 /** Kitchen scales cannot weigh less. */
 const LEAST_WEIGHED_GRAMS = 2;
 const LEAST_COUNT = 0.11;
+/** "4 salmon fillets", but "4 cloves garlic". */
+const UNITS_AFTER_NAME: readonly CountUnit[] = ['leaf', 'fillet', 'pod'];
+
+function cupsWithGrams(ml: number, grams: number): string {
+  return `${formatVolume(ml, 'us')} (${formatWeight(grams, 'metric')})`;
+}
 
 function fromWeight(grams: number, food: MeasuredFood, system: UnitSystem): string {
   const ml = volumeOf(grams, food);
@@ -49,8 +56,7 @@ function fromWeight(grams: number, food: MeasuredFood, system: UnitSystem): stri
   if (food.form === 'poured') return formatVolume(ml, system);
   if (grams < LEAST_WEIGHED_GRAMS) return formatSpoons(ml);
   if (system === 'metric') return formatWeight(grams, system);
-  if (food.form === 'scooped')
-    return `${formatVolume(ml, system)} (${formatWeight(grams, 'metric')})`;
+  if (food.form === 'scooped') return cupsWithGrams(ml, grams);
   return grams < LEAST_OUNCE_GRAMS ? formatVolume(ml, system) : formatWeight(grams, system);
 }
 
@@ -62,12 +68,14 @@ function fromVolume(
 ): string {
   const ml = amount * ML_IN[unit];
   if (unit === 'pinch' && Math.round(amount) === 2) return '2 pinches';
-  const isSpooned = unit === 'pinch' || unit === 'tsp' || unit === 'tbsp';
-  if (isSpooned && system === 'us') return formatVolume(ml, system);
-  if (isSpooned && ml <= MOST_SPOONS_ML) return formatSpoons(ml);
-  const grams = weightOf(amount, unit, food);
-  if (grams === null || food.form === 'poured') return formatVolume(ml, system);
-  return fromWeight(grams, food, system);
+  if (unit === 'ml' || unit === 'l') return formatVolume(ml, system);
+  const grams = food.form === 'poured' ? null : weightOf(amount, unit, food);
+  if (system === 'us') {
+    const isBakersCup = unit === 'cup' && food.form === 'scooped' && grams !== null;
+    return isBakersCup ? cupsWithGrams(ml, grams) : formatVolume(ml, system);
+  }
+  if (unit !== 'cup' && ml <= MOST_SPOONS_ML) return formatSpoons(ml);
+  return grams === null ? formatVolume(ml, system) : fromWeight(grams, food, system);
 }
 
 /** An egg is "large" only while it is counted. */
@@ -86,11 +94,16 @@ function fromCount(
     const amount = grams < LEAST_WEIGHED_GRAMS ? A_LITTLE : formatWeight(grams, system);
     return [amount, uncountedName(food, system, unit === 'can')];
   }
+  const { text, isPlural } = formatCount(count, 'each');
+  const singular = uncountedName(food, system, false);
   // "2 bay leaves", not "2 leaves bay leaf".
-  const isOwnUnit = unit === 'each' || foodName(food, system, false).endsWith(` ${unit}`);
-  const { text, isPlural } = formatCount(count, isOwnUnit ? 'each' : unit);
-  if (isOwnUnit) return [text, foodName(food, system, isPlural)];
-  return [text, uncountedName(food, system, unit === 'can' || unit === 'bunch')];
+  if (unit === 'each' || singular.endsWith(` ${unit}`))
+    return [text, foodName(food, system, isPlural)];
+  if (UNITS_AFTER_NAME.includes(unit)) return [text, `${singular} ${unitName(unit, isPlural)}`];
+  return [
+    formatCount(count, unit).text,
+    uncountedName(food, system, unit === 'can' || unit === 'bunch'),
+  ];
 }
 
 function amountAndName(
@@ -98,9 +111,11 @@ function amountAndName(
   food: MeasuredFood,
   { factor, system }: Scale,
 ): [amount: string, name: string] {
-  const name = uncountedName(food, system, true);
-  if (amount === null) return [A_LITTLE, name];
+  if (amount === null) return [A_LITTLE, uncountedName(food, system, true)];
   const scaled = amount * factor;
+  // "60 g avocado", but "300 g avocados".
+  const isSeveral = (weightOf(scaled, unit, food) ?? Infinity) > 1.5 * (food.measures.each ?? 0);
+  const name = uncountedName(food, system, isSeveral);
   if (isWeightUnit(unit)) return [fromWeight(scaled * GRAMS_IN[unit], food, system), name];
   if (isVolumeUnit(unit)) return [fromVolume(scaled, unit, food, system), name];
   return fromCount(scaled, unit, food, system);

@@ -44,7 +44,7 @@ function titleHits(
   return starting.concat(holding);
 }
 
-/** Finds the specification's matches for a folded query that has no tab or line break. */
+/** Finds the specification's matches for a folded query that has no line break. */
 export type ExactMatcher = (needle: string, gathering: Gathering) => SearchHit[];
 
 /** Titles that start with the query, titles that hold it, then ingredients that do; each group A–Z. */
@@ -53,7 +53,7 @@ export function createExactMatcher(
   foods: readonly UsedFood[],
 ): ExactMatcher {
   const titles = linesOf(foldedTitles);
-  const names = linesOf(foods.map(({ food }) => fold(`${food.name}\t${food.plural ?? ''}`)));
+  const names = linesOf(foods.map(({ food }) => fold(food.name)));
   const foodOfRecipe = new Uint32Array(foldedTitles.length);
 
   function addIngredientHits(

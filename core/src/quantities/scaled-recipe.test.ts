@@ -1,0 +1,51 @@
+import { describe, expect, it } from 'vitest';
+import { aFood, aRecipe, anIngredient, foodsById } from '../testing/builders';
+import { inGroups, scaledIngredients, scalingNote } from './scaled-recipe';
+
+const [beef, butter] = [aFood('beef'), aFood('butter')];
+
+describe('scaledIngredients', () => {
+  const recipe = aRecipe('Steak', [], {
+    ingredients: [
+      anIngredient(beef, 600),
+      anIngredient(butter, 40, 'g', { group: 'For the sauce' }),
+    ],
+  });
+
+  it('scales each line and keeps its group and place', () => {
+    const lines = scaledIngredients(recipe, foodsById([beef, butter]), {
+      servings: 2,
+      system: 'metric',
+    });
+    expect(inGroups(lines)).toMatchObject([
+      { heading: undefined, ingredients: [{ text: '300 g beef', position: 0 }] },
+      { heading: 'For the sauce', ingredients: [{ text: '20 g butter', position: 1 }] },
+    ]);
+  });
+
+  it('still lists an ingredient whose food is unknown', () => {
+    expect(
+      scaledIngredients(recipe, foodsById([]), { servings: 8, system: 'metric' })[0]?.text,
+    ).toBe('1.2 kg beef');
+  });
+});
+
+describe('scalingNote', () => {
+  const bake = aRecipe('Brownies', [butter], {
+    servings: 12,
+    pan: '20 cm (8 in) square pan',
+    steps: ['Bake for 20 minutes.'],
+  });
+
+  it('says that the pan and times of a scaled bake are for the original size', () => {
+    expect(scalingNote(bake, 24)).toMatch(
+      /20 cm \(8 in\) square pan.*original 12 servings.*larger/,
+    );
+    expect(scalingNote(bake, 6)).toMatch(/smaller/);
+  });
+
+  it('says nothing at the original size, or where no pan or oven matters', () => {
+    expect(scalingNote(bake, 12)).toBeNull();
+    expect(scalingNote(aRecipe('Dip', [butter]), 8)).toBeNull();
+  });
+});

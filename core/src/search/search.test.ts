@@ -1,0 +1,278 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { outlineOf } from '../catalog/outline';
+import { ALLERGENS, type Allergen } from '../catalog/vocabulary';
+import { plainSearch } from '../testing/plain-search';
+import { SMALL_BOOK } from '../testing/small-book';
+import type { SearchScope } from './hits';
+import { createSearch, type SearchRequest } from './search';
+
+const search = createSearch({ ...SMALL_BOOK, recipes: SMALL_BOOK.recipes.map(outlineOf) });
+const hits = (query: string, more: Partial<SearchRequest> = {}) => {
+  const { exact, forgiving } = search({ query, ...more });
+  return [...exact, ...forgiving];
+};
+const titles = (query: string, more?: Partial<SearchRequest>) =>
+  hits(query, more).map(({ recipe }) => recipe.title);
+const chips = (query: string) => search({ query }).queryFilters.map(({ label }) => label);
+
+describe('the plain rule', () => {
+  it('ignores case, accents and outer spaces', () => {
+    for (const query of ['jalapeno', 'JALAPEÑO', ' jalapeño '])
+      expect(titles(query)).toEqual(['Jalapeño Poppers', 'Guacamole']);
+  });
+
+  it('lists title starts, titles, then ingredients, and says which ingredient', () => {
+    expect(
+      search({ query: 'avocado' }).exact.map(({ recipe, why }) => [recipe.title, why]),
+    ).toEqual([
+      ['Avocado Soup', null],
+      ['Shrimp and Avocado Salad', null],
+      ['Guacamole', 'With avocados'],
+      ['Salmon with Asparagus', 'With avocado oil'],
+    ]);
+  });
+
+  it('keeps to the scope', () => {
+    expect(titles('avocados', { scope: 'title' })).toEqual([
+      'Avocado Soup',
+      'Shrimp and Avocado Salad',
+    ]);
+    expect(titles('guacamole', { scope: 'ingredient' })).toEqual([]);
+    expect(titles('courgette', { scope: 'title' })).toEqual(['Zucchini Noodles']);
+  });
+
+  it.each(['%%', 'chicken zzqx', '(*', '\\\\', 'constructor', 'x'.repeat(5000)])(
+    'finds nothing for nonsense (%#)',
+    (query) => {
+      expect(search({ query })).toMatchObject({ exact: [], forgiving: [], correction: null });
+    },
+  );
+
+  it('gives exactly its matches first, in its order, and no recipe twice', () => {
+    const texts = [
+      ...SMALL_BOOK.recipes.map(({ title }) => title),
+      ...SMALL_BOOK.foods.map(({ name }) => name),
+    ];
+    const scopes = fc.constantFrom<SearchScope>('title', 'ingredient', 'all');
+    fc.assert(
+      fc.property(
+        fc.constantFrom(...texts),
+        fc.nat(12),
+        fc.integer({ min: 2, max: 25 }),
+        scopes,
+        (text, from, length, scope) => {
+          const query = text.slice(from, from + length).toUpperCase();
+          fc.pre(query.trim().length >= 2);
+          const expected = plainSearch(SMALL_BOOK.recipes, query, scope);
+          const ids = hits(query, { scope }).map(({ recipe }) => recipe.id);
+          expect(ids.slice(0, expected.length)).toEqual(expected);
+          expect(new Set(ids).size).toBe(ids.length);
+        },
+      ),
+      { seed: 1, numRuns: 3000 },
+    );
+  });
+});
+
+describe('forgiving matches', () => {
+  it.each([
+    ['chicken garlic', 'Creamy Garlic Chicken', 'In the title'],
+    ['asparagus salmon', 'Salmon with Asparagus', 'In the title'],
+    ['garlic zucchini chicken', "Shepherd's Pie", 'With garlic and zucchini and chicken thighs'],
+    ['garlic chi', 'Creamy Garlic Chicken', null],
+    ['chicken gar', 'Creamy Garlic Chicken', 'In the title'],
+    ['avocados', 'Avocado Soup', 'In the title'],
+    ['strawberries', 'Strawberry Cheesecake', 'In the title'],
+    ['berries', 'Berry Sorbet', 'In the title'],
+    ['keto bread', '90-Second Bread', 'In the title'],
+    ['easy low carb bread recipe', '90-Second Bread', 'In the title'],
+    ['90 second bread', '90-Second Bread', 'In the title'],
+    ['cheese cake', 'Strawberry Cheesecake', 'In the title'],
+    ['strawberry cake', 'Strawberry Cheesecake', 'In the title'],
+    ['mac & cheese', 'Cauliflower Mac and Cheese', 'In the title'],
+    ['mac n cheese', 'Cauliflower Mac and Cheese', 'In the title'],
+    ['shepherd’s pie', "Shepherd's Pie", 'In the title'],
+    ['courgettes', 'Zucchini Noodles', 'With zucchini (courgette)'],
+    ['prawns', 'Shrimp and Avocado Salad', 'With shrimp (prawns)'],
+    ['double cream', 'Creamy Garlic Chicken', 'With heavy cream (double cream)'],
+    ['zoodles', 'Zucchini Noodles', 'Also called zoodles'],
+    ['mashed potato', 'Cauliflower Mash', 'Instead of mashed potatoes'],
+    ['fish', 'Salmon with Asparagus', 'With salmon'],
+    ['mexican', 'Guacamole', 'Mexican'],
+    ['dessert', 'Berry Sorbet', 'In Desserts'],
+  ])('"%s" finds %s first', (query, title, why) => {
+    expect(hits(query)[0]).toMatchObject({ recipe: { title }, why });
+    expect(search({ query }).correction).toBeNull();
+  });
+
+  it.each([
+    ['brocolli', 'broccoli', 'Broccoli Omelette'],
+    ['zuchini', 'zucchini', 'Zucchini Noodles'],
+    ['ceasar', 'caesar', 'Caesar Salad'],
+    ['slamon with asparagas', 'salmon with asparagus', 'Salmon with Asparagus'],
+    ['kauliflower mash', 'cauliflower mash', 'Cauliflower Mash'],
+    ['corgette', 'courgette', 'Zucchini Noodles'],
+    ['caesarsalad', 'caesar salad', 'Caesar Salad'],
+  ])('reads "%s" as "%s", and says so', (query, correction, title) => {
+    expect(search({ query }).correction).toBe(correction);
+    expect(titles(query)[0]).toBe(title);
+  });
+
+  it('does not make one food out of two', () => {
+    expect(titles('avocado oils')).toEqual(['Salmon with Asparagus']);
+  });
+
+  it('takes filler alone to mean the whole book', () => {
+    expect(titles('keto recipes')).toHaveLength(SMALL_BOOK.recipes.length);
+  });
+});
+
+describe('filters', () => {
+  it('work with no query, or one too short to search for', () => {
+    expect(titles('', { filters: { maxNetCarbsG: 2 } })).toEqual(['90-Second Bread']);
+    expect(titles('z', { filters: { maxMinutes: 10 } })).toEqual(['90-Second Bread', 'Guacamole']);
+    expect(titles('', { filters: { categoryId: 'desserts', freeOf: ['milk'] } })).toEqual([
+      'Berry Sorbet',
+    ]);
+  });
+
+  it('narrow both kinds of match', () => {
+    expect(titles('avocado', { filters: { vegetarian: true } })).toEqual([
+      'Avocado Soup',
+      'Guacamole',
+    ]);
+    expect(titles('courgette', { filters: { vegetarian: true } })).toEqual(['Zucchini Noodles']);
+  });
+
+  it('build no index', () => {
+    const book = { ...SMALL_BOOK, recipes: SMALL_BOOK.recipes.map(outlineOf) };
+    const unread = Object.defineProperty(book, 'foods', { get: () => expect.unreachable() });
+    expect(createSearch(unread)({ query: '' }).exact).toHaveLength(book.recipes.length);
+  });
+});
+
+describe('filters in words', () => {
+  it.each([
+    ['dairy free dessert', ['Desserts', 'No dairy'], ''],
+    ['breakfast no eggs', ['Breakfast', 'No eggs'], ''],
+    ['dairy-free chicken recipes', ['No dairy'], 'chicken'],
+    ['bread without nuts', ['No nuts'], 'bread'],
+    ['no eggs, tree nuts or shellfish', ['No eggs', 'No tree nuts', 'No shellfish'], ''],
+    ['no sugar or dairy', ['No dairy'], ''],
+    ['egg & dairy-free pie', ['No eggs', 'No dairy'], 'pie'],
+    ['diary free', ['No dairy'], ''],
+    ['eggless nondairy', ['No eggs', 'No dairy'], ''],
+    ['no dairy fish', ['No dairy'], 'fish'],
+    ['mac and cheese w/o garlic', ['No garlic'], 'mac and cheese'],
+    ['chicken without heavy cream', ['No heavy cream'], 'chicken'],
+    ['sugar free cheesecake', [], 'cheesecake'],
+    ['vegetarian', ['Vegetarian'], ''],
+    ['meat free', ['Vegetarian'], ''],
+    ['non-vegetarian', [], ''],
+    ['vegan soup', ['Soups', 'Vegan'], ''],
+    ['under 5g', ['At most 5 g net carbs'], ''],
+    ['6 g left, what can I eat?', ['At most 6 g net carbs'], ''],
+    ['salmon less than 2.5 net carbs', ['At most 2.5 g net carbs'], 'salmon'],
+    ['30g protein', [], '30g protein'],
+    ['30 minute', ['Ready in 30 min'], ''],
+    ['chicken in under 1 hour', ['Ready in 1 h'], 'chicken'],
+    ['noodles', [], 'noodles'],
+  ])('reads "%s"', (query, labels, remainingQuery) => {
+    expect(chips(query)).toEqual(labels);
+    expect(search({ query }).remainingQuery).toBe(remainingQuery);
+  });
+
+  it('applies them', () => {
+    expect(titles('dairy free dessert')).toEqual(['Berry Sorbet']);
+    expect(titles('breakfast no eggs')).toEqual(['Chia Pudding']);
+    expect(titles('chicken without zucchini')).toEqual(['Creamy Garlic Chicken', 'Caesar Salad']);
+    expect(titles('under 2g')).toEqual(['90-Second Bread']);
+  });
+
+  it('switches one off and leaves the others on', () => {
+    const { queryFilters } = search({ query: 'quick pie under 5g, no eggs or garlic' });
+    expect(queryFilters).toHaveLength(4);
+    for (const { label, queryWithout } of queryFilters) {
+      expect(chips(queryWithout)).toEqual(
+        queryFilters.map((chip) => chip.label).filter((other) => other !== label),
+      );
+      expect(search({ query: queryWithout }).remainingQuery).toBe('pie');
+    }
+  });
+
+  it('still finds a title that reads like a filter', () => {
+    expect(titles('no-bake')[0]).toBe('No-Bake Egg Tart');
+    expect(titles('no-bake egg tart')).toEqual(['No-Bake Egg Tart']);
+  });
+
+  it('never lets an allergen through, however it is ruled out', () => {
+    const names = fc.constantFrom<[string, Allergen]>(
+      ['dairy', 'milk'],
+      ['milk', 'milk'],
+      ['egg', 'egg'],
+      ['eggs', 'egg'],
+      ['nuts', 'tree-nut'],
+      ['tree nut', 'tree-nut'],
+      ['fish', 'fish'],
+      ['shellfish', 'crustacean'],
+    );
+    const forms = fc.constantFrom(
+      'no _',
+      'without any _',
+      '_ free',
+      '_-free',
+      'free from _',
+      'no soy or _',
+      'no garlic, _',
+      'no sugar and no _',
+      '_ and soy free',
+      'allergic to _',
+      'non-_',
+    );
+    const words = fc.constantFrom(
+      '',
+      'egg',
+      'cheese',
+      'salmon',
+      'keto',
+      'dessert',
+      'brocolli',
+      'quick',
+      'almond',
+      'heavy cream',
+    );
+    fc.assert(
+      fc.property(names, forms, words, words, ([name, allergen], form, before, after) => {
+        const query = `${before} ${form.replace('_', name)} ${after}`;
+        expect(
+          search({ query }).queryFilters.flatMap(({ filters }) => filters.freeOf ?? []),
+          query,
+        ).toContain(allergen);
+        expect(hits(query).flatMap(({ recipe }) => recipe.allergens)).not.toContain(allergen);
+      }),
+      { seed: 1, numRuns: 3000 },
+    );
+  });
+
+  it('never lets an allergen past the filter, and never throws, whatever is typed', () => {
+    const word = fc.oneof(
+      fc.constantFrom('no', 'free', ',', 'or', 'a', 'egg', 'cream', 'cheese', '5g', 'salad'),
+      fc.string({ unit: 'binary', maxLength: 4 }),
+    );
+    fc.assert(
+      fc.property(
+        fc.array(word, { maxLength: 5 }),
+        fc.constantFrom(...ALLERGENS),
+        (words, allergen) => {
+          expect(
+            hits(words.join(' '), { filters: { freeOf: [allergen] } }).flatMap(
+              ({ recipe }) => recipe.allergens,
+            ),
+          ).not.toContain(allergen);
+        },
+      ),
+      { seed: 1, numRuns: 3000 },
+    );
+  });
+});

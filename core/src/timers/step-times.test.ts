@@ -1,0 +1,76 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { timesIn } from './step-times';
+
+const read = (text: string) =>
+  timesIn(text).map(({ start, end, seconds, maxSeconds }) => [
+    text.slice(start, end),
+    seconds,
+    maxSeconds,
+  ]);
+
+it.each<[string, number, number]>([
+  ['35 to 40 minutes', 2100, 2400],
+  ['90 seconds', 90, 90],
+  ['1 minute', 60, 60],
+  ['1 hour 30 minutes', 5400, 5400],
+  ['1½ hours', 5400, 5400],
+  ['2.5 hours', 9000, 9000],
+  ['3–4 mins', 180, 240],
+  ['2 or 3 minutes', 120, 180],
+  ['5 more minutes', 300, 300],
+  ['45 minutes to 1 hour', 2700, 3600],
+  ['1 hour to 1 hour 15 minutes', 3600, 4500],
+])('reads %s', (words, seconds, maxSeconds) => {
+  expect(read(`Bake at 350°F for ${words}, until set.`)).toEqual([[words, seconds, maxSeconds]]);
+});
+
+it('finds every time in a step', () => {
+  expect(
+    read('Sear for 3 minutes and 2 minutes, then give it a 10-minute rest.').map(
+      ([words]) => words,
+    ),
+  ).toEqual(['3 minutes', '2 minutes', '10-minute']);
+});
+
+it('does not take a temperature for the start of a range', () => {
+  expect(read('Heat to 350 - 5 minutes will do.')).toEqual([['5 minutes', 300, 300]]);
+});
+
+it.each([
+  'Heat the oven to 180°C (350°F).',
+  'Cut 2 cm (¾ in) thick.',
+  'Keeps 3 days.',
+  'Add 2 minced cloves in 4 sections.',
+  'Wait 0 minutes.',
+])('finds no timer in "%s"', (text) => {
+  expect(timesIn(text)).toEqual([]);
+});
+
+it('gives spans that are in order and times that are positive, whatever the text', () => {
+  const word = fc.constantFrom(
+    '0',
+    '1',
+    '30',
+    '1½',
+    '2.5',
+    'to',
+    'or',
+    'and',
+    '-',
+    'hour',
+    'minutes',
+    'seconds',
+    'stir',
+  );
+  fc.assert(
+    fc.property(fc.array(word, { maxLength: 14, size: 'max' }), (words) => {
+      let reached = 0;
+      for (const { start, end, seconds, maxSeconds } of timesIn(words.join(' '))) {
+        expect(start >= reached && end > start && seconds > 0 && maxSeconds >= seconds).toBe(true);
+        reached = end;
+      }
+    }),
+    { seed: 1, numRuns: 2000 },
+  );
+});
