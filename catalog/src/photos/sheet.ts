@@ -4,7 +4,7 @@ import sharp, { type OverlayOptions } from 'sharp';
 
 const PER_SHEET = 12;
 const COLUMNS = 4;
-const TILE = { width: 480, height: 360 };
+const TILE = { width: 400, height: 300 };
 const CAPTION_HEIGHT = 26;
 const GAP = 4;
 
@@ -16,7 +16,7 @@ export interface Tile {
 function captionImage(text: string): Buffer {
   const escaped = text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
   return Buffer.from(
-    `<svg width="${TILE.width}" height="${CAPTION_HEIGHT}"><text x="4" y="18" font-family="sans-serif" font-size="16">${escaped}</text></svg>`,
+    `<svg width="${TILE.width}" height="${CAPTION_HEIGHT}"><text x="4" y="18" font-family="sans-serif" font-size="14">${escaped}</text></svg>`,
   );
 }
 

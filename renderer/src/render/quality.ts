@@ -28,12 +28,12 @@ export const FINAL: Quality = {
 
 /** The same scene as the final picture, as cheaply as it can still be judged. */
 export const DRAFT: Quality = {
-  width: 480,
-  height: 360,
+  width: 400,
+  height: 300,
   oversample: 1.2,
   windowLights: 10,
   skyLights: 10,
-  windowMapSize: 460,
+  windowMapSize: 420,
   skyMapSize: 260,
   windowWeld: 1.4,
   skyWeld: 2.4,
