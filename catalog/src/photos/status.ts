@@ -13,7 +13,7 @@ export interface PictureStatus {
   isPhotograph: boolean;
 }
 
-export const renderingPath = (catalogDir: string, id: string): string =>
+const renderingPath = (catalogDir: string, id: string): string =>
   join(catalogDir, 'photos', `${id}.webp`);
 
 /** Finds a recipe's picture. A photograph wins over a rendering, and needs no description. */
