@@ -445,6 +445,18 @@ tempeh:
   allergens: [soy]
   kind: plant
 
+tofu-extra-firm:
+  name: extra-firm tofu
+  mentions: [tofu, tofu steak]
+  source: sr:16159
+  sourceDescription: Tofu, extra firm, prepared with nigari
+  per100g: { kcal: 83, fatG: 5.26, proteinG: 9.98, carbsG: 1.18, fibreG: 1, sodiumMg: 4, potassiumMg: 130, magnesiumMg: 35 }
+  refusePct: 0
+  measures: {}
+  form: weighed
+  allergens: [soy]
+  kind: plant
+
 tofu-firm:
   name: firm tofu
   mentions: [tofu, tofu steak]
