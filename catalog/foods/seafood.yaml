@@ -130,7 +130,7 @@ lobster:
 lobster-tail:
   name: raw lobster tail
   plural: raw lobster tails
-  mentions: [lobster, tail, meat]
+  mentions: [lobster, lobster tail]
   source: sr:15147
   sourceDescription: Crustaceans, lobster, northern, raw
   per100g: { kcal: 77, fatG: 0.75, proteinG: 16.52, carbsG: 0, fibreG: 0, sodiumMg: 423, potassiumMg: 200, magnesiumMg: 38 }
