@@ -64,7 +64,7 @@ export function formatSpoons(ml: number): string {
   const tablespoons = nearestFraction(teaspoons / 3, teaspoons < 15 ? HALVES : WHOLES);
   if (tablespoons.error <= CLOSE_ENOUGH || teaspoons > 6) return `${tablespoons.text} tbsp`;
   const { text, value } = nearestFraction(teaspoons, teaspoons < 3.75 ? HALVES : WHOLES);
-  return value === 3 ? '1 tbsp' : `${text} tsp`;
+  return value % 3 === 0 ? `${value / 3} tbsp` : `${text} tsp`;
 }
 
 function cupsText({ text, value }: Fraction): string {

@@ -116,7 +116,7 @@ describe('ingredientLine', () => {
     );
   });
 
-  it.each(['', '0 g', '500 g', '400.0001 g', '400 g (1 lb)'])(
+  it.each(['', '0 g', '500 g', '400.0001 g', '400 g (1¼ lb)'])(
     'would notice "%s" for 400 g',
     (printed) => {
       expect(faultInAmount(printed, { amount: 400, unit: 'g' }, pork, 1)).not.toBeNull();

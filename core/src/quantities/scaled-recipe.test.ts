@@ -38,9 +38,7 @@ describe('scalingNote', () => {
   });
 
   it('says that the pan and times of a scaled bake are for the original size', () => {
-    expect(scalingNote(bake, 24)).toMatch(
-      /20 cm \(8 in\) square pan.*original 12 servings.*larger/,
-    );
+    expect(scalingNote(bake, 24)).toMatch(/pan size and times.*original 12 servings.*larger/);
     expect(scalingNote(bake, 6)).toMatch(/smaller/);
   });
 

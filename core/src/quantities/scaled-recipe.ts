@@ -66,5 +66,5 @@ export function scalingNote(
     servings > recipe.servings
       ? 'Use a larger pan or work in batches, and allow more time.'
       : 'Use a smaller pan, and check early.';
-  return `The pan${recipe.pan ? `, ${recipe.pan},` : ''} and the times are for ${original}. ${advice}`;
+  return `The pan size and times are for ${original}. ${advice}`;
 }

@@ -1,47 +1,81 @@
 import type { RecipeOutline } from '../catalog/outline';
 import { fold } from '../text/fold';
 import type { Gathering, SearchHit } from './hits';
-import type { UsedFood } from './phrases';
+import type { Phrase, UsedFood } from './phrases';
 
-/** Lines of text joined into one string, so that the engine's own indexOf does the scanning. */
-interface Lines {
-  text: string;
-  /** Where each line starts, and then where one more would. */
-  starts: Uint32Array;
-  /** The line that each character is in. */
-  lineAt: Uint32Array;
-}
-
-function linesOf(lines: readonly string[]): Lines {
-  const text = lines.join('\n');
-  const starts = new Uint32Array(lines.length + 1);
+/** Finds the items whose text holds a needle. The texts are joined, so that the engine's own indexOf does the scanning. */
+function createScanner<T>(
+  items: readonly T[],
+  textOf: (item: T) => string,
+): (needle: string) => T[] {
+  const lines = items.map((item) => `${textOf(item)}\n`);
+  const text = lines.join('');
   const lineAt = new Uint32Array(text.length);
-  let start = 0;
+  const ends: number[] = [];
   lines.forEach(({ length }, line) => {
+    const start = ends[line - 1] ?? 0;
     lineAt.fill(line, start, start + length);
-    start += length + 1;
-    starts[line + 1] = start;
+    ends.push(start + length);
   });
-  return { text, starts, lineAt };
+
+  return (needle) => {
+    const found: T[] = [];
+    for (let at = text.indexOf(needle); at >= 0;) {
+      const line = lineAt[at] as number;
+      found.push(items[line] as T);
+      at = text.indexOf(needle, ends[line]);
+    }
+    return found;
+  };
 }
 
+/** Checks the titles that have any of `words`. */
 function titleHits(
-  { text, starts, lineAt }: Lines,
+  words: readonly Phrase[],
   needle: string,
+  foldedTitles: readonly string[],
   { recipes, seen, passes }: Gathering,
 ): SearchHit[] {
+  const positions = ([] as number[]).concat(...words.map((word) => word.recipes));
+  const inOrder = words.length > 1 ? new Uint32Array(positions).sort() : positions;
   const starting: SearchHit[] = [];
   const holding: SearchHit[] = [];
-  for (let at = text.indexOf(needle); at >= 0;) {
-    const position = lineAt[at] as number;
+  for (let next = 0, count = inOrder.length; next < count; next++) {
+    const position = inOrder[next] as number;
+    const at = (foldedTitles[position] as string).indexOf(needle);
+    if (at < 0 || seen[position] === 1) continue;
     const recipe = recipes[position] as RecipeOutline;
-    if (seen[position] === 0 && (!passes || passes(recipe, position))) {
-      seen[position] = 1;
-      (at === starts[position] ? starting : holding).push({ recipe, why: null });
-    }
-    at = text.indexOf(needle, starts[position + 1]);
+    if (passes && !passes(recipe, position)) continue;
+    seen[position] = 1;
+    (at === 0 ? starting : holding).push({ recipe, why: null });
   }
   return starting.concat(holding);
+}
+
+/** `hitAt` is working space with a place for each recipe. */
+function ingredientHits(
+  foods: readonly UsedFood[],
+  { seen, passes }: Gathering,
+  hitAt: SearchHit[],
+): SearchHit[] {
+  const positions: number[] = [];
+  for (const { recipes, hits } of foods) {
+    for (let next = 0, count = recipes.length; next < count; next++) {
+      const position = recipes[next] as number;
+      if (seen[position] === 1) continue;
+      const hit = hits[next] as SearchHit;
+      if (passes && !passes(hit.recipe, position)) continue;
+      seen[position] = 1;
+      hitAt[position] = hit;
+      positions.push(position);
+    }
+  }
+  // One food's recipes are A–Z already.
+  const inOrder = foods.length > 1 ? new Uint32Array(positions).sort() : positions;
+  const found = new Array<SearchHit>(inOrder.length);
+  for (let next = 0, count = inOrder.length; next < count; next++)
+    found[next] = hitAt[inOrder[next] as number] as SearchHit;
+  return found;
 }
 
 /** Finds the specification's matches for a folded query that has no line break. */
@@ -50,42 +84,21 @@ export type ExactMatcher = (needle: string, gathering: Gathering) => SearchHit[]
 /** Titles that start with the query, titles that hold it, then ingredients that do; each group A–Z. */
 export function createExactMatcher(
   foldedTitles: readonly string[],
+  titleWords: readonly Phrase[],
   foods: readonly UsedFood[],
 ): ExactMatcher {
-  const titles = linesOf(foldedTitles);
-  const names = linesOf(foods.map(({ food }) => fold(food.name)));
-  const foodOfRecipe = new Uint32Array(foldedTitles.length);
-
-  function addIngredientHits(
-    needle: string,
-    { recipes, seen, passes }: Gathering,
-    hits: SearchHit[],
-  ): void {
-    const found: number[] = [];
-    for (let at = names.text.indexOf(needle); at >= 0;) {
-      const line = names.lineAt[at] as number;
-      const users = (foods[line] as UsedFood).recipes;
-      for (let next = 0; next < users.length; next++) {
-        const position = users[next] as number;
-        if (seen[position] === 1) continue;
-        if (passes && !passes(recipes[position] as RecipeOutline, position)) continue;
-        seen[position] = 1;
-        foodOfRecipe[position] = line;
-        found.push(position);
-      }
-      at = names.text.indexOf(needle, names.starts[line + 1]);
-    }
-    const inOrder = new Uint32Array(found).sort();
-    for (let next = 0; next < inOrder.length; next++) {
-      const position = inOrder[next] as number;
-      const { why } = foods[foodOfRecipe[position] as number] as UsedFood;
-      hits.push({ recipe: recipes[position] as RecipeOutline, why });
-    }
-  }
+  const wordsHolding = createScanner(titleWords, ({ text }) => text);
+  const foodsHolding = createScanner(foods, ({ food }) => fold(food.name));
+  const hitAt = new Array<SearchHit>(foldedTitles.length);
 
   return (needle, gathering) => {
-    const hits = gathering.scope === 'ingredient' ? [] : titleHits(titles, needle, gathering);
-    if (gathering.scope !== 'title') addIngredientHits(needle, gathering, hits);
-    return hits;
+    // A title that holds the query has a word that holds the query's longest piece.
+    const piece = needle
+      .split(' ')
+      .reduce((longest, next) => (next.length > longest.length ? next : longest));
+    const words = gathering.scope === 'ingredient' ? [] : wordsHolding(piece);
+    const inTitles = titleHits(words, needle, foldedTitles, gathering);
+    if (gathering.scope === 'title') return inTitles;
+    return inTitles.concat(ingredientHits(foodsHolding(needle), gathering, hitAt));
   };
 }

@@ -2,7 +2,8 @@ import type { RecipeOutline } from '../catalog/outline';
 import { remainingHits, type Gathering, type SearchHit, type SearchScope } from './hits';
 import type { Lexicon } from './lexicon';
 import { IN_THE_TITLE, PLACE, WITH, type Phrase } from './phrases';
-import { joinCompounds, readTerms, type Term } from './terms';
+import { joinCompounds, readTerms, type Reading, type Term } from './terms';
+import { wordsOf } from './words';
 
 export interface ForgivingMatches {
   hits: SearchHit[];
@@ -17,39 +18,47 @@ const PLACES_IN: Record<SearchScope, [best: number, worst: number]> = {
 
 /** "With salmon" and "With asparagus" make "With salmon and asparagus". */
 function bothReasons(first: string, second: string): string {
-  if (second === IN_THE_TITLE || first.includes(second)) return first;
-  if (first === IN_THE_TITLE) return second;
+  if (first === IN_THE_TITLE || second.startsWith(first)) return second;
+  if (first.includes(second)) return first;
   if (!first.startsWith(WITH) || !second.startsWith(WITH)) return `${first} · ${second}`;
   return `${first} and ${second.slice(WITH.length)}`;
 }
 
-/** Finds the recipes that have every word of a query, in whatever form. */
+function namesByPosition(names: Term): Map<number, Phrase> | null {
+  if (names.length === 0) return null;
+  return new Map(
+    names.flatMap((name) => name.recipes.map((position) => [position, name] as const)),
+  );
+}
+
+/** Finds the recipes that have every word of a folded query, in whatever form. The plain rule has run first. */
 export type ForgivingMatcher = (
-  words: readonly string[],
+  needle: string,
   gathering: Gathering,
   hasExactHits: boolean,
 ) => ForgivingMatches;
 
 export function createForgivingMatcher(lexicon: Lexicon, recipeCount: number): ForgivingMatcher {
-  // Working space, kept between searches. An entry is written before it is read.
-  const termsMet = new Uint8Array(recipeCount);
-  const costs = new Uint16Array(recipeCount);
+  // Working space, kept between searches. A recipe's stage is 0 at first, 1 if it is already listed,
+  // 2 once it has met the first term, 3 once it has also met the second, and so on.
+  const stagesReached = new Uint8Array(recipeCount);
   const phrasesMet: Phrase[][] = [];
 
-  /** Returns the positions of the recipes that have this term and all those before it. */
-  function meet(term: Term, order: number, { scope, seen }: Gathering): number[] {
+  /** The positions of the recipes that have this term and all those before it. */
+  function meet(term: Term, order: number, needle: string, scope: SearchScope): number[] {
     const [best, worst] = PLACES_IN[scope];
+    const stages = stagesReached;
+    const [from, to] = [order === 0 ? 0 : order + 1, order + 2];
     const met = (phrasesMet[order] ??= new Array<Phrase>(recipeCount));
     const positions: number[] = [];
-    for (let at = 0; at < term.length; at++) {
-      const phrase = term[at] as Phrase;
-      const { place, recipes } = phrase;
-      if (place < best || place > worst) continue;
-      for (let next = 0; next < recipes.length; next++) {
+    for (const phrase of term) {
+      const { place, recipes, plain } = phrase;
+      // The plain rule has already dealt with every recipe of a phrase that holds the query.
+      if (place < best || place > worst || plain?.includes(needle)) continue;
+      for (let next = 0, count = recipes.length; next < count; next++) {
         const position = recipes[next] as number;
-        if (termsMet[position] !== order || seen[position] === 1) continue;
-        termsMet[position] = order + 1;
-        costs[position] = order === 0 ? place : (costs[position] as number) + place;
+        if (stages[position] !== from) continue;
+        stages[position] = to;
         met[position] = phrase;
         positions.push(position);
       }
@@ -57,36 +66,45 @@ export function createForgivingMatcher(lexicon: Lexicon, recipeCount: number): F
     return positions;
   }
 
-  /** Best places first, then A–Z. */
-  function hitsFor(terms: readonly Term[], gathering: Gathering): SearchHit[] {
-    termsMet.fill(0);
+  /** Titles that have every word, then names given in full, then the rest by place; each group A–Z. */
+  function hitsFor(
+    { terms, wholeNames }: Reading,
+    needle: string,
+    { recipes, passes, seen, scope }: Gathering,
+  ): SearchHit[] {
+    stagesReached.set(seen);
     let positions: number[] = [];
     for (let order = 0; order < terms.length; order++) {
-      positions = meet(terms[order] as Term, order, gathering);
+      positions = meet(terms[order] as Term, order, needle, scope);
       if (positions.length === 0) return [];
     }
-    // One number holds both cost and position, so the engine's own numeric sort does the ranking.
-    const ranks = new Uint32Array(
-      positions.map((position) => (costs[position] as number) * recipeCount + position),
-    ).sort();
 
-    const { recipes, passes } = gathering;
-    const hits: SearchHit[] = [];
-    for (let next = 0; next < ranks.length; next++) {
-      const position = (ranks[next] as number) % recipeCount;
+    const inOrder = new Uint32Array(positions).sort();
+    const [first = [], ...others] = phrasesMet.slice(0, terms.length);
+    const hitsByCost: SearchHit[][] = [[]];
+    const named: SearchHit[] = [];
+    const nameAt = namesByPosition(scope === 'ingredient' ? [] : wholeNames);
+    for (let next = 0, count = inOrder.length; next < count; next++) {
+      const position = inOrder[next] as number;
       const recipe = recipes[position] as RecipeOutline;
       if (passes && !passes(recipe, position)) continue;
-      let { why } = phrasesMet[0]?.[position] as Phrase;
-      for (let order = 1; order < terms.length; order++) {
-        why = bothReasons(why, (phrasesMet[order]?.[position] as Phrase).why);
+      let { why, place: cost }: { why: string; place: number } = first[position] as Phrase;
+      for (let order = 0; order < others.length; order++) {
+        const phrase = (others[order] as Phrase[])[position] as Phrase;
+        cost += phrase.place;
+        if (phrase.why !== IN_THE_TITLE) why = bothReasons(why, phrase.why);
       }
-      hits.push({ recipe, why });
+      const name = cost > 0 ? nameAt?.get(position) : undefined;
+      if (name) named.push({ recipe, why: name.why });
+      else (hitsByCost[cost] ??= []).push({ recipe, why });
     }
-    return hits;
+    const [inTitle = [], ...rest] = hitsByCost.filter(Boolean);
+    return inTitle.concat(named, ...rest);
   }
 
   function match(
     words: readonly string[],
+    needle: string,
     gathering: Gathering,
     hasExactHits: boolean,
   ): ForgivingMatches {
@@ -97,15 +115,16 @@ export function createForgivingMatcher(lexicon: Lexicon, recipeCount: number): F
       // "Keto recipes" describes the whole book.
       return { hits: hasExactHits ? [] : remainingHits(gathering), correction: null };
     }
-    const hits = hitsFor(reading.terms, gathering);
+    const hits = hitsFor(reading, needle, gathering);
     return { hits, correction: hits.length > 0 ? reading.correction : null };
   }
 
-  return (words, gathering, hasExactHits) => {
+  return (needle, gathering, hasExactHits) => {
+    const words = wordsOf(needle);
     const joined = words.length > 1 ? joinCompounds(words, lexicon) : words;
-    const found = match(joined, gathering, hasExactHits);
+    const found = match(joined, needle, gathering, hasExactHits);
     // "Blue cheese steak" is not about a cheesesteak.
     const isMisjoined = found.hits.length === 0 && joined.length < words.length;
-    return isMisjoined ? match(words, gathering, hasExactHits) : found;
+    return isMisjoined ? match(words, needle, gathering, hasExactHits) : found;
   };
 }

@@ -7,16 +7,18 @@ import { stemOf, wordsOf } from './words';
 export interface Lexicon {
   /** The phrases that have this word in any of its forms. */
   phrasesWith(word: string): readonly Phrase[] | undefined;
-  /** The phrases that have a word that starts this way. */
-  phrasesStarting(prefix: string): readonly Phrase[];
+  /** The phrases that have a word that starts this way or, failing that, ends this way. */
+  phrasesNear(part: string): readonly Phrase[];
   /** Whether the two words stand side by side in a food's name, as "sour cream" does. */
   namesOneFood(first: string, second: string): boolean;
   spell: Speller;
 }
 
+const LEAST_ENDING = 4;
+
 /** The known word that ends a compound: "burger" in "cheeseburger", "berry" in "raspberry". */
 function endingOf(word: string, known: ReadonlyMap<string, Phrase[]>): Phrase[] | undefined {
-  for (let at = 3; at <= word.length - 4; at++) {
+  for (let at = 3; at <= word.length - LEAST_ENDING; at++) {
     const phrases = known.get(stemOf(word.slice(at)));
     // Only the words of titles count, which keeps chance endings rare.
     if (phrases?.[0]?.place === PLACE.title) return phrases;
@@ -58,20 +60,31 @@ export function createLexicon(phrases: readonly Phrase[]): Lexicon {
   }
 
   const commonestFirst = [...byWord]
-    .sort((a, b) => b[1].length - a[1].length)
-    .map(([word]) => word);
+    .map(([word, list]) => ({
+      word,
+      uses: list.reduce((sum, { recipes }) => sum + recipes.length, 0),
+    }))
+    .sort((a, b) => b.uses - a.uses)
+    .map(({ word }) => word);
   const wordList = ` ${commonestFirst.join(' ')} `;
+
+  function phrasesAround(needle: string): Phrase[] {
+    const lists = new Set<Phrase[]>();
+    for (let at = wordList.indexOf(needle); at >= 0; at = wordList.indexOf(needle, at + 1)) {
+      const word = wordList.slice(wordList.lastIndexOf(' ', at) + 1, wordList.indexOf(' ', at + 1));
+      lists.add(byWord.get(word) ?? []);
+    }
+    const found = ([] as Phrase[]).concat(...lists);
+    return lists.size > 1 ? found.sort(byPlace) : found;
+  }
 
   return {
     phrasesWith: (word) => byWord.get(word) ?? byStem.get(stemOf(word)),
-    phrasesStarting(prefix) {
-      const lists = new Set<Phrase[]>();
-      const needle = ` ${prefix}`;
-      for (let at = wordList.indexOf(needle); at >= 0; at = wordList.indexOf(needle, at + 1)) {
-        lists.add(byWord.get(wordList.slice(at + 1, wordList.indexOf(' ', at + 1))) ?? []);
-      }
-      const found = ([] as Phrase[]).concat(...lists);
-      return lists.size > 1 ? found.sort(byPlace) : found;
+    phrasesNear(part) {
+      const starting = phrasesAround(` ${part}`);
+      return starting.length > 0 || part.length < LEAST_ENDING
+        ? starting
+        : phrasesAround(`${part} `);
     },
     namesOneFood: (first, second) => foodPairs.has(`${stemOf(first)} ${stemOf(second)}`),
     spell: createSpeller(commonestFirst),

@@ -1,5 +1,8 @@
 import type { RecipeOutline } from '../catalog/outline';
 import type { Category, Food } from '../catalog/schema';
+import { fold } from '../text/fold';
+import type { SearchHit } from './hits';
+import { isFiller, wordsOf } from './words';
 
 export interface Book {
   /** In A–Z order. */
@@ -19,6 +22,10 @@ export interface Phrase {
   why: string;
   /** Positions in the book's recipes. */
   recipes: readonly number[];
+  /** The folded text, if the plain rule searches it too. */
+  plain?: string;
+  /** For a dish's other name or what it stands in for, the number of words that are not filler. */
+  size?: number;
   /** A food's British name or another of its names. */
   isAlias?: true;
 }
@@ -27,19 +34,20 @@ export interface UsedFood {
   food: Food;
   why: string;
   recipes: readonly number[];
+  /** One for each of those recipes, made once so that a search allocates none. */
+  hits: readonly SearchHit[];
 }
 
 export const WITH = 'With ';
 export const IN_THE_TITLE = 'In the title';
 
+type KeysOf = (recipe: RecipeOutline, position: number) => readonly string[];
+
 /** For each key, the positions of the recipes that have it. */
-function positionsBy(
-  { recipes }: Book,
-  keysOf: (recipe: RecipeOutline) => readonly string[],
-): Map<string, number[]> {
+function positionsBy({ recipes }: Book, keysOf: KeysOf): Map<string, number[]> {
   const positions = new Map<string, number[]>();
   recipes.forEach((recipe, position) => {
-    for (const key of keysOf(recipe)) {
+    for (const key of keysOf(recipe, position)) {
       const list = positions.get(key);
       if (list) list.push(position);
       else positions.set(key, [position]);
@@ -58,9 +66,13 @@ export function usedFoods(book: Book): UsedFood[] {
   return book.foods
     .flatMap((food) => {
       const recipes = positions.get(food.id);
-      return recipes
-        ? [{ food, why: WITH + withoutAsides(food.plural ?? food.name), recipes }]
-        : [];
+      if (!recipes) return [];
+      const why = WITH + withoutAsides(food.plural ?? food.name);
+      const hits = recipes.map((position) => ({
+        recipe: book.recipes[position] as RecipeOutline,
+        why,
+      }));
+      return [{ food, why, recipes, hits }];
     })
     .sort((a, b) => a.food.name.length - b.food.name.length);
 }
@@ -79,7 +91,9 @@ function familyOf({ aisle, kind, allergens, sourceDescription }: Food): string |
 
 function foodPhrases({ food, why, recipes }: UsedFood, foldedTitles: readonly string[]): Phrase[] {
   const name = withoutAsides(food.name);
-  const phrases: Phrase[] = [{ text: name, place: PLACE.ingredient, why, recipes }];
+  const phrases: Phrase[] = [
+    { text: name, place: PLACE.ingredient, why, recipes, plain: fold(food.name) },
+  ];
   const family = familyOf(food);
   if (family) phrases.push({ text: family, place: PLACE.ingredient, why, recipes });
 
@@ -97,6 +111,15 @@ function foodPhrases({ food, why, recipes }: UsedFood, foldedTitles: readonly st
   return phrases;
 }
 
+/**
+ * The categories that one word asks for, such as "desserts". "Chicken" asks for a food, which soups
+ * have too, and "lamb" does not ask for all of beef and lamb.
+ */
+export function dishCategories({ categories, foods }: Book): Book['categories'] {
+  const foodWords = new Set(foods.map(({ name }) => name.split(' ')[0]));
+  return categories.filter(({ id }) => !id.includes('-') && !foodWords.has(id));
+}
+
 function capitalised(slug: string): string {
   return slug.replace(/\b[a-z]/g, (letter) => letter.toUpperCase()).replace(/-/g, ' ');
 }
@@ -109,7 +132,7 @@ export function phrasesOf(
 ): Phrase[] {
   const grouped = (
     place: Phrase['place'],
-    keysOf: (recipe: RecipeOutline) => readonly string[],
+    keysOf: KeysOf,
     whyOf: (text: string) => string,
   ): Phrase[] =>
     [...positionsBy(book, keysOf)].map(([text, recipes]) => ({
@@ -118,14 +141,13 @@ export function phrasesOf(
       why: whyOf(text),
       recipes,
     }));
-  const categoryNames = new Map(book.categories.map(({ id, name }) => [id, name]));
-
-  return [
-    ...grouped(
-      PLACE.title,
-      ({ title }) => [title],
-      () => IN_THE_TITLE,
-    ),
+  // Each word of the titles is a phrase of its own, which keeps a common word's list short.
+  const titleWords = grouped(
+    PLACE.title,
+    (_, position) => foldedTitles[position]?.split(' ') ?? [],
+    () => IN_THE_TITLE,
+  );
+  const dishNames = [
     ...grouped(
       PLACE.otherName,
       ({ alsoCalled }) => alsoCalled,
@@ -136,11 +158,19 @@ export function phrasesOf(
       ({ standsInFor }) => standsInFor,
       (dish) => `Instead of ${dish}`,
     ),
-    // A category of two things, such as beef and lamb, does not say which of them a recipe is.
+  ];
+  const categoryNames = new Map(dishCategories(book).map(({ id, name }) => [id, name]));
+
+  return [
+    ...titleWords.map((phrase) => ({ ...phrase, plain: phrase.text })),
+    ...dishNames.map((phrase) => ({
+      ...phrase,
+      size: wordsOf(fold(phrase.text)).filter((word) => !isFiller(word)).length,
+    })),
     ...grouped(
       PLACE.tag,
-      ({ categoryIds }) => categoryIds.filter((id) => !id.includes('-')),
-      (id) => `In ${categoryNames.get(id) ?? id}`,
+      ({ categoryIds }) => categoryIds.filter((id) => categoryNames.has(id)),
+      (id) => `In ${categoryNames.get(id)}`,
     ),
     ...grouped(PLACE.tag, ({ cuisine, course, meals }) => [cuisine, course, ...meals], capitalised),
     ...foods.flatMap((food) => foodPhrases(food, foldedTitles)),

@@ -5,10 +5,9 @@ import { allOf, testsOf, type RecipeTest, type SearchFilters } from './filters';
 import { createForgivingMatcher } from './forgiving';
 import { remainingHits, type Gathering, type SearchHit, type SearchScope } from './hits';
 import { createLexicon } from './lexicon';
-import { phrasesOf, usedFoods, type Book } from './phrases';
+import { PLACE, phrasesOf, usedFoods, type Book } from './phrases';
 import { needleOf } from './query';
 import { createWishReader } from './wishes';
-import { wordsOf } from './words';
 
 export interface SearchRequest {
   query: string;
@@ -57,8 +56,10 @@ function queryFiltersOf(wishes: readonly Wish[], rest: string): QueryFilter[] {
 function indexedSearch(book: Book): (needle: string, gathering: Gathering) => SearchResult {
   const foldedTitles = book.recipes.map(({ title }) => fold(title));
   const foods = usedFoods(book);
-  const lexicon = createLexicon(phrasesOf(book, foods, foldedTitles));
-  const matchExactly = createExactMatcher(foldedTitles, foods);
+  const phrases = phrasesOf(book, foods, foldedTitles);
+  const titleWords = phrases.filter(({ place }) => place === PLACE.title);
+  const lexicon = createLexicon(phrases);
+  const matchExactly = createExactMatcher(foldedTitles, titleWords, foods);
   const matchForgivingly = createForgivingMatcher(lexicon, book.recipes.length);
   const readWishes = createWishReader(book, lexicon);
 
@@ -75,7 +76,7 @@ function indexedSearch(book: Book): (needle: string, gathering: Gathering) => Se
 
     const wished = narrowedBy(wishes.flatMap(testsOfWish));
     const exact = rest === '' ? remainingHits(wished) : matchExactly(rest, wished);
-    const { hits, correction } = matchForgivingly(wordsOf(rest), wished, exact.length > 0);
+    const { hits, correction } = matchForgivingly(rest, wished, exact.length > 0);
     return {
       exact: asTyped.length > 0 ? asTyped : exact,
       forgiving: asTyped.length > 0 ? exact.concat(hits) : hits,

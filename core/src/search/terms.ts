@@ -1,5 +1,5 @@
 import type { Lexicon } from './lexicon';
-import type { Phrase } from './phrases';
+import { IN_THE_TITLE, PLACE, type Phrase } from './phrases';
 import { isFiller } from './words';
 
 /** One thing that a recipe must have: any of these phrases. */
@@ -7,6 +7,8 @@ export type Term = readonly Phrase[];
 
 export interface Reading {
   terms: Term[];
+  /** The dish names that the query gives in full: for "zoodles", not "zoodles with pesto". */
+  wholeNames: Term;
   /** The words that were searched for, if a typo was put right. */
   correction: string | null;
 }
@@ -38,10 +40,18 @@ function repair(word: string, lexicon: Lexicon): string[] | null {
   return splitCompound(word, lexicon) ?? (spelling && [spelling.word]);
 }
 
-/** The phrases that are in both terms. */
+/** What has both terms in one name, or both in its title. */
 export function shared(first: Term, second: Term): Term {
-  const others = new Set(second);
-  return first.filter((phrase) => others.has(phrase));
+  const titled = (term: Term): number[] =>
+    ([] as number[]).concat(
+      ...term.filter(({ place }) => place === PLACE.title).map(({ recipes }) => recipes),
+    );
+  const inFirst = new Set(titled(first));
+  const recipes = titled(second).filter((position) => inFirst.has(position));
+  const names = first.filter((phrase) => phrase.place !== PLACE.title && second.includes(phrase));
+  return recipes.length > 0
+    ? [{ text: '', place: PLACE.title, why: IN_THE_TITLE, recipes }, ...names]
+    : names;
 }
 
 /** Reads a query's words as terms, or gives null if one of them means nothing in this book. */
@@ -53,6 +63,7 @@ export function readTerms(
   const terms: Term[] = [];
   const read: string[] = [];
   let isCorrected = false;
+  let size = 0;
 
   function add(word: string, term: Term): void {
     const [wordBefore, termBefore] = [read[read.length - 1], terms[terms.length - 1]];
@@ -61,6 +72,7 @@ export function readTerms(
     const together = isOneFood ? shared(termBefore, term) : [];
     if (together.length > 0) terms[terms.length - 1] = together;
     else terms.push(term);
+    size++;
     read.push(word);
   }
 
@@ -69,7 +81,7 @@ export function readTerms(
       read.push(word);
       continue;
     }
-    const term = lexicon.phrasesWith(word) ?? lexicon.phrasesStarting(word);
+    const term = lexicon.phrasesWith(word) ?? lexicon.phrasesNear(word);
     if (term.length > 0) {
       add(word, term);
       continue;
@@ -82,5 +94,8 @@ export function readTerms(
       else add(meant, lexicon.phrasesWith(meant) ?? []);
     }
   }
-  return { terms, correction: isCorrected ? read.join(' ') : null };
+  const wholeNames = (terms[0] ?? []).filter(
+    (phrase) => phrase.size === size && terms.every((term) => term.includes(phrase)),
+  );
+  return { terms, wholeNames, correction: isCorrected ? read.join(' ') : null };
 }

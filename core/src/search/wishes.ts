@@ -2,7 +2,7 @@ import { formatMinutes } from '../timers/duration';
 import { VEGAN, VEGETARIAN, type Wish } from './diets';
 import type { Lexicon } from './lexicon';
 import { createNegationReader } from './negation';
-import type { Book } from './phrases';
+import { dishCategories, type Book } from './phrases';
 import { isFiller, stemOf, wordsOf } from './words';
 
 const QUICK_MINUTES = 30;
@@ -61,12 +61,8 @@ export interface Wishes {
 /** Reads the filters that a folded query asks for in words. */
 export function createWishReader(book: Book, lexicon: Lexicon): (query: string) => Wishes {
   const readNegations = createNegationReader(book, lexicon);
-  // "Chicken" is searched for as a word, since soups and salads have it too.
-  const foodWords = new Set(book.foods.map(({ name }) => name.split(' ')[0]));
   const categories = new Map(
-    book.categories
-      .filter(({ id }) => !foodWords.has(id))
-      .map((category) => [stemOf(category.id), category]),
+    dishCategories(book).map((category) => [stemOf(category.id), category]),
   );
 
   return (query) => {

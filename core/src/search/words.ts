@@ -1,6 +1,7 @@
 /** Words that say nothing about which recipe is meant. */
 const FILLER = new Set(
   `a an the and n or with without of in on for to my me some something i can eat what how make
+   do is have use using
    keto ketogenic low carb carbs lowcarb lchf recipe recipes dish dishes meal meals idea ideas style
    easy simple best healthy homemade`.split(/\s+/),
 );

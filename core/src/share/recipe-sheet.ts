@@ -22,8 +22,8 @@ export interface RecipeSheet {
   title: string;
   summary: string;
   facts: string;
-  /** The pan, or what scaling leaves unchanged. */
-  panLine: string | null;
+  /** The pan, and what scaling leaves unchanged. May be empty. */
+  panLine: string;
   groups: ReturnType<typeof inGroups>;
   steps: readonly string[];
   servingLine: string;
@@ -38,13 +38,15 @@ export function recipeSheet({ recipe, foods, note, ...portions }: SharedRecipe):
     title: recipe.title,
     summary: recipe.summary,
     facts: `${formatServings(portions.servings)} · ${formatMinutes(recipe.readyInMinutes)}`,
-    panLine: scalingNote(recipe, portions.servings) ?? (recipe.pan ? `Pan: ${recipe.pan}` : null),
+    panLine: [recipe.pan && `Pan: ${recipe.pan}.`, scalingNote(recipe, portions.servings)]
+      .filter(Boolean)
+      .join(' '),
     groups: inGroups(scaledIngredients(recipe, foods, portions)),
     steps: recipe.steps,
     servingLine:
       portions.servings === recipe.servings
         ? `One serving: ${recipe.serving}`
-        : `One serving of the original ${recipe.servings}: ${recipe.serving}`,
+        : `One serving, as written for ${recipe.servings}: ${recipe.serving}`,
     nutrition: nutritionRows(recipe.nutrition),
     allergenLine: allergens ? `Contains ${allergens}. Check the labels of what you use.` : null,
     note: note?.trim() ? note : null,

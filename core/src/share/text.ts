@@ -11,7 +11,7 @@ export interface VanishedRecipe {
 
 export type EmailItem = SharedRecipe | VanishedRecipe;
 
-const VANISHED_TITLE = 'Recipe no longer available';
+export const VANISHED_TITLE = 'Recipe no longer available';
 const RULE = '----------';
 
 function paragraphs(...blocks: (string | null | undefined)[][]): string {

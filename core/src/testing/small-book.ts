@@ -40,7 +40,10 @@ const bread = aRecipe('90-Second Bread', [almond, egg], { readyInMinutes: 5 });
 
 const recipes = [
   { ...bread, nutrition: { ...bread.nutrition, carbsG: 3.2, netCarbsG: 2 } },
-  aRecipe('Avocado Soup', [avocado, oliveOil], { categoryIds: ['soups'] }),
+  aRecipe('Avocado Soup', [avocado, oliveOil], {
+    categoryIds: ['soups'],
+    alsoCalled: ['soup for zoodles'],
+  }),
   aRecipe('Berry Sorbet', [strawberry], { categoryIds: ['desserts'] }),
   aRecipe('Broccoli Omelette', [broccoli, egg], { categoryIds: ['breakfast'] }),
   aRecipe('Caesar Salad', [chicken, egg, oliveOil]),
@@ -52,7 +55,9 @@ const recipes = [
   aRecipe('Jalapeño Poppers', [jalapeno, cheddar]),
   aRecipe('No-Bake Egg Tart', [eggWhite, almond]),
   aRecipe('Salmon with Asparagus', [salmon, asparagus, avocadoOil]),
-  aRecipe("Shepherd's Pie", [chicken, garlic, zucchini, cauliflower]),
+  aRecipe("Shepherd's Pie", [chicken, garlic, zucchini, cauliflower], {
+    standsInFor: ['pie with mashed potatoes'],
+  }),
   aRecipe('Shrimp and Avocado Salad', [shrimp, avocado]),
   aRecipe('Strawberry Cheesecake', [strawberry, cream, egg], { categoryIds: ['desserts'] }),
   aRecipe('Zucchini Noodles', [zucchini], { alsoCalled: ['zoodles'] }),
