@@ -1,7 +1,16 @@
+// Bundles the command, and compresses the built files that it will serve.
+import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { bundle } from './src/bundle';
+import { precompress } from './src/static/precompress';
 
-await bundle(
-  fileURLToPath(new URL('src/cli.ts', import.meta.url)),
-  fileURLToPath(new URL('dist/main.js', import.meta.url)),
-);
+function fromHere(path: string): string {
+  return fileURLToPath(new URL(path, import.meta.url));
+}
+
+const servedFolders = [fromHere('../catalog/dist'), fromHere('../mobile/dist')];
+
+await Promise.all([
+  bundle(fromHere('src/cli.ts'), fromHere('dist/main.js')),
+  ...servedFolders.filter((folder) => existsSync(folder)).map(precompress),
+]);

@@ -11,6 +11,7 @@ import {
 } from 'kysely';
 
 const MAX_PREPARED_STATEMENTS = 256;
+const BUSY_TIMEOUT_MS = 5000;
 
 /** Takes the write lock at once: a deferred transaction fails if a command writes meanwhile. */
 class ImmediateDriver extends SqliteDriver {
@@ -33,11 +34,25 @@ function reusingStatements(file: Sqlite.Database): SqliteDatabase {
   };
 }
 
+/** When two processes switch a new file at once, SQLite refuses one without waiting. */
+function turnOnWal(file: Sqlite.Database): void {
+  const deadline = Date.now() + BUSY_TIMEOUT_MS;
+  for (;;) {
+    try {
+      file.pragma('journal_mode = WAL');
+      return;
+    } catch (error) {
+      const isBusy = error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY';
+      if (!isBusy || Date.now() > deadline) throw error;
+    }
+  }
+}
+
 export function sqliteDialect(path: string): Dialect {
   // SQLite gives its journal files the database's permissions, so this makes all three private.
   if (path !== ':memory:') closeSync(openSync(path, 'a', 0o600));
-  const file = new Sqlite(path);
-  file.pragma('journal_mode = WAL');
+  const file = new Sqlite(path, { timeout: BUSY_TIMEOUT_MS });
+  turnOnWal(file);
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
 
