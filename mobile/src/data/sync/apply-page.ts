@@ -29,12 +29,15 @@ async function keepEarlierVersions(
     transaction,
     versions.map(({ key }) => key),
   );
-  const undismissed = versions.filter(({ key }) => stored.get(key)?.record.value !== null);
+  // One that is already here may have been dismissed.
+  const fresh = versions.filter(
+    ({ key }) => !stored.has(key) || stored.get(key)?.state === 'local',
+  );
   await putRows(
     transaction,
-    undismissed.map((record) => ({ record, state })),
+    fresh.map((record) => ({ record, state })),
   );
-  return undismissed.map(({ key }) => key);
+  return fresh.map(({ key }) => key);
 }
 
 function showsAlike(ours: SyncRecord | undefined, theirs: SyncRecord): boolean {
