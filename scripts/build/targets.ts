@@ -1,5 +1,4 @@
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { precompress } from '@keto/server/static/precompress';
 import { fromRoot, run, step, tool } from '../run';
 import { fingerprint } from './fingerprint';
 
@@ -52,17 +51,10 @@ export const TARGETS = {
   },
   server: {
     title: 'Building the server',
-    inputs: ['server/src', 'server/build.ts'],
-    outputs: ['server/dist/main.js'],
+    // It also compresses the files that it will serve.
+    inputs: ['server/src', 'server/build.ts', 'catalog/dist/catalog.json', 'mobile/dist'],
+    outputs: ['server/dist/main.js', 'catalog/dist/.compressed', 'mobile/dist/.compressed'],
     make: () => run([...tool('tsx'), 'server/build.ts']),
-  },
-  compress: {
-    title: 'Compressing the files that are served',
-    inputs: ['server/src/static', 'catalog/dist/catalog.json', 'mobile/dist'],
-    outputs: ['catalog/dist/.compressed', 'mobile/dist/.compressed'],
-    make: async () => {
-      for (const folder of ['catalog/dist', 'mobile/dist']) await precompress(fromRoot(folder));
-    },
   },
 } satisfies Record<string, Target>;
 
