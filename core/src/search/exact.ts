@@ -87,7 +87,7 @@ export function createExactMatcher(
   titleWords: readonly Phrase[],
   foods: readonly UsedFood[],
 ): ExactMatcher {
-  const wordsHolding = createScanner(titleWords, ({ text }) => text);
+  const wordsHolding = createScanner(titleWords, ({ plain }) => plain);
   const foodsHolding = createScanner(foods, ({ food }) => fold(food.name));
   const hitAt = new Array<SearchHit>(foldedTitles.length);
 

@@ -54,7 +54,7 @@ export function createForgivingMatcher(lexicon: Lexicon, recipeCount: number): F
     for (const phrase of term) {
       const { place, recipes, plain } = phrase;
       // The plain rule has already dealt with every recipe of a phrase that holds the query.
-      if (place < best || place > worst || plain?.includes(needle)) continue;
+      if (place < best || place > worst || plain.includes(needle)) continue;
       for (let next = 0, count = recipes.length; next < count; next++) {
         const position = recipes[next] as number;
         if (stages[position] !== from) continue;

@@ -1,7 +1,6 @@
-import { fold } from '../text/fold';
 import { PLACE, type Phrase } from './phrases';
 import { createSpeller, type Speller } from './spelling';
-import { stemOf, wordsOf } from './words';
+import { stemOf } from './words';
 
 /** The book's own words. Lists of phrases have the best places first. */
 export interface Lexicon {
@@ -35,20 +34,27 @@ export function createLexicon(phrases: readonly Phrase[]): Lexicon {
   const byWord = new Map<string, Phrase[]>();
   const foodPairs = new Set<string>();
 
+  // Most words come up many times, and stemming is the costliest part of the build.
+  const stems = new Map<string, string>();
+
+  function learn(word: string): Phrase[] {
+    const stem = stemOf(word);
+    const list = byStem.get(stem) ?? [];
+    stems.set(word, stem);
+    byStem.set(stem, list);
+    byWord.set(word, list);
+    return list;
+  }
+
   for (const phrase of phrases) {
-    const words = wordsOf(fold(phrase.text));
-    for (const word of words) {
-      let list = byWord.get(word);
-      if (!list) {
-        list = byStem.get(stemOf(word)) ?? [];
-        byStem.set(stemOf(word), list);
-        byWord.set(word, list);
-      }
-      list.push(phrase);
+    let before: string | undefined;
+    for (const word of phrase.words) {
+      (byWord.get(word) ?? learn(word)).push(phrase);
+      if (phrase.place !== PLACE.ingredient) continue;
+      const stem = stems.get(word);
+      if (before) foodPairs.add(`${before} ${stem}`);
+      before = stem;
     }
-    if (phrase.place !== PLACE.ingredient) continue;
-    const stems = words.map(stemOf);
-    stems.slice(1).forEach((stem, at) => foodPairs.add(`${stems[at]} ${stem}`));
   }
 
   for (const [word, list] of byWord) {

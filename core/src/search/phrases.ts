@@ -2,7 +2,7 @@ import type { RecipeOutline } from '../catalog/outline';
 import type { Category, Food } from '../catalog/schema';
 import { fold } from '../text/fold';
 import type { SearchHit } from './hits';
-import { isFiller, wordsOf } from './words';
+import { wordsOf } from './words';
 
 export interface Book {
   /** In A–Z order. */
@@ -16,18 +16,16 @@ export const PLACE = { title: 0, otherName: 1, tag: 2, ingredient: 3 } as const;
 
 /** Words that belong together, and the recipes that they describe. */
 export interface Phrase {
-  text: string;
+  words: readonly string[];
   place: (typeof PLACE)[keyof typeof PLACE];
   /** What a row says when this is why it matched. */
   why: string;
   /** Positions in the book's recipes. */
   recipes: readonly number[];
-  /** The folded text, if the plain rule searches it too. */
-  plain?: string;
-  /** For a dish's other name or what it stands in for, the number of words that are not filler. */
-  size?: number;
+  /** The folded text if the plain rule searches it too, else empty. */
+  plain: string;
   /** A food's British name or another of its names. */
-  isAlias?: true;
+  isAlias: boolean;
 }
 
 export interface UsedFood {
@@ -40,6 +38,17 @@ export interface UsedFood {
 
 export const WITH = 'With ';
 export const IN_THE_TITLE = 'In the title';
+
+export function phraseOf(
+  text: string,
+  place: Phrase['place'],
+  why: string,
+  recipes: readonly number[],
+): Phrase {
+  const folded = fold(text);
+  const plain = place === PLACE.title ? folded : '';
+  return { words: wordsOf(folded), place, why, recipes, plain, isAlias: false };
+}
 
 type KeysOf = (recipe: RecipeOutline, position: number) => readonly string[];
 
@@ -77,25 +86,20 @@ export function usedFoods(book: Book): UsedFood[] {
     .sort((a, b) => a.food.name.length - b.food.name.length);
 }
 
+const CHEESE = /cheese|paneer|halloumi|mascarpone/i;
+
 /** The broader word by which a cook may ask for a food: salmon is fish, and Cheddar is cheese. */
 function familyOf({ aisle, kind, allergens, sourceDescription }: Food): string | null {
   if (aisle === 'meat' || aisle === 'seafood') return kind;
-  if (
-    aisle === 'dairy' &&
-    kind === 'dairy' &&
-    /cheese|paneer|halloumi|mascarpone/i.test(sourceDescription)
-  )
-    return 'cheese';
+  if (kind === 'dairy' && CHEESE.test(sourceDescription)) return 'cheese';
   return aisle === 'nuts' && allergens.includes('tree-nut') ? 'nuts' : null;
 }
 
 function foodPhrases({ food, why, recipes }: UsedFood, foldedTitles: readonly string[]): Phrase[] {
   const name = withoutAsides(food.name);
-  const phrases: Phrase[] = [
-    { text: name, place: PLACE.ingredient, why, recipes, plain: fold(food.name) },
-  ];
+  const phrases = [{ ...phraseOf(name, PLACE.ingredient, why, recipes), plain: fold(food.name) }];
   const family = familyOf(food);
-  if (family) phrases.push({ text: family, place: PLACE.ingredient, why, recipes });
+  if (family) phrases.push(phraseOf(family, PLACE.ingredient, why, recipes));
 
   const otherNames = [food.british ?? [], food.aliases].flat().map(withoutAsides);
   if (otherNames.length === 0) return phrases;
@@ -103,10 +107,12 @@ function foodPhrases({ food, why, recipes }: UsedFood, foldedTitles: readonly st
   const noun = name.slice(name.lastIndexOf(' ') + 1).toLowerCase();
   const titled = recipes.filter((position) => foldedTitles[position]?.includes(noun));
   for (const text of otherNames) {
-    const whyOther = `${why} (${text})`;
-    phrases.push({ text, place: PLACE.ingredient, why: whyOther, recipes, isAlias: true });
-    if (titled.length > 0)
-      phrases.push({ text, place: PLACE.otherName, why: whyOther, recipes: titled, isAlias: true });
+    const alias = {
+      ...phraseOf(text, PLACE.ingredient, `${why} (${text})`, recipes),
+      isAlias: true,
+    };
+    phrases.push(alias);
+    if (titled.length > 0) phrases.push({ ...alias, place: PLACE.otherName, recipes: titled });
   }
   return phrases;
 }
@@ -135,19 +141,19 @@ export function phrasesOf(
     keysOf: KeysOf,
     whyOf: (text: string) => string,
   ): Phrase[] =>
-    [...positionsBy(book, keysOf)].map(([text, recipes]) => ({
-      text,
-      place,
-      why: whyOf(text),
-      recipes,
-    }));
-  // Each word of the titles is a phrase of its own, which keeps a common word's list short.
-  const titleWords = grouped(
-    PLACE.title,
-    (_, position) => foldedTitles[position]?.split(' ') ?? [],
-    () => IN_THE_TITLE,
-  );
-  const dishNames = [
+    [...positionsBy(book, keysOf)].map(([text, recipes]) =>
+      phraseOf(text, place, whyOf(text), recipes),
+    );
+  const categoryNames = new Map(dishCategories(book).map(({ id, name }) => [id, name]));
+  const ofFoods = foods.flatMap((food) => foodPhrases(food, foldedTitles));
+
+  return [
+    // Each word of the titles is a phrase of its own, which keeps a common word's list short.
+    ...grouped(
+      PLACE.title,
+      (_, position) => foldedTitles[position]?.split(' ') ?? [],
+      () => IN_THE_TITLE,
+    ),
     ...grouped(
       PLACE.otherName,
       ({ alsoCalled }) => alsoCalled,
@@ -158,21 +164,13 @@ export function phrasesOf(
       ({ standsInFor }) => standsInFor,
       (dish) => `Instead of ${dish}`,
     ),
-  ];
-  const categoryNames = new Map(dishCategories(book).map(({ id, name }) => [id, name]));
-
-  return [
-    ...titleWords.map((phrase) => ({ ...phrase, plain: phrase.text })),
-    ...dishNames.map((phrase) => ({
-      ...phrase,
-      size: wordsOf(fold(phrase.text)).filter((word) => !isFiller(word)).length,
-    })),
+    ...ofFoods.filter(({ place }) => place === PLACE.otherName),
     ...grouped(
       PLACE.tag,
       ({ categoryIds }) => categoryIds.filter((id) => categoryNames.has(id)),
       (id) => `In ${categoryNames.get(id)}`,
     ),
     ...grouped(PLACE.tag, ({ cuisine, course, meals }) => [cuisine, course, ...meals], capitalised),
-    ...foods.flatMap((food) => foodPhrases(food, foldedTitles)),
-  ].sort((a, b) => a.place - b.place);
+    ...ofFoods.filter(({ place }) => place === PLACE.ingredient),
+  ];
 }

@@ -1,5 +1,5 @@
 import type { Lexicon } from './lexicon';
-import { IN_THE_TITLE, PLACE, type Phrase } from './phrases';
+import { IN_THE_TITLE, PLACE, phraseOf, type Phrase } from './phrases';
 import { isFiller } from './words';
 
 /** One thing that a recipe must have: any of these phrases. */
@@ -49,9 +49,13 @@ export function shared(first: Term, second: Term): Term {
   const inFirst = new Set(titled(first));
   const recipes = titled(second).filter((position) => inFirst.has(position));
   const names = first.filter((phrase) => phrase.place !== PLACE.title && second.includes(phrase));
-  return recipes.length > 0
-    ? [{ text: '', place: PLACE.title, why: IN_THE_TITLE, recipes }, ...names]
-    : names;
+  return recipes.length > 0 ? [phraseOf('', PLACE.title, IN_THE_TITLE, recipes), ...names] : names;
+}
+
+/** Whether it is a dish's other name, or what it stands in for, in that many words besides filler. */
+function isDishName({ place, isAlias, words }: Phrase, size: number): boolean {
+  if (place !== PLACE.otherName || isAlias || words.length < size) return false;
+  return words.filter((word) => !isFiller(word)).length === size;
 }
 
 /** Reads a query's words as terms, or gives null if one of them means nothing in this book. */
@@ -95,7 +99,7 @@ export function readTerms(
     }
   }
   const wholeNames = (terms[0] ?? []).filter(
-    (phrase) => phrase.size === size && terms.every((term) => term.includes(phrase)),
+    (phrase) => isDishName(phrase, size) && terms.every((term) => term.includes(phrase)),
   );
   return { terms, wholeNames, correction: isCorrected ? read.join(' ') : null };
 }
