@@ -1,0 +1,1 @@
+export { AllScreen as default } from '../../screens/all/all-screen';

@@ -1,0 +1,1 @@
+export { AvoidScreen as default } from '../screens/avoid/avoid-screen';

@@ -1,0 +1,104 @@
+import type { UnitSystem } from '@keto/core/quantities/units';
+import type { Timer } from '@keto/core/timers/timer';
+import type { Database } from './database';
+import { createObservable } from './observable';
+
+/** Where the cook has got to in one recipe. */
+export interface CookingProgress {
+  servings: number;
+  /** Positions in the ingredient list. */
+  ticked: number[];
+  step: number;
+  touchedAt: number;
+}
+
+export interface NoteDraft {
+  text: string;
+  /** The note's text when the typing started. */
+  basedOn: string;
+}
+
+/** What belongs to this device alone, and never syncs. */
+export interface Preferences {
+  disclaimerAcceptedAt: string | null;
+  shakeEnabled: boolean;
+  recentSearches: string[];
+  lastRandomId: string | null;
+  /** Null until the cook chooses, when the device's region decides. */
+  units: UnitSystem | null;
+  bookmarkOrder: 'newest' | 'title';
+  catalogCheckedAt: number;
+  /** Whether "Download all photos" should go on, after a restart too. */
+  wantsAllPhotos: boolean;
+  timers: Timer[];
+  /** By recipe id. */
+  cooking: Partial<Record<string, CookingProgress>>;
+  /** By recipe id. */
+  noteDrafts: Partial<Record<string, NoteDraft>>;
+}
+
+const DEFAULTS: Preferences = {
+  disclaimerAcceptedAt: null,
+  shakeEnabled: true,
+  recentSearches: [],
+  lastRandomId: null,
+  units: null,
+  bookmarkOrder: 'newest',
+  catalogCheckedAt: 0,
+  wantsAllPhotos: false,
+  timers: [],
+  cooking: {},
+  noteDrafts: {},
+};
+
+export interface PreferenceStore {
+  get: <Name extends keyof Preferences>(name: Name) => Preferences[Name];
+  /** Takes effect at once. The promise tells whether it was also stored. */
+  set: <Name extends keyof Preferences>(name: Name, value: Preferences[Name]) => Promise<void>;
+  subscribe: (listener: () => void) => () => void;
+}
+
+/** Longer than the longest cure or marinade. After it, a recipe opens as if never cooked. */
+const PROGRESS_LIFE_MS = 5 * 24 * 60 * 60 * 1000;
+
+function withoutStaleProgress(preferences: Preferences, now: number): Preferences {
+  const fresh = Object.entries(preferences.cooking).filter(
+    ([, progress]) => progress && now - progress.touchedAt < PROGRESS_LIFE_MS,
+  );
+  return { ...preferences, cooking: Object.fromEntries(fresh) };
+}
+
+export async function loadPreferences(database: Database, now: number): Promise<PreferenceStore> {
+  const rows = await database.all<{ name: string; value: string }>('select * from preferences');
+  const stored = Object.fromEntries(
+    rows.map(({ name, value }) => [name, JSON.parse(value) as unknown]),
+  );
+  const current = createObservable(withoutStaleProgress({ ...DEFAULTS, ...stored }, now));
+  const waiting = new Map<string, Promise<void>>();
+
+  return {
+    subscribe: current.subscribe,
+    get: (name) => current.get()[name],
+    set(name, value) {
+      current.set({ ...current.get(), [name]: value });
+      // Keystrokes can outrun the disk. A write that has not begun stores the latest value anyway.
+      const write =
+        waiting.get(name) ??
+        database
+          .write((transaction) => {
+            waiting.delete(name);
+            return transaction.run(
+              'replace into preferences values (?, ?)',
+              name,
+              JSON.stringify(current.get()[name]),
+            );
+          })
+          .catch((error: unknown) => {
+            waiting.delete(name);
+            throw error;
+          });
+      waiting.set(name, write);
+      return write;
+    },
+  };
+}

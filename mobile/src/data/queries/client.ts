@@ -1,0 +1,36 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { Services } from '../services';
+
+/**
+ * Queries read SQLite, so they never wait for the network, and they are stale only when a write
+ * says so. Keys are ['catalog', …] and ['records', kind, 'all' | 'one', …].
+ */
+export function createQueryClient({
+  catalog,
+  records,
+}: Pick<Services, 'catalog' | 'records'>): QueryClient {
+  const client = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
+
+  // A first read that is still under way would otherwise answer with what it saw before the write.
+  async function refresh(filters: Parameters<QueryClient['cancelQueries']>[0]): Promise<void> {
+    await client.cancelQueries(filters);
+    await client.invalidateQueries(filters);
+  }
+
+  catalog.subscribe(() => void refresh({ queryKey: ['catalog'] }));
+  records.subscribe((changed) => {
+    const kinds = new Set<unknown>(changed.map(({ kind }) => kind));
+    const ids = new Set<unknown>(changed.map(({ id }) => id));
+    void refresh({
+      queryKey: ['records'],
+      predicate: ({ queryKey: [, kind, reach, id] }) =>
+        kinds.has(kind) && (reach === 'all' || ids.has(id)),
+    });
+  });
+  return client;
+}

@@ -1,0 +1,62 @@
+import { AVOID_NOTHING, type Avoid } from '@keto/core/catalog/avoid';
+import type { RecordKind, SettingValues } from '@keto/core/records/kinds';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { EarlierVersion, UserRecord } from '../records/store';
+import { useServices } from '../services';
+
+export function useRecords<Kind extends RecordKind>(
+  kind: Kind,
+): UseQueryResult<UserRecord<Kind>[]> {
+  const { records } = useServices();
+  return useQuery({ queryKey: ['records', kind, 'all'], queryFn: () => records.list(kind) });
+}
+
+export function useRecord<Kind extends RecordKind>(
+  kind: Kind,
+  id: string,
+): UseQueryResult<UserRecord<Kind> | null> {
+  const { records } = useServices();
+  return useQuery({ queryKey: ['records', kind, 'one', id], queryFn: () => records.get(kind, id) });
+}
+
+/** All rows share one query, and each redraws only when its own answer changes. */
+export function useIsBookmarked(recipeId: string): boolean {
+  const { records } = useServices();
+  const { data = false } = useQuery({
+    queryKey: ['records', 'bm', 'all', 'ids'],
+    queryFn: async () => new Set(await records.ids('bm')),
+    select: (ids) => ids.has(recipeId),
+  });
+  return data;
+}
+
+export function useEarlierVersions(recipeId: string): UseQueryResult<EarlierVersion[]> {
+  const { records } = useServices();
+  return useQuery({
+    queryKey: ['records', 'earlier', 'all', recipeId],
+    queryFn: () => records.earlierVersions(recipeId),
+  });
+}
+
+export function useRecipesWithEarlierVersions(): UseQueryResult<string[]> {
+  const { records } = useServices();
+  return useQuery({
+    queryKey: ['records', 'earlier', 'all', { list: 'recipes' }],
+    queryFn: () => records.recipesWithEarlierVersions(),
+  });
+}
+
+/** A setting that follows the account to every device. */
+export function useSyncedSetting<Name extends keyof SettingValues>(
+  name: Name,
+): UseQueryResult<SettingValues[Name] | null> {
+  const { records } = useServices();
+  return useQuery({
+    queryKey: ['records', 'setting', 'one', name, 'value'],
+    queryFn: () => records.setting(name),
+  });
+}
+
+export function useAvoid(): Avoid {
+  return useSyncedSetting('avoid').data ?? AVOID_NOTHING;
+}

@@ -1,0 +1,112 @@
+import { signInSchema, signUpSchema } from '@keto/core/accounts/api';
+import { useState, type ReactNode } from 'react';
+import type { OwnershipQuestion } from '../../data/account/account';
+import { showToast } from '../../platform/toast';
+import { Button } from '../../ui/button';
+import { goBack } from '../../ui/screen';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { attempt } from '../shared/attempt';
+import { Form } from '../shared/form';
+import type { CloudProps } from '../shared/with-cloud';
+import { counted } from '../shared/words';
+import { EMAIL, NEW_PASSWORD, PASSWORD } from './fields';
+import { FormScreen } from './form-screen';
+
+const CREDENTIALS = { email: true, password: true } as const;
+const SIGN_IN = signInSchema.pick(CREDENTIALS);
+const SIGN_UP = signUpSchema.pick(CREDENTIALS);
+
+function welcome(): void {
+  showToast('Signed in', 'done');
+  goBack('/settings');
+}
+
+/** Finishes a sign-in, asking first if the records on this device are another account's. */
+function useEntry(): [finish: (question: OwnershipQuestion | null) => void, sheet: ReactNode] {
+  const [question, setQuestion] = useState<OwnershipQuestion | null>(null);
+  const finish = (asked: OwnershipQuestion | null): void =>
+    asked ? setQuestion(asked) : welcome();
+  if (!question) return [finish, null];
+
+  const answer = (choice: 'bring' | 'clear' | 'cancel'): void => {
+    setQuestion(null);
+    attempt(
+      question.answer(choice).then(() => choice !== 'cancel' && welcome()),
+      'You could not be signed in',
+    );
+  };
+  const buttons = (
+    <>
+      <Button label="Add them to this account" onPress={() => answer('bring')} />
+      <Button kind="danger" label="Remove them from this device" onPress={() => answer('clear')} />
+      <Button kind="neutral" label="Cancel" onPress={() => answer('cancel')} />
+    </>
+  );
+  return [
+    finish,
+    <Sheet
+      key="question"
+      title="Whose notes are these?"
+      onClose={() => answer('cancel')}
+      footer={buttons}
+    >
+      <Text>
+        {`This device holds ${counted(question.records, 'saved item')} from ${question.previousEmail ?? 'another account'}. If you remove them, that account keeps what it has synced, and changes that were never synced are lost.`}
+      </Text>
+    </Sheet>,
+  ];
+}
+
+function SignInForm({ cloud: { account, sync } }: CloudProps): ReactNode {
+  const [finish, sheet] = useEntry();
+  const email = { ...EMAIL, defaultValue: sync.state().email ?? '' };
+  return (
+    <>
+      <Form
+        schema={SIGN_IN}
+        fields={{ email, password: PASSWORD }}
+        submitLabel="Sign in"
+        onSubmit={(form) => account.signIn(form).then(finish)}
+      />
+      <Button kind="plain" label="Forgotten your password?" href="/account/forgot-password" />
+      {sheet}
+    </>
+  );
+}
+
+function CreateAccountForm({ cloud: { account } }: CloudProps): ReactNode {
+  const [finish, sheet] = useEntry();
+  const password = { ...NEW_PASSWORD, label: PASSWORD.label };
+  return (
+    <>
+      <Form
+        schema={SIGN_UP}
+        fields={{ email: EMAIL, password }}
+        submitLabel="Create account"
+        onSubmit={(form) => account.create(form).then(finish)}
+      />
+      {sheet}
+    </>
+  );
+}
+
+export function SignInScreen(): ReactNode {
+  return (
+    <FormScreen
+      title="Welcome back"
+      intro="Your bookmarks, notes and plan will be on every device that you sign in on."
+      form={SignInForm}
+    />
+  );
+}
+
+export function CreateAccountScreen(): ReactNode {
+  return (
+    <FormScreen
+      title="Your account"
+      intro="An account keeps your bookmarks, notes and plan safe, and in step on all your devices. What is on this device comes with you."
+      form={CreateAccountForm}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { useServices } from '../../data/services';
+import { showToast } from '../../platform/toast';
+import { goBack } from '../../ui/screen';
+import { Form } from '../shared/form';
+import type { CloudProps } from '../shared/with-cloud';
+import { FormScreen } from './form-screen';
+
+const ADDRESS = z.object({ address: z.string() });
+
+function ServerForm({ cloud: { account, sync } }: CloudProps): ReactNode {
+  const { photos } = useServices();
+  return (
+    <Form
+      schema={ADDRESS}
+      fields={{
+        address: {
+          label: 'Server address',
+          inputMode: 'url',
+          placeholder: 'https://keto.example.com',
+          defaultValue: sync.state().serverUrl ?? '',
+        },
+      }}
+      submitLabel="Use this server"
+      onSubmit={async ({ address }) => {
+        await account.changeServer(address);
+        photos.retry();
+        showToast('Server set', 'done');
+        goBack('/settings');
+      }}
+    />
+  );
+}
+
+export function ServerScreen(): ReactNode {
+  return (
+    <FormScreen
+      title="Server"
+      intro="Photos, new recipes and sync come from this address. Changing it signs you out; your notes stay on this device."
+      form={ServerForm}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { INDEX_LETTERS } from '@keto/core/catalog/sort';
+import { useRef, useState, type ReactNode } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+import { tick } from '../../platform/haptics';
+import { Text } from '../../ui/text';
+import { themedStyles } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+
+const LETTER_HEIGHT = 20;
+
+/** Tap a letter, or drag along them. */
+export function LetterIndex({ onChoose }: { onChoose: (letter: string) => void }): ReactNode {
+  const styles = useStyles();
+  const strip = useRef<View>(null);
+  const span = useRef({ top: 0, height: 0 });
+  const [underFinger, setUnderFinger] = useState<string | null>(null);
+
+  function measure(): boolean {
+    strip.current?.measure((_x, _y, _width, height, _left, top) => {
+      span.current = { top, height };
+    });
+    // A touch that stays put belongs to its letter.
+    return false;
+  }
+
+  function follow({ nativeEvent }: GestureResponderEvent): void {
+    const { top, height } = span.current;
+    const letter =
+      INDEX_LETTERS[Math.floor(((nativeEvent.pageY - top) / height) * INDEX_LETTERS.length)];
+    if (letter === undefined || letter === underFinger) return;
+    setUnderFinger(letter);
+    tick();
+    onChoose(letter);
+  }
+
+  return (
+    <View style={styles.side}>
+      <View
+        ref={strip}
+        role="navigation"
+        aria-label="Letter index"
+        style={styles.strip}
+        onStartShouldSetResponderCapture={measure}
+        onMoveShouldSetResponderCapture={() => true}
+        onResponderGrant={follow}
+        onResponderMove={follow}
+        onResponderRelease={() => setUnderFinger(null)}
+        onResponderTerminate={() => setUnderFinger(null)}
+        onResponderTerminationRequest={() => false}
+      >
+        {INDEX_LETTERS.map((letter) => (
+          <Touchable
+            key={letter}
+            aria-label={letter}
+            style={styles.letter}
+            onPress={() => onChoose(letter)}
+          >
+            <Text variant="index" color="accent" selectable={false}>
+              {letter}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+      {underFinger !== null && (
+        <View style={styles.bubble}>
+          <Text variant="title" color="onAccent">
+            {underFinger}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  side: { justifyContent: 'center', marginLeft: -6 },
+  strip: {
+    flex: 1,
+    maxHeight: INDEX_LETTERS.length * LETTER_HEIGHT,
+    width: 28,
+    touchAction: 'none',
+  },
+  letter: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  bubble: {
+    position: 'absolute',
+    right: 56,
+    width: 60,
+    height: 60,
+    borderRadius: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.accent,
+  },
+}));

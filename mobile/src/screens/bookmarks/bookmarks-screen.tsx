@@ -1,0 +1,150 @@
+import { MAX_QUERY_LENGTH } from '@keto/core/search/query';
+import { MAX_EMAIL_RECIPES } from '@keto/core/share/text';
+import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Mail from 'lucide-react-native/icons/mail';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Search from 'lucide-react-native/icons/search';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useServices } from '../../data/services';
+import { showToast } from '../../platform/toast';
+import { Button, IconButton } from '../../ui/button';
+import { Chip, Choices } from '../../ui/chip';
+import { SearchField } from '../../ui/fields';
+import { Column, Row } from '../../ui/layout';
+import { Footer, Screen } from '../../ui/screen';
+import { EmptyState, Pending } from '../../ui/states';
+import { MARGIN } from '../../ui/tokens';
+import { useUndo } from '../../ui/undo';
+import { attempt } from '../shared/attempt';
+import { useEmail } from '../shared/use-email';
+import { useSetting } from '../shared/use-setting';
+import { counted } from '../shared/words';
+import { KeptList } from './kept-list';
+import { useKept, type Kept, type Shelf } from './use-kept';
+
+const SHELVES = [
+  { value: 'bookmarks', label: 'Bookmarked' },
+  { value: 'notes', label: 'Notes' },
+] as const;
+
+const NOTHING_YET = {
+  bookmarks: {
+    glyph: Bookmark,
+    message: 'No bookmarks yet — tap the bookmark icon on any recipe.',
+  },
+  notes: { glyph: NotebookPen, message: 'No notes yet — tap Note on any recipe.' },
+};
+
+export function BookmarksScreen(): ReactNode {
+  const { records } = useServices();
+  const [shelf, setShelf] = useState<Shelf>('bookmarks');
+  const [order, setOrder] = useSetting('bookmarkOrder');
+  const [query, setQuery] = useState('');
+  const [chosen, setChosen] = useState<string[] | null>(null);
+  const { all, matching, queries } = useKept(shelf, order, query);
+  const { offerUndo, undoBar } = useUndo();
+  const email = useEmail();
+  const hasAny = all !== undefined && all.length > 0;
+  const selected =
+    chosen && hasAny ? chosen.filter((id) => all.some((kept) => kept.id === id)) : null;
+
+  const remove = useCallback(
+    ({ id, title, at }: Kept) => {
+      const restore = (): void =>
+        attempt(records.write([{ kind: 'bm', id, value: {}, createdAt: at }]));
+      const removing = records
+        .write([{ kind: 'bm', id, value: null }])
+        .then(() => offerUndo(`Removed ${title}`, restore));
+      attempt(removing, 'The bookmark could not be removed');
+      return removing;
+    },
+    [records, offerUndo],
+  );
+
+  function select(id: string, isSelected: boolean): void {
+    const others = selected?.filter((other) => other !== id) ?? [];
+    if (!isSelected) setChosen(others);
+    else if (others.length < MAX_EMAIL_RECIPES) setChosen([...others, id]);
+    else showToast(`One email holds up to ${MAX_EMAIL_RECIPES} recipes`, 'error');
+  }
+
+  const empty = hasAny ? (
+    <EmptyState glyph={Search} message="No title or note here has those words.">
+      <Button kind="tinted" label="Clear search" onPress={() => setQuery('')} />
+    </EmptyState>
+  ) : (
+    <EmptyState {...NOTHING_YET[shelf]}>
+      <Button kind="tinted" label="Browse recipes" href="/" />
+    </EmptyState>
+  );
+
+  return (
+    <Screen
+      title="Bookmarks"
+      actions={
+        hasAny &&
+        !selected && (
+          <IconButton label="Select recipes to email" glyph={Mail} onPress={() => setChosen([])} />
+        )
+      }
+    >
+      <Column gap={4} style={styles.controls}>
+        {hasAny && (
+          <SearchField
+            label="Search bookmarks and notes"
+            placeholder="Titles and notes"
+            maxLength={MAX_QUERY_LENGTH}
+            value={query}
+            onChangeText={setQuery}
+          />
+        )}
+        <Row wrap spread>
+          <Choices label="Show" options={SHELVES} value={shelf} onChange={setShelf} />
+          {hasAny && (
+            <Chip
+              label="A–Z"
+              aria-label="Sort A–Z"
+              glyph={ArrowDownAZ}
+              selected={order === 'title'}
+              onPress={() => setOrder(order === 'title' ? 'newest' : 'title')}
+            />
+          )}
+        </Row>
+      </Column>
+      {all ? (
+        <KeptList
+          key={shelf}
+          items={matching}
+          shelf={shelf}
+          selected={selected}
+          empty={empty}
+          onSelect={select}
+          onRemove={remove}
+        />
+      ) : (
+        <Pending queries={queries} />
+      )}
+      {undoBar}
+      {selected && (
+        <Footer aboveTabs>
+          <Button kind="neutral" label="Done" onPress={() => setChosen(null)} />
+          <Button
+            grow
+            label={
+              selected.length > 0
+                ? `Email ${counted(selected.length, 'recipe')}`
+                : `Tick up to ${MAX_EMAIL_RECIPES}`
+            }
+            glyph={Mail}
+            disabled={selected.length === 0}
+            onPress={() => email(selected)}
+          />
+        </Footer>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { paddingHorizontal: MARGIN, paddingBottom: 4 } });

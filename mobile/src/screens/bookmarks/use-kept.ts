@@ -1,0 +1,67 @@
+import type { RecipeOutline } from '@keto/core/catalog/outline';
+import { byTitle } from '@keto/core/catalog/sort';
+import { bookmarkMatcher } from '@keto/core/search/bookmark-matcher';
+import { VANISHED_TITLE } from '@keto/core/share/text';
+import { useMemo } from 'react';
+import type { Preferences } from '../../data/preferences';
+import { useOutlines } from '../../data/queries/catalog';
+import { useRecipesWithEarlierVersions, useRecords } from '../../data/queries/records';
+
+export type Shelf = 'bookmarks' | 'notes';
+
+/** A recipe that the cook has bookmarked or written on. */
+export interface Kept {
+  id: string;
+  title: string;
+  titleSort: string;
+  /** Missing when the catalogue no longer has it. */
+  recipe: RecipeOutline | undefined;
+  note: string | undefined;
+  /** When it was bookmarked, or when its note last changed. */
+  at: string;
+}
+
+interface Shelved {
+  /** Undefined until it is read. */
+  all: Kept[] | undefined;
+  matching: Kept[];
+  queries: { error: Error | null; refetch: () => Promise<unknown> }[];
+}
+
+export function useKept(shelf: Shelf, order: Preferences['bookmarkOrder'], query: string): Shelved {
+  const outlines = useOutlines();
+  const bookmarks = useRecords('bm');
+  const notes = useRecords('note');
+  const earlier = useRecipesWithEarlierVersions();
+  const recipes = useMemo(
+    () => outlines.data && new Map(outlines.data.map((recipe) => [recipe.id, recipe])),
+    [outlines.data],
+  );
+
+  const all = useMemo(() => {
+    if (!recipes || !bookmarks.data || !notes.data || !earlier.data) return undefined;
+    const texts = new Map(notes.data.map(({ id, value }) => [id, value.text]));
+    const dated =
+      shelf === 'bookmarks'
+        ? bookmarks.data.map(({ id, createdAt }) => ({ id, at: createdAt }))
+        : [
+            ...notes.data.map(({ id, updatedAt }) => ({ id, at: updatedAt })),
+            ...earlier.data.filter((id) => !texts.has(id)).map((id) => ({ id, at: '' })),
+          ];
+    const kept = dated.map(({ id, at }): Kept => {
+      const recipe = recipes.get(id);
+      const { title = VANISHED_TITLE, titleSort = VANISHED_TITLE } = recipe ?? {};
+      return { id, at, recipe, title, titleSort, note: texts.get(id) };
+    });
+    return kept.sort(
+      order === 'title' ? byTitle : (a, b) => Number(a.at < b.at) - Number(a.at > b.at),
+    );
+  }, [recipes, bookmarks.data, notes.data, earlier.data, shelf, order]);
+
+  const matching = useMemo(() => {
+    const matches = bookmarkMatcher(query);
+    return all?.filter(({ title, note }) => matches(title, note)) ?? [];
+  }, [all, query]);
+
+  return { all, matching, queries: [outlines, bookmarks, notes, earlier] };
+}

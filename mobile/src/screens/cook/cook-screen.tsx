@@ -1,0 +1,100 @@
+import { formatServings } from '@keto/core/quantities/scaled-recipe';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { showToast } from '../../platform/toast';
+import { Button, IconButton } from '../../ui/button';
+import { Card, Row } from '../../ui/layout';
+import { Body, Footer, goBack, Screen } from '../../ui/screen';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { themedStyles } from '../../ui/theme';
+import { MARGIN } from '../../ui/tokens';
+import { IngredientList } from '../shared/ingredient-list';
+import { NoteCard } from '../shared/note-card';
+import { ScalingNote } from '../shared/scaling-note';
+import { useCooking } from '../shared/use-cooking';
+import { useScreenOn } from '../shared/use-screen-on';
+import { WithRecipe, type RecipeProps } from '../shared/with-recipe';
+import { StepText } from '../timers/step-text';
+import { TimerCards } from '../timers/timer-cards';
+
+function CookMode({ recipe, foods }: RecipeProps): ReactNode {
+  const styles = useStyles();
+  const { step, servings, update } = useCooking(recipe);
+  const [showsIngredients, setShowsIngredients] = useState(false);
+  useScreenOn(true);
+  const positions = recipe.stepIngredients[step] ?? [];
+  const leave = (): void => goBack(`/recipe/${recipe.id}`);
+
+  function finish(): void {
+    update({ step: 0, ticked: [] });
+    showToast('Enjoy your meal', 'done');
+    leave();
+  }
+
+  return (
+    <Screen
+      title={`Step ${step + 1} of ${recipe.steps.length}`}
+      leading={<IconButton label="Leave cook mode" glyph={X} onPress={leave} />}
+      actions={
+        <IconButton
+          label="All ingredients"
+          glyph={ListChecks}
+          onPress={() => setShowsIngredients(true)}
+        />
+      }
+    >
+      <Row gap={4} aria-hidden style={styles.progress}>
+        {recipe.steps.map((_, index) => (
+          <View key={index} style={[styles.segment, index <= step && styles.reached]} />
+        ))}
+      </Row>
+      <Body key={step} contentContainerStyle={styles.body}>
+        <Text variant="small" color="muted">{`${recipe.title} · ${formatServings(servings)}`}</Text>
+        <StepText recipe={recipe} step={step} variant="step" />
+        <TimerCards />
+        {positions.length > 0 && (
+          <Card>
+            <IngredientList recipe={recipe} foods={foods} positions={positions} />
+          </Card>
+        )}
+        {step === 0 && <ScalingNote recipe={recipe} />}
+        {step === 0 && <NoteCard recipeId={recipe.id} />}
+      </Body>
+      <Footer>
+        <Button
+          kind="neutral"
+          label="Back"
+          aria-label="Back a step"
+          disabled={step === 0}
+          style={styles.half}
+          onPress={() => update({ step: step - 1 })}
+        />
+        {step + 1 < recipe.steps.length ? (
+          <Button label="Next" style={styles.half} onPress={() => update({ step: step + 1 })} />
+        ) : (
+          <Button label="Finish" style={styles.half} onPress={finish} />
+        )}
+      </Footer>
+      {showsIngredients && (
+        <Sheet title="Ingredients" onClose={() => setShowsIngredients(false)}>
+          <IngredientList recipe={recipe} foods={foods} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
+
+export function CookScreen(): ReactNode {
+  return <WithRecipe screen={CookMode} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  progress: { paddingHorizontal: MARGIN, paddingBottom: 10 },
+  segment: { flex: 1, height: 4, borderRadius: 2, backgroundColor: colors.line },
+  reached: { backgroundColor: colors.accent },
+  body: { gap: 16 },
+  half: { flex: 1, minHeight: 56 },
+}));

@@ -1,0 +1,58 @@
+import { capNote } from '@keto/core/notes/limit';
+import { useState } from 'react';
+import type { NoteDraft } from '../../data/preferences';
+import { useServices } from '../../data/services';
+
+interface Drafting {
+  text: string;
+  isChanged: boolean;
+  /** The text came from a draft that an earlier visit left. */
+  wasRestored: boolean;
+  /** The draft could not be stored, so the text would not outlive the app. */
+  isAtRisk: boolean;
+  type: (text: string) => void;
+  /** Saves the draft, or `text` if given. Empty text deletes the note. */
+  save: (text?: string) => Promise<'saved' | 'deleted'>;
+  discard: () => void;
+}
+
+/** The text being typed. Each change is stored, so that it survives the app being killed. */
+export function useNoteDraft(recipeId: string, saved: string): Drafting {
+  const { preferences, records } = useServices();
+  const stored = (): NoteDraft | undefined => preferences.get('noteDrafts')[recipeId];
+  const [draft, setDraft] = useState(stored);
+  const [wasRestored] = useState(draft !== undefined);
+  const [isAtRisk, setIsAtRisk] = useState(false);
+
+  function store(next: NoteDraft | undefined): void {
+    preferences.set('noteDrafts', { ...preferences.get('noteDrafts'), [recipeId]: next }).then(
+      () => setIsAtRisk(false),
+      () => setIsAtRisk(true),
+    );
+  }
+
+  return {
+    text: draft?.text ?? saved,
+    isChanged: draft !== undefined && draft.text !== saved,
+    wasRestored,
+    isAtRisk,
+    type(typed) {
+      const text = capNote(typed);
+      const next = text === saved ? undefined : { text, basedOn: draft?.basedOn ?? saved };
+      setDraft(next);
+      store(next);
+    },
+    async save(given) {
+      // The store has the last keystroke even when Save is tapped before the screen has redrawn.
+      const latest = stored() ?? { text: saved, basedOn: saved };
+      const text = given ?? latest.text;
+      const isEmpty = text.trim() === '';
+      await records.write([
+        { kind: 'note', id: recipeId, value: isEmpty ? null : { text }, basedOn: latest.basedOn },
+      ]);
+      store(undefined);
+      return isEmpty ? 'deleted' : 'saved';
+    },
+    discard: () => store(undefined),
+  };
+}

@@ -1,0 +1,66 @@
+import { isVegetarian } from '@keto/core/catalog/avoid';
+import type { Recipe } from '@keto/core/catalog/schema';
+import { ALLERGEN_NAMES, type Caution } from '@keto/core/catalog/vocabulary';
+import { formatMinutes } from '@keto/core/timers/duration';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Column, Section } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import type { RecipeProps } from '../shared/with-recipe';
+import { counted, listed } from '../shared/words';
+
+const UNDERCOOKED: Record<Caution, string> = {
+  'raw-egg': 'The egg is raw or barely cooked, so use pasteurised eggs.',
+  'runny-egg': 'The egg is left runny.',
+  'raw-fish': 'The fish is not cooked through, so buy it sold for eating raw.',
+};
+const AT_RISK = 'That is a risk for young children, and for anyone pregnant, elderly or unwell.';
+
+function storage({ fridgeDays, freezes, advice }: Recipe['keeps']): string {
+  const fridge =
+    fridgeDays === 0 ? 'Best eaten at once' : `Keeps for ${counted(fridgeDays, 'day')}`;
+  return `${fridge}${freezes ? ', and freezes well' : ''}. ${advice}`;
+}
+
+function Fact({ label, children }: { label: string; children: string }): ReactNode {
+  return (
+    <View accessible>
+      <Text variant="label" color="accent">
+        {label}
+      </Text>
+      <Text>{children}</Text>
+    </View>
+  );
+}
+
+export function GoodToKnow({ recipe, foods }: RecipeProps): ReactNode {
+  const allergens = listed(recipe.allergens.map((allergen) => ALLERGEN_NAMES[allergen]));
+  const rennetCheeses = new Set(
+    recipe.ingredients.flatMap(({ foodId }) => {
+      const food = foods.get(foodId);
+      return food?.rennet ? food.name : [];
+    }),
+  );
+  return (
+    <Section title="Good to know">
+      <Column>
+        <Fact label="Time">{`${formatMinutes(recipe.handsOnMinutes)} hands-on, ${formatMinutes(recipe.readyInMinutes)} in all.`}</Fact>
+        {recipe.pan !== undefined && <Fact label="Pan">{recipe.pan}</Fact>}
+        <Fact label="Storage">{storage(recipe.keeps)}</Fact>
+        <Fact label="Allergens">
+          {`${allergens === '' ? 'Its ingredients usually have none of the 14 major allergens' : `Contains ${allergens}`}. Brands differ, so check the labels.`}
+        </Fact>
+        {recipe.caution && (
+          <Fact label="Take care">{`${UNDERCOOKED[recipe.caution]} ${AT_RISK}`}</Fact>
+        )}
+        {isVegetarian(recipe) && (
+          <Fact label="Vegetarian">
+            {rennetCheeses.size > 0
+              ? `Yes, if you choose ${listed([...rennetCheeses])} made without animal rennet.`
+              : 'Yes.'}
+          </Fact>
+        )}
+      </Column>
+    </Section>
+  );
+}

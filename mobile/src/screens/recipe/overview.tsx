@@ -1,0 +1,89 @@
+import { outlineOf } from '@keto/core/catalog/outline';
+import type { Recipe } from '@keto/core/catalog/schema';
+import { ALLERGEN_NAMES } from '@keto/core/catalog/vocabulary';
+import { formatMinutes } from '@keto/core/timers/duration';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useCategories } from '../../data/queries/catalog';
+import { Column, Row } from '../../ui/layout';
+import { Notice } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { themedStyles } from '../../ui/theme';
+import { RADIUS } from '../../ui/tokens';
+import { useAvoided } from '../shared/use-avoided';
+import { listed } from '../shared/words';
+
+function Figure({
+  value,
+  label,
+  isMain,
+}: {
+  value: string;
+  label: string;
+  isMain?: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View accessible style={[styles.figure, isMain && styles.main]}>
+      <Text variant="figure" color={isMain ? 'accent' : 'text'}>
+        {value}
+      </Text>
+      <Text variant="small" color={isMain ? 'accent' : 'muted'}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** The title and what a cook decides by: time, servings, allergens and a serving's figures. */
+export function Overview({ recipe }: { recipe: Recipe }): ReactNode {
+  const styles = useStyles();
+  const { data: categories = [] } = useCategories();
+  const warning = useAvoided()(outlineOf(recipe));
+  const { netCarbsG, kcal, fatG, proteinG } = recipe.nutrition;
+  const categoryNames = recipe.categoryIds.flatMap(
+    (id) => categories.find((category) => category.id === id)?.name ?? [],
+  );
+  const facts = [formatMinutes(recipe.readyInMinutes), `Serves ${recipe.servings}`];
+  if (recipe.allergens.length > 0)
+    facts.push(`Contains ${listed(recipe.allergens.map((allergen) => ALLERGEN_NAMES[allergen]))}`);
+  return (
+    <Column gap={10}>
+      <Column gap={4}>
+        <Text variant="label" color="accent">
+          {categoryNames.join(' · ')}
+        </Text>
+        <Text variant="title" level={1}>
+          {recipe.title}
+        </Text>
+        <Text variant="small" color="muted">
+          {facts.join(' · ')}
+        </Text>
+      </Column>
+      <Text>{recipe.summary}</Text>
+      {warning !== undefined && <Notice tone="warning">{`${warning}, which you avoid.`}</Notice>}
+      <Row wrap role="group" aria-label="In one serving" style={styles.figures}>
+        <Figure isMain value={`${netCarbsG} g`} label="net carbs" />
+        <Figure value={String(kcal)} label="kcal" />
+        <Figure value={`${Math.round(fatG)} g`} label="fat" />
+        <Figure value={`${Math.round(proteinG)} g`} label="protein" />
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  figures: { rowGap: 8, columnGap: 6 },
+  figure: {
+    flexGrow: 1,
+    minWidth: '21%',
+    alignItems: 'center',
+    paddingVertical: 8,
+    paddingHorizontal: 4,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  main: { backgroundColor: colors.accentTint, borderColor: colors.accentTint },
+}));

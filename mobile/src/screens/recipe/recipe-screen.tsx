@@ -1,0 +1,132 @@
+import { SHORT_DISCLAIMER } from '@keto/core/text/disclaimer';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../ui/button';
+import { Column, Divider, Fill, Pair, Row, useIsWide } from '../../ui/layout';
+import { usePageTitle } from '../../ui/page-title';
+import { BackButton, Footer } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { themedStyles } from '../../ui/theme';
+import { MARGIN, PAGE_WIDTH } from '../../ui/tokens';
+import { NoteCard } from '../shared/note-card';
+import { Photo } from '../shared/photo';
+import { useCooking } from '../shared/use-cooking';
+import { WithRecipe, type RecipeProps } from '../shared/with-recipe';
+import { Actions } from './actions';
+import { CarbSources } from './carb-sources';
+import { GoodToKnow } from './good-to-know';
+import { Ingredients, Method } from './instructions';
+import { NutritionTable } from './nutrition-table';
+import { Overview } from './overview';
+import { ShareButton } from './share-button';
+
+const BAR_HEIGHT = 56;
+
+function RecipePage({ recipe, foods }: RecipeProps): ReactNode {
+  const styles = useStyles();
+  const wide = useIsWide();
+  const { width, height } = useWindowDimensions();
+  const { top, left, right } = useSafeAreaInsets();
+  const { step } = useCooking(recipe);
+  const [isPastPicture, setIsPastPicture] = useState(false);
+  usePageTitle(recipe.title);
+
+  const pictureHeight = Math.min(width * 0.75 + top, height * 0.5);
+  const hasBar = wide || isPastPicture;
+  const photo = (
+    <Photo
+      picture={recipe}
+      size="full"
+      label={recipe.title}
+      style={wide ? styles.framed : { height: pictureHeight }}
+    />
+  );
+  const overview = (
+    <Column gap={14}>
+      <Overview recipe={recipe} />
+      <Actions recipe={recipe} />
+    </Column>
+  );
+
+  return (
+    <View role="main" style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
+      <Row
+        style={[
+          styles.bar,
+          { paddingTop: top, height: top + BAR_HEIGHT, left, right },
+          hasBar && styles.solidBar,
+        ]}
+      >
+        <BackButton floating />
+        <Fill style={styles.passThrough}>
+          {isPastPicture && (
+            <Text variant="strong" numberOfLines={1} aria-hidden>
+              {recipe.title}
+            </Text>
+          )}
+        </Fill>
+        <ShareButton recipe={recipe} foods={foods} />
+      </Row>
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setIsPastPicture(nativeEvent.contentOffset.y > pictureHeight - top - BAR_HEIGHT - 20)
+        }
+      >
+        {!wide && photo}
+        <View style={[styles.page, wide ? { paddingTop: top + BAR_HEIGHT } : styles.overPicture]}>
+          {wide ? <Pair first={photo} second={overview} /> : overview}
+          <Divider />
+          <NoteCard recipeId={recipe.id} />
+          <Pair
+            first={<Ingredients recipe={recipe} foods={foods} />}
+            second={<Method recipe={recipe} />}
+          />
+          <Pair
+            first={<NutritionTable recipe={recipe} />}
+            second={
+              <>
+                <CarbSources recipe={recipe} foods={foods} />
+                <GoodToKnow recipe={recipe} foods={foods} />
+              </>
+            }
+          />
+          <Text variant="small" color="muted">
+            {SHORT_DISCLAIMER}
+          </Text>
+        </View>
+      </ScrollView>
+      <Footer>
+        <Button
+          grow
+          label={step > 0 ? `Continue at step ${step + 1}` : 'Start cooking'}
+          glyph={ChefHat}
+          href={`/cook/${recipe.id}`}
+        />
+      </Footer>
+    </View>
+  );
+}
+
+export function RecipeScreen(): ReactNode {
+  return <WithRecipe screen={RecipePage} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  bar: { position: 'absolute', zIndex: 1, paddingHorizontal: 12, pointerEvents: 'box-none' },
+  solidBar: { backgroundColor: colors.background, pointerEvents: 'auto' },
+  passThrough: { pointerEvents: 'none' },
+  framed: { aspectRatio: 4 / 3, borderRadius: 22 },
+  page: {
+    width: '100%',
+    maxWidth: PAGE_WIDTH,
+    alignSelf: 'center',
+    padding: MARGIN,
+    gap: 20,
+    backgroundColor: colors.background,
+  },
+  overPicture: { marginTop: -22, borderTopLeftRadius: 22, borderTopRightRadius: 22 },
+}));

@@ -1,0 +1,162 @@
+import { hasFilters, type SearchFilters } from '@keto/core/search/filters';
+import type { SearchScope } from '@keto/core/search/hits';
+import { isSearchable, MAX_QUERY_LENGTH } from '@keto/core/search/query';
+import { withRecentSearch } from '@keto/core/search/recent';
+import Search from 'lucide-react-native/icons/search';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useServices } from '../../data/services';
+import { Button } from '../../ui/button';
+import { Chip, Choices } from '../../ui/chip';
+import { SearchField } from '../../ui/fields';
+import { Column, Row } from '../../ui/layout';
+import { Body, Screen } from '../../ui/screen';
+import { EmptyState, Pending } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { MARGIN } from '../../ui/tokens';
+import { attempt } from '../shared/attempt';
+import { RecipeList, type ListEntry } from '../shared/recipe-list';
+import { counted } from '../shared/words';
+import { ActiveFilters } from './active-filters';
+import { FilterSheet } from './filter-sheet';
+import { Ideas, RecentSearches } from './starting-points';
+import { useSearch, useSettled } from './use-search';
+
+const SCOPES = [
+  { value: 'title', label: 'Title' },
+  { value: 'ingredient', label: 'Ingredient' },
+  { value: 'all', label: 'All' },
+] as const;
+
+export function SearchScreen(): ReactNode {
+  const { preferences } = useServices();
+  const [typed, setTyped] = useState('');
+  const [query, settle] = useSettled(typed);
+  const [scope, setScope] = useState<SearchScope>('all');
+  const [filters, setFilters] = useState<SearchFilters>({});
+  const [isFiltering, setIsFiltering] = useState(false);
+  const { result, queries } = useSearch({ query, scope, filters });
+  const count = result ? result.exact.length + result.forgiving.length : undefined;
+  const entries = useMemo((): ListEntry[] => {
+    const { exact = [], forgiving = [] } = result ?? {};
+    return forgiving.length > 0 ? [...exact, 'Close matches', ...forgiving] : exact;
+  }, [result]);
+
+  /** A search is worth remembering once the cook submits it, opens a result or leaves the field. */
+  const remember = useCallback(
+    (text: string) => {
+      if (isSearchable(text))
+        attempt(
+          preferences.set(
+            'recentSearches',
+            withRecentSearch(preferences.get('recentSearches'), text),
+          ),
+        );
+    },
+    [preferences],
+  );
+  const rememberShown = useCallback(() => remember(query), [remember, query]);
+
+  function searchFor(text: string): void {
+    setTyped(text);
+    settle(text);
+  }
+
+  function submit(text: string): void {
+    searchFor(text);
+    remember(text);
+  }
+
+  function clearFilters(): void {
+    setFilters({});
+    setScope('all');
+    if (result && result.queryFilters.length > 0) searchFor(result.remainingQuery);
+  }
+
+  function results(): ReactNode {
+    if (result === undefined) return <Pending queries={queries} />;
+    if (result === null)
+      return (
+        <Body contentContainerStyle={styles.idle}>
+          <RecentSearches onChoose={submit} />
+          <Ideas onFilters={setFilters} />
+        </Body>
+      );
+    if (entries.length === 0) {
+      const isNarrowed = hasFilters(filters) || scope !== 'all' || result.queryFilters.length > 0;
+      return (
+        <EmptyState
+          glyph={Search}
+          title="No recipes found"
+          message={
+            isNarrowed
+              ? 'Try clearing the filter, or use fewer words.'
+              : 'Try fewer words, or another name for the dish.'
+          }
+        >
+          {isNarrowed && <Button kind="tinted" label="Clear filters" onPress={clearFilters} />}
+        </EmptyState>
+      );
+    }
+    const summary = (
+      <Column gap={8} style={styles.margins}>
+        {!isSearchable(query) && <RecentSearches onChoose={submit} />}
+        <Text variant="small" color="muted" aria-live="polite">
+          {result.correction === null
+            ? counted(count ?? 0, 'recipe')
+            : `Showing results for “${result.correction}”`}
+        </Text>
+      </Column>
+    );
+    // A new search starts at the top.
+    return (
+      <RecipeList
+        key={JSON.stringify([query, scope, filters])}
+        entries={entries}
+        header={summary}
+        onOpen={rememberShown}
+      />
+    );
+  }
+
+  return (
+    <Screen title="Search">
+      <Column gap={2} style={styles.margins}>
+        <SearchField
+          label="Search recipes"
+          placeholder="Dish or ingredient"
+          maxLength={MAX_QUERY_LENGTH}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={() => submit(typed)}
+          onBlur={() => count !== 0 && rememberShown()}
+        />
+        <Row wrap spread>
+          <Choices label="Search in" options={SCOPES} value={scope} onChange={setScope} />
+          <Chip label="Filters" glyph={SlidersHorizontal} onPress={() => setIsFiltering(true)} />
+        </Row>
+        <ActiveFilters
+          filters={filters}
+          fromQuery={result?.queryFilters ?? []}
+          onFilters={setFilters}
+          onQuery={searchFor}
+        />
+      </Column>
+      {results()}
+      {isFiltering && (
+        <FilterSheet
+          filters={filters}
+          count={count}
+          onChange={setFilters}
+          onClose={() => setIsFiltering(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  margins: { paddingHorizontal: MARGIN, paddingBottom: 4 },
+  idle: { paddingTop: 12 },
+});

@@ -1,0 +1,46 @@
+import { hasFilters } from '@keto/core/search/filters';
+import { isSearchable } from '@keto/core/search/query';
+import { createSearch, type SearchRequest, type SearchResult } from '@keto/core/search/search';
+import { useEffect, useMemo, useState } from 'react';
+import { useCategories, useFoods, useOutlines } from '../../data/queries/catalog';
+
+const DEBOUNCE_MS = 250;
+
+/** The typed text once typing has stopped, and a way to skip the wait. */
+export function useSettled(typed: string): [settled: string, settleNow: (text: string) => void] {
+  const [settled, setSettled] = useState(typed);
+  useEffect(() => {
+    const timeout = setTimeout(() => setSettled(typed), DEBOUNCE_MS);
+    return () => clearTimeout(timeout);
+  }, [typed]);
+  return [settled, setSettled];
+}
+
+interface Searching {
+  /** Null with neither a query nor a filter; undefined until the book is read. */
+  result: SearchResult | null | undefined;
+  queries: { error: Error | null; refetch: () => Promise<unknown> }[];
+}
+
+export function useSearch({ query, scope, filters }: Required<SearchRequest>): Searching {
+  const outlines = useOutlines();
+  const foods = useFoods();
+  const categories = useCategories();
+  const search = useMemo(
+    () =>
+      outlines.data &&
+      foods.data &&
+      categories.data &&
+      createSearch({
+        recipes: outlines.data,
+        foods: [...foods.data.values()],
+        categories: categories.data,
+      }),
+    [outlines.data, foods.data, categories.data],
+  );
+  const result = useMemo(
+    () => (isSearchable(query) || hasFilters(filters) ? search?.({ query, scope, filters }) : null),
+    [search, query, scope, filters],
+  );
+  return { result, queries: [outlines, foods, categories] };
+}

@@ -1,0 +1,67 @@
+import { useFocusEffect } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import Pause from 'lucide-react-native/icons/pause';
+import { useCallback, useSyncExternalStore, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useServices } from '../../data/services';
+import { Button } from '../../ui/button';
+import { Card, Row } from '../../ui/layout';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Notice } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { attempt } from '../shared/attempt';
+import { counted } from '../shared/words';
+
+const START_LABELS = {
+  idle: 'Download all photos',
+  paused: 'Resume download',
+  failed: 'Try again',
+};
+const FAILURE = 'The stored photos could not be reached';
+
+export function PhotoDownloadCard(): ReactNode {
+  const { photoDownload, photos } = useServices();
+  const { phase, stored, total, bytes } = useSyncExternalStore(
+    photoDownload.subscribe,
+    photoDownload.get,
+  );
+  useFocusEffect(useCallback(() => attempt(photoDownload.survey(), FAILURE), [photoDownload]));
+  const progress = `${stored} of ${total} photos stored`;
+  return (
+    <Card style={styles.card}>
+      <Row wrap spread>
+        <Text>{progress}</Text>
+        <Text color="muted">{`${(bytes / 1e6).toFixed(1)} MB used`}</Text>
+      </Row>
+      <ProgressBar label={progress} value={stored} max={total} />
+      {phase === 'failed' && (
+        <Notice tone="error">{`${counted(total - stored, 'photo')} could not be downloaded. Check your connection and free space; the app also tries again by itself.`}</Notice>
+      )}
+      {phase === 'running' && (
+        <Button
+          kind="tinted"
+          label="Pause"
+          glyph={Pause}
+          onPress={() => attempt(photoDownload.pause(), FAILURE)}
+        />
+      )}
+      {phase !== 'running' && (stored < total || total === 0) && (
+        <Button
+          kind="tinted"
+          label={START_LABELS[phase]}
+          glyph={Download}
+          onPress={() => attempt(photoDownload.start().then(photos.retry), FAILURE)}
+        />
+      )}
+      {phase !== 'running' && bytes > 0 && (
+        <Button
+          kind="plain"
+          label="Remove stored photos"
+          onPress={() => attempt(photoDownload.removeAll(), FAILURE)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 10, paddingVertical: 14 } });

@@ -1,0 +1,94 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Info from 'lucide-react-native/icons/info';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { useState, type ReactNode } from 'react';
+import { useFoods } from '../../data/queries/catalog';
+import { useAvoid } from '../../data/queries/records';
+import { requestShakePermission } from '../../platform/shake';
+import { showToast } from '../../platform/toast';
+import { Card, Row, Section } from '../../ui/layout';
+import { ActionRow, SwitchRow } from '../../ui/rows';
+import { Body, Screen } from '../../ui/screen';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { describeAvoid } from '../avoid/describe-avoid';
+import { DisclaimerText } from '../disclaimer/disclaimer-screen';
+import { attempt } from '../shared/attempt';
+import { UnitsChoice } from '../shared/units-choice';
+import { useSetting } from '../shared/use-setting';
+import { WithCloud } from '../shared/with-cloud';
+import { AccountRows } from './account-rows';
+import { PhotoDownloadCard } from './photo-download';
+import { SyncStatus } from './sync-status';
+import { YourData } from './your-data';
+
+function CookingSettings(): ReactNode {
+  const [shakeEnabled, setShakeEnabled] = useSetting('shakeEnabled');
+  const avoided = describeAvoid(useAvoid(), useFoods().data);
+
+  async function switchShake(isOn: boolean): Promise<void> {
+    setShakeEnabled(isOn);
+    if (isOn && !(await requestShakePermission()))
+      showToast('Allow motion access for shaking to work', 'error');
+  }
+
+  return (
+    <Card>
+      <Row wrap spread>
+        <Text>Measures</Text>
+        <UnitsChoice />
+      </Row>
+      <SwitchRow
+        label="Shake to randomise"
+        detail="Shake the device for a random recipe"
+        checked={shakeEnabled}
+        onChange={(isOn) => attempt(switchShake(isOn))}
+      />
+      <ActionRow label="Foods to avoid" detail={avoided} glyph={Ban} href="/avoid" />
+    </Card>
+  );
+}
+
+export function SettingsScreen(): ReactNode {
+  const [showsDisclaimer, setShowsDisclaimer] = useState(false);
+  return (
+    <Screen title="Settings">
+      <Body>
+        <Section title="Sync">
+          <WithCloud part={SyncStatus} />
+          <WithCloud part={AccountRows} />
+        </Section>
+        <Section title="Cooking">
+          <CookingSettings />
+        </Section>
+        <Section
+          title="Photos"
+          caption="Recipes always work offline. A photo is stored when you first see it."
+        >
+          <PhotoDownloadCard />
+        </Section>
+        <Section title="Your data">
+          <WithCloud part={YourData} />
+        </Section>
+        <Card>
+          <ActionRow
+            label="Disclaimer"
+            glyph={Stethoscope}
+            onPress={() => setShowsDisclaimer(true)}
+          />
+          <ActionRow
+            label="About"
+            detail="How the recipes, figures and pictures are made"
+            glyph={Info}
+            href="/about"
+          />
+        </Card>
+      </Body>
+      {showsDisclaimer && (
+        <Sheet title="Disclaimer" onClose={() => setShowsDisclaimer(false)}>
+          <DisclaimerText />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

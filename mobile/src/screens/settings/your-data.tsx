@@ -1,0 +1,88 @@
+import { MAX_IMPORT_BYTES } from '@keto/core/records/export-file';
+import { useMutation } from '@tanstack/react-query';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useSyncState } from '../../data/queries/cloud';
+import { useServices } from '../../data/services';
+import type { ImportSummary } from '../../data/transfer/import';
+import { pickTextFile, saveTextFile } from '../../platform/files';
+import { showToast } from '../../platform/toast';
+import { Card } from '../../ui/layout';
+import { ActionRow } from '../../ui/rows';
+import { Confirm } from '../../ui/sheet';
+import { Notice } from '../../ui/states';
+import { attempt } from '../shared/attempt';
+import type { CloudProps } from '../shared/with-cloud';
+import { counted } from '../shared/words';
+
+function describeImport({ added, keptAsEarlier, unchanged }: ImportSummary): string {
+  const differing =
+    keptAsEarlier > 0
+      ? ` ${counted(keptAsEarlier, 'differing note')} kept as an earlier version, in the note editor.`
+      : '';
+  return `Imported: ${counted(added, 'item')} added, ${unchanged} already here.${differing}`;
+}
+
+export function YourData({ cloud }: CloudProps): ReactNode {
+  const { records, preferences } = useServices();
+  const { enabled } = useSyncState(cloud);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const importing = useMutation({
+    async mutationFn() {
+      const text = await pickTextFile(MAX_IMPORT_BYTES);
+      return text === null ? null : cloud.importRecords(text);
+    },
+  });
+
+  async function exportAll(): Promise<void> {
+    const { name, text } = await cloud.exportRecords();
+    await saveTextFile(name, text);
+  }
+
+  async function deleteAll(): Promise<void> {
+    setIsConfirming(false);
+    importing.reset();
+    await records.deleteAll();
+    await preferences.set('noteDrafts', {});
+    showToast('Notes and bookmarks deleted', 'done');
+  }
+
+  return (
+    <>
+      <Card>
+        <ActionRow
+          label="Export"
+          detail="Notes, bookmarks, plan and list, as one file"
+          glyph={FileUp}
+          onPress={() => attempt(exportAll(), 'The export failed')}
+        />
+        <ActionRow
+          label="Import"
+          detail="Adds what is missing, and deletes nothing"
+          glyph={FileDown}
+          onPress={() => importing.mutate()}
+        />
+        <ActionRow
+          danger
+          label="Delete all my notes and bookmarks"
+          glyph={Trash}
+          onPress={() => setIsConfirming(true)}
+        />
+      </Card>
+      {importing.error && <Notice tone="error">{importing.error.message}</Notice>}
+      {importing.data && <Notice>{describeImport(importing.data)}</Notice>}
+      {isConfirming && (
+        <Confirm
+          title="Delete all?"
+          message={`This deletes your notes and their earlier versions, your bookmarks, your plan and your shopping list, ${enabled ? 'on every device that you sync' : 'on this device only'}. Your targets and foods to avoid stay. Only an export made beforehand can bring them back.`}
+          confirmLabel="Delete all"
+          onConfirm={() => attempt(deleteAll(), 'Nothing was deleted')}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,10 @@
+import { showToast } from '../../platform/toast';
+
+export function messageOf(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
+/** Lets a command run on, and tells the cook if it fails. */
+export function attempt(work: Promise<unknown>, failure = 'That change could not be saved'): void {
+  work.catch((error: unknown) => showToast(`${failure}: ${messageOf(error)}`, 'error'));
+}

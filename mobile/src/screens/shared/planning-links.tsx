@@ -1,0 +1,13 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import type { ReactNode } from 'react';
+import { IconButton } from '../../ui/button';
+
+export function PlanningLinks(): ReactNode {
+  return (
+    <>
+      <IconButton label="Plan" glyph={CalendarDays} href="/plan" />
+      <IconButton label="Shopping list" glyph={ShoppingBasket} href="/shopping" />
+    </>
+  );
+}

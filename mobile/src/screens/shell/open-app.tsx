@@ -1,0 +1,41 @@
+import { usePathname } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePreference } from '../../data/queries/preferences';
+import { DisclaimerScreen } from '../disclaimer/disclaimer-screen';
+import { useSetting } from '../shared/use-setting';
+import { TimerBar } from '../timers/timer-bar';
+import { ScreenStack } from './navigators';
+import { ShakeToRandomise } from './shake-to-randomise';
+import { useBackgroundWork } from './use-background-work';
+
+/** While the timer bar shows, it is the one that clears the status bar. */
+function UnderTimers({ children }: { children: ReactNode }): ReactNode {
+  const timers = usePreference('timers');
+  const isCooking = usePathname().startsWith('/cook/');
+  const hasBar = timers.length > 0 && !isCooking;
+  const insets = useSafeAreaInsets();
+  const below = useMemo(() => (hasBar ? { ...insets, top: 0 } : insets), [hasBar, insets]);
+  return (
+    <>
+      {timers.length > 0 && <TimerBar timers={timers} isShown={hasBar} />}
+      <SafeAreaInsetsContext value={below}>{children}</SafeAreaInsetsContext>
+    </>
+  );
+}
+
+/** The open app: the disclaimer until it is accepted, then the screen that was asked for. */
+export function OpenApp(): ReactNode {
+  const [acceptedAt, setAcceptedAt] = useSetting('disclaimerAcceptedAt');
+  useBackgroundWork();
+  if (acceptedAt === null)
+    return <DisclaimerScreen onAccept={() => setAcceptedAt(new Date().toISOString())} />;
+  return (
+    <>
+      <UnderTimers>
+        <ScreenStack />
+      </UnderTimers>
+      <ShakeToRandomise />
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { Platform } from 'react-native';
+import { createCatalogStore } from '../../data/catalog/store';
+import type { Cloud } from '../../data/cloud';
+import { createDatabase } from '../../data/database';
+import { migrate } from '../../data/migrations';
+import { createPhotoDownload } from '../../data/photos/download-all';
+import { createPhotoStore } from '../../data/photos/store';
+import { loadPreferences } from '../../data/preferences';
+import { readLink } from '../../data/records/link';
+import { createRecordStore } from '../../data/records/store';
+import type { Services } from '../../data/services';
+import { BUNDLED_CATALOG_VERSION, loadBundledCatalog } from '../../platform/bundled-catalog';
+import { photoFiles } from '../../platform/photo-files';
+import { secureStorage } from '../../platform/secure-storage';
+import { DEFAULT_SERVER_URL } from '../../platform/server-url';
+import { keepStorage, openSqlite } from '../../platform/sqlite';
+
+/** Joins the data layer to this device. It does not wait for the catalogue to be stored. */
+export async function openServices(onWaiting: () => void): Promise<Services> {
+  const database = createDatabase(await openSqlite({ onWaiting }));
+  await migrate(database);
+  const catalog = createCatalogStore(database, {
+    version: BUNDLED_CATALOG_VERSION,
+    load: loadBundledCatalog,
+  });
+  const [preferences, link] = await Promise.all([
+    loadPreferences(database, Date.now()),
+    readLink(database),
+  ]);
+  // A screen that needs the catalogue asks again, and shows the error.
+  catalog.ready().catch(() => undefined);
+
+  const records = createRecordStore(database, Date.now);
+  records.subscribe(keepStorage);
+
+  let started: Cloud | undefined;
+  let starting: Promise<Cloud> | undefined;
+  async function startCloud(): Promise<Cloud> {
+    const cloud = await import('../../data/cloud');
+    const credential = Platform.OS === 'web' ? 'cookie' : 'bearer';
+    started = await cloud.startCloud(
+      {
+        database,
+        store: records,
+        clock: Date.now,
+        secureStorage,
+        credential,
+        defaultServerUrl: DEFAULT_SERVER_URL,
+      },
+      { catalog, preferences },
+    );
+    return started;
+  }
+
+  const photos = createPhotoStore(
+    photoFiles,
+    () => started?.sync.state().serverUrl ?? link.chosenServerUrl ?? DEFAULT_SERVER_URL,
+  );
+  return {
+    catalog,
+    records,
+    preferences,
+    photos,
+    photoDownload: createPhotoDownload(photos, catalog, preferences),
+    cloud: () =>
+      (starting ??= startCloud().catch((error: unknown) => {
+        starting = undefined;
+        throw error;
+      })),
+  };
+}

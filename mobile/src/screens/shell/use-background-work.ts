@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+import { useServices, type Services } from '../../data/services';
+import { onForeground, onReconnect } from '../../platform/lifecycle';
+import { installOfflineShell } from '../../platform/offline';
+
+/** Time for the first screen to draw before anything competes with it. */
+const START_AFTER_MS = 600;
+
+/** All that needs the network. What fails here is shown in Settings, or tried again next time. */
+function catchUp({ cloud, photos, photoDownload }: Services): void {
+  photos.retry();
+  void Promise.allSettled([
+    photoDownload.resume(),
+    cloud().then(({ sync, checkForNewerCatalog }) => {
+      sync.nudge();
+      return checkForNewerCatalog();
+    }),
+  ]);
+}
+
+/** Catches up on starting, on returning to the foreground and on regaining the network. */
+export function useBackgroundWork(): void {
+  const services = useServices();
+  useEffect(() => {
+    const start = setTimeout(() => {
+      installOfflineShell();
+      catchUp(services);
+    }, START_AFTER_MS);
+    const stops = [onForeground, onReconnect].map((on) => on(() => catchUp(services)));
+    return () => {
+      clearTimeout(start);
+      stops.forEach((stop) => stop());
+    };
+  }, [services]);
+}

@@ -1,0 +1,58 @@
+import type { Recipe } from '@keto/core/catalog/schema';
+import { timesIn } from '@keto/core/timers/step-times';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, Text as InlineText } from 'react-native';
+import { Text, type TextVariant } from '../../ui/text';
+import { useColors } from '../../ui/theme';
+import { useTimerCommands } from './use-timers';
+
+interface TimeProps {
+  words: string;
+  onPress: () => void;
+}
+
+function TappableTime({ words, onPress }: TimeProps): ReactNode {
+  const color = useColors().accent;
+  return (
+    <InlineText
+      role="button"
+      aria-label={`Start a timer for ${words}`}
+      onPress={onPress}
+      style={[styles.time, { color }]}
+    >
+      {words}
+    </InlineText>
+  );
+}
+
+interface Props {
+  recipe: Recipe;
+  step: number;
+  variant?: TextVariant;
+}
+
+/** A step's words, in which a tap on a time starts its timer. */
+export function StepText({ recipe, step, variant }: Props): ReactNode {
+  const { start } = useTimerCommands();
+  const text = recipe.steps[step] ?? '';
+  const times = timesIn(text);
+  const label = `Step ${step + 1}, ${recipe.title}`;
+  return (
+    <Text variant={variant}>
+      {times.map(({ start: from, end, seconds }, index) => (
+        <Fragment key={from}>
+          {text.slice(times[index - 1]?.end ?? 0, from)}
+          <TappableTime
+            words={text.slice(from, end)}
+            onPress={() =>
+              start({ id: `${recipe.id}/${step}/${index}`, recipeId: recipe.id, label, seconds })
+            }
+          />
+        </Fragment>
+      ))}
+      {text.slice(times[times.length - 1]?.end ?? 0)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ time: { fontWeight: '600', textDecorationLine: 'underline' } });

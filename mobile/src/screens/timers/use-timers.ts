@@ -1,0 +1,69 @@
+import {
+  extendTimer,
+  pauseTimer,
+  resumeTimer,
+  startTimer,
+  type Timer,
+  type TimerRequest,
+} from '@keto/core/timers/timer';
+import { useServices } from '../../data/services';
+import { createObservable } from '../../data/observable';
+import { cancelAlarm, scheduleAlarm } from '../../platform/alarms';
+import { tick } from '../../platform/haptics';
+import { attempt } from '../shared/attempt';
+
+/** False once the system has declined to ring while the app is away. */
+export const ringsWhenAway = createObservable(true);
+
+interface TimerCommands {
+  /** Starting a step's time again restarts its timer, since the id is the same. */
+  start: (request: TimerRequest) => void;
+  togglePause: (timer: Timer) => void;
+  addMinute: (timer: Timer) => void;
+  remove: (timer: Timer) => void;
+}
+
+async function setAlarm(timer: Timer): Promise<void> {
+  if (timer.state === 'paused') return cancelAlarm(timer.id);
+  const outcome = await scheduleAlarm({
+    id: timer.id,
+    at: timer.endsAt,
+    title: 'Time is up',
+    body: timer.label,
+  });
+  ringsWhenAway.set(outcome === 'scheduled');
+}
+
+/** Each command stores the timer and keeps the system's alarm in step with it. */
+export function useTimerCommands(): TimerCommands {
+  const { preferences } = useServices();
+
+  function put(timer: Timer): void {
+    const timers = preferences.get('timers');
+    const isKnown = timers.some(({ id }) => id === timer.id);
+    const next = isKnown
+      ? timers.map((other) => (other.id === timer.id ? timer : other))
+      : [...timers, timer];
+    attempt(preferences.set('timers', next), 'The timer will not survive a restart');
+    attempt(setAlarm(timer), 'The alarm could not be set');
+  }
+
+  return {
+    start(request) {
+      tick();
+      put(startTimer(request, Date.now()));
+    },
+    togglePause: (timer) =>
+      put((timer.state === 'paused' ? resumeTimer : pauseTimer)(timer, Date.now())),
+    addMinute: (timer) => put(extendTimer(timer, 60, Date.now())),
+    remove({ id }) {
+      attempt(
+        preferences.set(
+          'timers',
+          preferences.get('timers').filter((timer) => timer.id !== id),
+        ),
+      );
+      attempt(cancelAlarm(id), 'The alarm could not be cancelled');
+    },
+  };
+}

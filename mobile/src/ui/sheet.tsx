@@ -1,0 +1,130 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, IconButton } from './button';
+import { Column, Fill, Row, useIsWide } from './layout';
+import { countOpenSheet } from './open-sheets';
+import { Text } from './text';
+import { themedStyles } from './theme';
+import { MARGIN } from './tokens';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Stays in view under the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Open for as long as it is rendered: from the bottom on a phone, in the middle on a tablet. */
+export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const wide = useIsWide();
+  const { top, bottom } = useSafeAreaInsets();
+  useEffect(countOpenSheet, []);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, wide && styles.centred, { paddingTop: top + 24 }]}
+      >
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View
+          style={[
+            styles.sheet,
+            wide ? styles.floating : { paddingBottom: Math.max(bottom, MARGIN) },
+          ]}
+        >
+          <Row style={styles.bar}>
+            <Fill>
+              <Text variant="heading" level={2}>
+                {title}
+              </Text>
+            </Fill>
+            <IconButton label="Close" glyph={X} onPress={onClose} />
+          </Row>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer !== undefined && (
+            <Column gap={8} style={styles.footer}>
+              {footer}
+            </Column>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ConfirmProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  busy?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** Asks before something that cannot be undone. */
+export function Confirm({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  busy,
+  onConfirm,
+  onCancel,
+}: ConfirmProps): ReactNode {
+  const buttons = (
+    <>
+      <Button label={confirmLabel} kind="danger" busy={busy} onPress={onConfirm} />
+      <Button label={cancelLabel} kind="neutral" onPress={onCancel} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={onCancel} footer={buttons}>
+      <Text>{message}</Text>
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    backgroundColor: colors.scrim,
+  },
+  centred: { justifyContent: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: 560,
+    flexShrink: 1,
+    borderTopLeftRadius: 22,
+    borderTopRightRadius: 22,
+    backgroundColor: colors.background,
+  },
+  floating: { borderRadius: 22, paddingBottom: MARGIN, marginBottom: 24 },
+  bar: { paddingLeft: MARGIN, paddingRight: 6, paddingTop: 10, paddingBottom: 4 },
+  content: { paddingHorizontal: MARGIN, paddingVertical: 4, gap: 16 },
+  footer: { paddingHorizontal: MARGIN, paddingTop: 14 },
+}));

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import {
+  Platform,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
+import { themedStyles } from './theme';
+import { HEADING_FONT, type ColorName } from './tokens';
+
+/** Large type is already easy to read, and at twice its size a single word overflows a phone. */
+const MAX_SCALE = { display: 1.25, title: 1.4, step: 1.5, clock: 1.3, tab: 1.1, index: 1 };
+
+/** Phones scale text by the system's setting. A browser does so only for sizes given in rem. */
+export function typeSize(size: number, lineHeight: number, maxScale = 4): TextStyle {
+  const follow = (points: number): number =>
+    Platform.OS === 'web'
+      ? (`min(${points / 16}rem, ${points * maxScale}px)` as unknown as number)
+      : points;
+  return { fontSize: follow(size), lineHeight: follow(lineHeight) };
+}
+
+const variants = StyleSheet.create({
+  display: { ...typeSize(32, 40, MAX_SCALE.display), fontFamily: HEADING_FONT },
+  title: { ...typeSize(26, 31, MAX_SCALE.title), fontFamily: HEADING_FONT },
+  heading: { ...typeSize(20, 26), fontFamily: HEADING_FONT },
+  letter: { ...typeSize(15, 20), fontFamily: HEADING_FONT },
+  step: typeSize(25, 35, MAX_SCALE.step),
+  clock: { ...typeSize(30, 36, MAX_SCALE.clock), fontWeight: '600', fontVariant: ['tabular-nums'] },
+  figure: { ...typeSize(18, 24), fontWeight: '600' },
+  body: typeSize(16, 23),
+  strong: { ...typeSize(16, 22), fontWeight: '600' },
+  small: typeSize(13, 18),
+  label: { ...typeSize(13, 18), fontWeight: '600' },
+  tab: { ...typeSize(11, 14, MAX_SCALE.tab), fontWeight: '500' },
+  index: { ...typeSize(11, 13, MAX_SCALE.index), fontWeight: '600' },
+});
+
+export type TextVariant = keyof typeof variants;
+
+const useInks = themedStyles(
+  (colors) =>
+    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])) as Record<
+      ColorName,
+      TextStyle
+    >,
+);
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Makes it a heading of this level for screen readers. */
+  level?: 1 | 2 | 3;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  level,
+  style,
+  ...rest
+}: Props): ReactNode {
+  const inks = useInks();
+  const maxScales: Partial<Record<TextVariant, number>> = MAX_SCALE;
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={maxScales[variant]}
+      style={[variants[variant], inks[color], style]}
+      {...rest}
+    />
+  );
+}
