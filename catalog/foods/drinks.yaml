@@ -130,6 +130,18 @@ tea-black:
   allergens: []
   kind: plant
 
+tea-green:
+  name: brewed green tea
+  mentions: [tea, green_tea]
+  source: sr:14278
+  sourceDescription: Beverages, tea, green, brewed, regular
+  per100g: { kcal: 1, fatG: 0, proteinG: 0.22, carbsG: 0, fibreG: 0, sodiumMg: 1, potassiumMg: 8, magnesiumMg: 1 }
+  refusePct: 0
+  measures: { cup: 245 }
+  form: poured
+  allergens: []
+  kind: plant
+
 water:
   name: water
   mentions: [tap water]
