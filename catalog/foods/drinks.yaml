@@ -142,6 +142,20 @@ tea-green:
   allergens: []
   kind: plant
 
+tea-hibiscus:
+  name: brewed hibiscus tea
+  aliases: [sorrel, flor de jamaica]
+  mentions: [tea, hibiscus]
+  source: sr:14649
+  sourceDescription: Beverages, tea, hibiscus, brewed
+  per100g: { kcal: 0, fatG: 0, proteinG: 0, carbsG: 0, fibreG: 0, sodiumMg: 4, potassiumMg: 20, magnesiumMg: 3 }
+  refusePct: 0
+  measures: { cup: 237 }
+  estimated: [cup]
+  form: poured
+  allergens: []
+  kind: plant
+
 water:
   name: water
   mentions: [tap water]
