@@ -440,6 +440,18 @@ pickle-dill:
   allergens: [mustard]
   kind: plant
 
+pimento:
+  name: drained jarred pimentos
+  mentions: [pimento, pepper]
+  source: sr:11943
+  sourceDescription: Pimento, canned
+  per100g: { kcal: 23, fatG: 0.3, proteinG: 1.1, carbsG: 5.1, fibreG: 1.9, sodiumMg: 14, potassiumMg: 158, magnesiumMg: 6 }
+  refusePct: 0
+  measures: { tbsp: 12, cup: 192 }
+  form: scooped
+  allergens: []
+  kind: plant
+
 pork-rinds:
   name: plain pork rinds
   british: pork scratchings
