@@ -55,6 +55,9 @@ export function sqliteDialect(path: string): Dialect {
   turnOnWal(file);
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  // A statement's scratch space, and how often the log is folded in. Neither affects durability.
+  file.pragma('temp_store = MEMORY');
+  file.pragma('wal_autocheckpoint = 4000');
 
   const config = { database: reusingStatements(file) };
   return new (class extends SqliteDialect {
