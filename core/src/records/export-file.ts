@@ -22,7 +22,9 @@ export function formatExport(records: SyncRecord[], exportedAt: string): string 
     createdAt,
     updatedAt,
   }));
-  return `${JSON.stringify({ format: FORMAT, version: VERSION, exportedAt, records: entries }, null, 2)}\n`;
+  const file = { format: FORMAT, version: VERSION, exportedAt, records: entries };
+  // Escaped, so that a bare replacement character can only mean a wrong encoding.
+  return `${JSON.stringify(file, null, 2).replaceAll('\uFFFD', '\\ufffd')}\n`;
 }
 
 function refuse(cause: string): never {
@@ -35,7 +37,9 @@ function parseJson(text: string): unknown {
   // trim() also takes off a byte order mark.
   const json = text.trim();
   if (json === '') refuse('This file is empty.');
-  if (json.includes('\0')) refuse('This file is not UTF-8 text. Save it as UTF-8 and try again.');
+  // UTF-16 read as UTF-8 is full of NULs, and other encodings leave replacement characters.
+  if (json.includes('\0') || json.includes('\uFFFD'))
+    refuse('This file is not UTF-8 text. Save it as UTF-8 and try again.');
   try {
     return JSON.parse(json);
   } catch (error) {

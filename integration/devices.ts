@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { DatabaseKind } from '@keto/server/database/open';
+import { TEST_PASSWORD } from '@keto/server/testing/client';
+import { startTestServer, type TestServer } from '@keto/server/testing/server';
+import { onTestFinished } from 'vitest';
+import { createRecordStore } from '../mobile/src/data/records/store';
+import { startSync, type SyncOptions } from '../mobile/src/data/sync/start';
+import { openNodeDatabase } from '../mobile/src/data/testing/node-database';
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export type TestDevice = Awaited<ReturnType<typeof openDevice>>;
+
+interface DeviceOptions extends Partial<Pick<SyncOptions, 'database' | 'credential' | 'clock'>> {
+  keychain?: Map<string, string>;
+}
+
+/** The app's whole data layer as it starts on a phone. Its timers fire only when told to. */
+export async function openDevice(serverUrl: string | null, options: DeviceOptions = {}) {
+  const { clock = Date.now, credential = 'bearer', keychain = new Map<string, string>() } = options;
+  const database = options.database ?? (await openNodeDatabase());
+  const store = createRecordStore(database, clock);
+  const timers = new Set<{ ms: number; callback: () => void }>();
+  const { sync, account } = await startSync({
+    database,
+    store,
+    clock,
+    credential,
+    defaultServerUrl: serverUrl,
+    secureStorage: {
+      get: async (key) => keychain.get(key) ?? null,
+      set: async (key, value) => void keychain.set(key, value),
+      remove: async (key) => void keychain.delete(key),
+    },
+    schedule(callback, ms) {
+      const timer = { ms, callback };
+      timers.add(timer);
+      return () => void timers.delete(timer);
+    },
+  });
+  onTestFinished(sync.stop);
+
+  return {
+    database,
+    store,
+    clock,
+    keychain,
+    sync,
+    account,
+    delays: () => [...timers].map(({ ms }) => ms),
+    fireTimers() {
+      const due = [...timers];
+      timers.clear();
+      for (const { callback } of due) callback();
+    },
+    save: (id: string, text: string | null) =>
+      store.write([{ kind: 'note', id, value: text === null ? null : { text } }]),
+    bookmark: (id: string, isOn = true) =>
+      store.write([{ kind: 'bm', id, value: isOn ? {} : null }]),
+    notes: async () =>
+      Object.fromEntries((await store.list('note')).map(({ id, value }) => [id, value.text])),
+    earlier: async (id: string) => (await store.earlierVersions(id)).map(({ text }) => text),
+  };
+}
+
+/** Syncs each in turn, and fails on any error. */
+export async function syncAll(...devices: TestDevice[]): Promise<void> {
+  for (const { sync } of devices) {
+    await sync.syncNow();
+    const { lastError } = sync.state();
+    if (lastError) throw new Error(lastError);
+  }
+}
+
+export function newCook(): { email: string; password: string } {
+  return { email: `${randomUUID()}@example.com`, password: TEST_PASSWORD };
+}
+
+/** A real server and two phones on one account, on a clock that moves only when told to. */
+export async function twoPhones(kind: DatabaseKind = 'sqlite', skewOfA = 0) {
+  let time = Date.now();
+  const now = (): number => time;
+  const server: TestServer = await startTestServer({ kind, now });
+  onTestFinished(server.close);
+  const cook = newCook();
+  const a = await openDevice(server.url, { clock: () => time + skewOfA });
+  const b = await openDevice(server.url, { clock: now });
+  await a.account.create(cook);
+  await b.account.signIn(cook);
+  await syncAll(a, b);
+  return { server, cook, a, b, now, wait: (ms: number) => void (time += ms) };
+}
+
+/** A stand-in for a broken server or network, on a free loopback port. */
+export async function listen(handler: RequestListener): Promise<string> {
+  const server = createServer(handler);
+  await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
+  onTestFinished(() => {
+    server.closeAllConnections();
+    server.close();
+  });
+  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+}

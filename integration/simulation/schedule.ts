@@ -1,0 +1,139 @@
+import assert from 'node:assert/strict';
+import { openDatabase, type Database, type DatabaseLocation } from '@keto/server/database/open';
+import { ACTIONS, letTimePass, SKEWS } from './actions';
+import { History } from './history';
+import { allTexts, createPhone, sharedRecords, sharedTexts, type Phone } from './phone';
+import { createRandom } from './random';
+import { ACCOUNTS, startServer } from './server';
+import { CUT_OFF, signIn, sync, type World } from './world';
+
+const STEPS = 60;
+const MAX_NESTING = 2;
+const CHOICES = Object.entries(ACTIONS).flatMap(([name, [weight, action]]) =>
+  Array.from({ length: weight }, () => ({ name, action })),
+);
+
+async function checkEditsHold({ phones, history }: World): Promise<void> {
+  for (const { name, store, replaced } of phones) {
+    for (const { value } of await store.list('note')) {
+      assert.ok(
+        !replaced.has(value.text) || history.wasBrought(value.text),
+        `Undone: ${value.text} is back on ${name}`,
+      );
+    }
+  }
+}
+
+async function act(world: World, phone: Phone): Promise<void> {
+  const { name, action } = world.random.pick(CHOICES);
+  world.log(`${phone.name} ${name}`);
+  await action(world, phone);
+}
+
+/** Loses messages, and lets anything happen while one is on its way. */
+function harshNetwork(world: World): World['onTheWire'] {
+  const { random } = world;
+  let nesting = 0;
+  return async (phone) => {
+    world.time += random.pick([0, 0, 5, 80]);
+    if (nesting < MAX_NESTING && random.chance(0.15)) {
+      nesting++;
+      world.log(`during a request by ${phone.name} {`);
+      await act(world, random.chance(0.5) ? phone : random.pick(world.phones));
+      world.log('}');
+      nesting--;
+    }
+    if (!random.chance(0.06)) return;
+    world.log(`  ${phone.name} is cut off`);
+    throw new Error(CUT_OFF);
+  };
+}
+
+/** With the network mended, every phone must agree with a new one on the same account. */
+async function checkOutcome(world: World, newPhone: Phone): Promise<void> {
+  const { phones, history, server } = world;
+  world.onTheWire = () => Promise.resolve();
+  for (const phone of phones)
+    if (!phone.signIn) await signIn(world, phone, phone.owner ?? 'ann', false);
+  for (const phone of [...phones, ...phones]) await sync(phone);
+  await checkEditsHold(world);
+
+  const surviving: string[] = [];
+  for (const account of ACCOUNTS) {
+    await signIn(world, newPhone, account, true);
+    await sync(newPhone);
+    const expected = await sharedRecords(newPhone);
+    surviving.push(...(await sharedTexts(newPhone)));
+    for (const phone of [newPhone, ...phones].filter(({ owner }) => owner === account)) {
+      assert.equal(phone.engine.state().pending, 0, `Still pending on ${phone.name}`);
+      assert.deepEqual(await sharedRecords(phone), expected, `Diverged: ${phone.name}`);
+      history.checkBelongs(await allTexts(phone), account, await server.deletedAllAt(account));
+    }
+  }
+  history.checkNothingLost(new Set(surviving));
+}
+
+async function runSchedule(database: Database, seed: number): Promise<void> {
+  const random = createRandom(seed);
+  const trace: string[] = [];
+  const start = Date.parse('2027-01-01T00:00:00.000Z');
+  const now = (): number => world.time;
+  const world: World = {
+    time: start,
+    random,
+    server: await startServer(database, now),
+    phones: await Promise.all(['A', 'B', 'C'].map((name) => createPhone(name, now))),
+    history: new History(now),
+    pageSize: random.pick([2, 5, 200]),
+    onTheWire: () => Promise.resolve(),
+    log: (line) => trace.push(`${world.time - start} ${line}`),
+  };
+  world.onTheWire = harshNetwork(world);
+  const newPhone = await createPhone('new', now);
+  try {
+    for (const phone of world.phones) {
+      phone.skew = random.pick(SKEWS);
+      world.log(`${phone.name} has skew ${phone.skew}`);
+      if (random.chance(0.8)) await signIn(world, phone, 'ann', false);
+    }
+    for (let step = 0; step < STEPS; step++) {
+      await act(world, random.pick(world.phones));
+      await checkEditsHold(world);
+      await letTimePass(world);
+    }
+    await checkOutcome(world, newPhone);
+  } catch (cause) {
+    const [reason] = (cause instanceof Error ? cause.message : String(cause)).split('\n');
+    throw new Error(`Seed ${seed}: ${reason}\n${trace.join('\n')}`, { cause });
+  } finally {
+    for (const phone of [...world.phones, newPhone]) phone.close();
+  }
+}
+
+interface Run {
+  count: number;
+  firstSeed?: number;
+  location?: DatabaseLocation;
+  onProgress?: (done: number) => void;
+}
+
+/** Rejects at the first schedule that breaks a promise, with its seed and its steps. */
+export async function simulate({
+  count,
+  firstSeed = 1,
+  location,
+  onProgress,
+}: Run): Promise<number> {
+  const database = await openDatabase(location ?? { kind: 'sqlite', path: ':memory:' });
+  let done = 0;
+  try {
+    while (done < count) {
+      await runSchedule(database, firstSeed + done);
+      done++;
+      onProgress?.(done);
+    }
+    return done;
+  } finally {
+    await database.db.destroy();
+  }
+}

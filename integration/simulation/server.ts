@@ -1,0 +1,70 @@
+import { textOf } from '@keto/core/records/earlier';
+import type { SyncRecord } from '@keto/core/records/record';
+import type { Database } from '@keto/server/database/open';
+import { purgeTombstones } from '@keto/server/sync/purge';
+import { startSyncService, type SyncService } from '@keto/server/sync/service';
+import { sql } from 'kysely';
+
+export const ACCOUNTS = ['ann', 'ben'];
+
+/** Parents first. */
+const TABLES = ['sync_epoch', 'sync_accounts', 'sync_past_epochs', 'sync_records'] as const;
+
+export interface SimulatedServer {
+  service(): SyncService;
+  restart(): Promise<void>;
+  purge(): Promise<void>;
+  backUp(): Promise<void>;
+  restore(): Promise<void>;
+  texts(): Promise<string[]>;
+  deletedAllAt(account: string): Promise<string | null>;
+}
+
+/** The real sync service on an emptied database, with two accounts. */
+export async function startServer(database: Database, now: () => number): Promise<SimulatedServer> {
+  const { db } = database;
+  await db.deleteFrom('user').execute();
+  for (const id of ACCOUNTS) {
+    await sql`insert into "user" (id, name, email, "emailVerified", "createdAt", "updatedAt")
+      values (${id}, '', ${id}, false, '2027-01-01', '2027-01-01')`.execute(db);
+  }
+  let service = await startSyncService(database, now);
+  let backup: object[][] = [];
+
+  const server: SimulatedServer = {
+    service: () => service,
+    async restart() {
+      service = await startSyncService(database, now);
+    },
+    purge: () => purgeTombstones(db, now()),
+    async backUp() {
+      backup = [];
+      for (const table of TABLES) backup.push(await db.selectFrom(table).selectAll().execute());
+    },
+    async restore() {
+      for (const [index, table] of TABLES.entries()) {
+        await db.deleteFrom(table).execute();
+        for (const row of backup[index] ?? [])
+          await db
+            .insertInto(table)
+            .values(row as never)
+            .execute();
+      }
+      await server.restart();
+    },
+    async texts() {
+      const rows = await db.selectFrom('sync_records').select('body').execute();
+      return rows.flatMap(({ body }) => textOf(JSON.parse(body) as SyncRecord) ?? []);
+    },
+    async deletedAllAt(account) {
+      const row = await db
+        .selectFrom('sync_accounts')
+        .select('deleted_all_at')
+        .where('account_id', '=', account)
+        .executeTakeFirst();
+      return row?.deleted_all_at ?? null;
+    },
+  };
+  await server.backUp();
+  return server;
+}
