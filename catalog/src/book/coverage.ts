@@ -44,7 +44,8 @@ function categoryGoals(
   const names = members.flatMap(({ title, alsoCalled }) => [title, ...alsoCalled]).map(wordsOf);
   const missing = mustInclude.filter((dish) => {
     const wanted = wordsOf(dish).filter((word) => !JOINING_WORDS.includes(word));
-    return !names.some((words) => wanted.every((word) => words.includes(word)));
+    // By its ending, a cheeseburger is a burger.
+    return !names.some((words) => wanted.every((word) => words.some((own) => own.endsWith(word))));
   });
   return [
     goal(name, atLeast, members),

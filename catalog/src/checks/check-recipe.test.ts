@@ -176,6 +176,10 @@ describe('a serving', () => {
   });
 });
 
+it('does not call a dish unsalted when its sodium is unpublished', () => {
+  expect(about(/sodium/, cooking('halloumi', 'Grill it.'))).toEqual([]);
+});
+
 describe('an amount in a step', () => {
   it.each(['Add 2 tbsp of the butter.', 'Add 30 g (1 oz) butter.', 'Add two teaspoons of salt.'])(
     'is refused: %s',
@@ -197,6 +201,8 @@ describe('an amount in a step', () => {
 it.each([
   ['raw-egg', cooking('egg-yolk', 'Whisk until thick, then chill.')],
   ['runny-egg', cooking('egg', 'Fry until the whites set and the yolks are still runny.')],
+  ['runny-egg', cooking('egg', 'Fry until the whites are set.')],
+  ['raw-fish', cooking('salmon', 'Dice it and pile it on hot cauliflower.', 'sushi-grade')],
   ['raw-fish', cooking('salmon', 'Dice it and serve cold.')],
   ['raw-fish', cooking('tuna-steak', 'Sear briefly, leaving it rare.')],
 ] as const)('asks for the caution %s', (caution, recipe) => {

@@ -9,7 +9,7 @@ const GROUND_MEAT = { celsius: 71, fahrenheit: 160 };
 const PORK_CUT = { celsius: 63, fahrenheit: 145 };
 
 const SHAPED =
-  /\b(burgers?|patty|patties|meatballs?|meatloaf|loaf|koftas?|kebabs?|skewers?|balls)\b/i;
+  /\b(burgers?|patty|patties|meatballs?|meatloaf|loaf|koftas?|kebabs?|skewers?|balls?)\b/i;
 const CRUMBLED = /\b(crumbl\w+|break\w*|casings?|skins? removed)\b/i;
 const CUT_SMALL =
   /\b(thin(ly)?|strips|cubes|cubed|diced|chopped|pieces|chunks|slivers|matchsticks)\b/i;

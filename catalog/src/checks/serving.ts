@@ -25,11 +25,15 @@ export function* implausibleServing(draft: Draft): Iterable<Finding> {
   const ranges = PLAUSIBLE[course];
   const protein =
     course === 'main' && isVegetarian(draft.recipe) ? VEGETARIAN_MAIN_PROTEIN_G : ranges.proteinG;
+  // Halloumi's row gives no sodium, and a lower bound cannot be too low.
+  const sodium: Range = nutrition.incomplete.includes('sodiumMg')
+    ? [0, ranges.sodiumMg[1]]
+    : ranges.sodiumMg;
   const figures: [value: number, unit: string, range: Range][] = [
     [servingGrams(draft), 'g of food', ranges.grams],
     [nutrition.kcal, 'kcal', ranges.kcal],
     [nutrition.proteinG, 'g of protein', protein],
-    [nutrition.sodiumMg, 'mg of sodium', ranges.sodiumMg],
+    [nutrition.sodiumMg, 'mg of sodium', sodium],
   ];
   for (const [value, unit, [least, most]] of figures) {
     if (value >= least && value <= most) continue;

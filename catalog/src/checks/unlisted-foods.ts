@@ -9,7 +9,7 @@ const EVERYDAY_WORDS = new Set(
     water boiling juice sauce paste powder fat dripping meat fish seafood bone leaf green herb spice seasoning seed nut
     flake flour meal crumb rind skin zest white yolk heart rib leg breast loin belly shoulder wing rack roast chop steak
     fillet cutlet strip mince round shell sprout shoot stalk noodle rice salad dressing puree liquid broth stock curd
-    crackling tail shank ice soda gum pod clove sole tender link patty burger chip curry pickle ground
+    crackling bean tail shank ice soda gum pod clove sole tender link patty burger chip curry pickle ground
   `),
 );
 
