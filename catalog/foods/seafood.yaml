@@ -171,6 +171,21 @@ mussel:
   kind: shellfish
   raw: seafood
 
+oyster:
+  name: shucked oyster
+  plural: shucked oysters
+  mentions: [oyster]
+  source: sr:15167
+  sourceDescription: Mollusks, oyster, eastern, wild, raw
+  per100g: { kcal: 51, fatG: 1.71, proteinG: 5.71, carbsG: 2.72, fibreG: 0, sodiumMg: 85, potassiumMg: 156, magnesiumMg: 18 }
+  refusePct: 0
+  measures: { each: 14 }
+  form: weighed
+  buy: each
+  allergens: [mollusc]
+  kind: shellfish
+  raw: seafood
+
 salmon:
   name: salmon
   mentions: [salmon, fish]
