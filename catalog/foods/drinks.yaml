@@ -132,7 +132,7 @@ tea-black:
 
 tea-green:
   name: brewed green tea
-  mentions: [tea, green_tea]
+  mentions: [tea, green tea]
   source: sr:14278
   sourceDescription: Beverages, tea, green, brewed, regular
   per100g: { kcal: 1, fatG: 0, proteinG: 0.22, carbsG: 0, fibreG: 0, sodiumMg: 1, potassiumMg: 8, magnesiumMg: 1 }
