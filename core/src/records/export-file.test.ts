@@ -37,6 +37,7 @@ describe('an export file', () => {
     ['tabs', JSON.stringify(JSON.parse(file), null, '\t')],
     ['another order of keys', JSON.stringify(JSON.parse(file), reversingKeys)],
     ['escapes', file.replace('è', '\\u00e8')],
+    ['times in another zone', file.replaceAll(TIME, '2027-01-01 05:30:00+05:30')],
     ['a further field', withFields({ comment: 'mine' })],
   ])('reads the same when saved again with %s', (_name, text) => {
     expect(parseExport(text)).toEqual([record]);

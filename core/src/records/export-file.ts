@@ -15,6 +15,15 @@ const headerSchema = z.object({
   records: z.unknown().optional(),
 });
 
+/** Some tools write times again in another zone or precision when they save JSON. */
+const anyZoneTime = z
+  .string()
+  .transform((text) => text.replace(' ', 'T'))
+  .pipe(z.iso.datetime({ offset: true }))
+  .transform((text) => new Date(text).toISOString());
+
+const timesSchema = z.looseObject({ createdAt: anyZoneTime, updatedAt: anyZoneTime });
+
 export function formatExport(records: SyncRecord[], exportedAt: string): string {
   const entries = records.map(({ key, value, createdAt, updatedAt }) => ({
     key,
@@ -63,7 +72,7 @@ export function parseExport(text: string): SyncRecord[] {
     refuse(`This file has more than ${MAX_RECORDS_PER_ACCOUNT.toLocaleString('en')} records.`);
   }
   return file.records.flatMap((entry: unknown, index) => {
-    const checked = checkRecord(entry);
+    const checked = checkRecord(timesSchema.safeParse(entry).data ?? entry);
     if ('problem' in checked)
       refuse(`Record ${index + 1} in this file cannot be read (${checked.problem}).`);
     return checked.record.value === null ? [] : [checked.record];

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import type { Avoid } from '../catalog/avoid';
 import { ALLERGENS } from '../catalog/vocabulary';
 import { NOTE_MAX_LENGTH } from '../notes/limit';
+import { mealSchema, targetsSchema } from '../plan/schemas';
+import { listedRecipeSchema, ownItemSchema, stapleSchema, tickSchema } from '../shopping/schemas';
 import { splitKey } from './record';
 
 const noteSchema = z.object({ text: z.string().min(1).max(NOTE_MAX_LENGTH) });
@@ -18,11 +20,19 @@ const KINDS = {
   bm: z.object({}),
   note: noteSchema,
   earlier: noteSchema,
+  meal: mealSchema,
+  /** By recipe id. */
+  listed: listedRecipeSchema,
+  item: ownItemSchema,
+  /** By food id, as `staple` is: two phones that tick different foods never write one record. */
+  tick: tickSchema,
+  staple: stapleSchema,
 };
 
 /** The records `setting:<name>`, which Delete all spares. */
 const SETTINGS = {
   avoid: avoidSchema,
+  targets: targetsSchema,
 };
 
 type Values<Schemas> = { [Name in keyof Schemas]: z.infer<Schemas[Name]> };

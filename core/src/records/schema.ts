@@ -3,7 +3,7 @@ import { valueProblem } from './kinds';
 import type { SyncRecord } from './record';
 
 /** Of a value's JSON, in UTF-16 units. A note of nothing but escaped characters still fits. */
-export const MAX_VALUE_LENGTH = 16_000;
+const MAX_VALUE_LENGTH = 16_000;
 
 const time = z.iso.datetime({
   precision: 3,

@@ -62,6 +62,10 @@ function toUserRecord<Kind extends RecordKind>({ record }: Row): UserRecord<Kind
 export function createRecordStore(database: Database, clock: Clock): RecordStore {
   const listeners = new Set<Listener>();
 
+  async function liveRow(name: RecordName): Promise<Row | undefined> {
+    return (await selectRows(database, 'key = ? and value is not null', keyOf(name)))[0];
+  }
+
   async function startingWith<Kind extends RecordKind>(
     kind: Kind,
     id: string,
@@ -80,15 +84,12 @@ export function createRecordStore(database: Database, clock: Clock): RecordStore
       return rows.map(({ key }) => splitKey(key).id);
     },
     async get(kind, id) {
-      const [row] = await selectRows(
-        database,
-        'key = ? and value is not null',
-        keyOf({ kind, id }),
-      );
+      const row = await liveRow({ kind, id });
       return row ? toUserRecord(row) : null;
     },
     async setting<Name extends keyof SettingValues>(name: Name) {
-      return ((await store.get('setting', name))?.value ?? null) as SettingValues[Name] | null;
+      const row = await liveRow({ kind: 'setting', id: name });
+      return row ? (row.record.value as SettingValues[Name]) : null;
     },
     async write(changes) {
       store.announce(
