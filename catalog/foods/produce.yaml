@@ -1002,6 +1002,22 @@ parsley-fresh:
   allergens: []
   kind: plant
 
+pepper-padron:
+  name: Padrón pepper
+  plural: Padrón peppers
+  aliases: [shishito peppers, padron peppers]
+  mentions: [pepper, padrón]
+  source: sr:11333
+  sourceDescription: Peppers, sweet, green, raw
+  standIn: No row exists for Padrón peppers; green bell pepper is the nearest.
+  per100g: { kcal: 20, fatG: 0.17, proteinG: 0.86, carbsG: 4.64, fibreG: 1.7, sodiumMg: 3, potassiumMg: 175, magnesiumMg: 10 }
+  refusePct: 18
+  measures: { each: 7.5 }
+  estimated: [each]
+  form: weighed
+  allergens: []
+  kind: plant
+
 radicchio:
   name: radicchio
   mentions: [radicchio]
