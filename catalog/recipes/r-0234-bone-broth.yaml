@@ -1,0 +1,33 @@
+id: r-0234
+title: Bone Broth
+summary: Roasted beef bones simmered all day into a rich broth to sip or cook with.
+categories: [soups, drinks]
+cuisine: international
+course: starter
+meals: [lunch, dinner, snack]
+alsoCalled: [beef bone broth, beef stock, sipping broth]
+servings: 8
+serving: 1 mug, about 300 ml (1¼ cups)
+minutes: { handsOn: 20, total: 660 }
+keeps: { fridgeDays: 4, freezes: true, advice: Cool it quickly in shallow containers. Leave headroom in any that you freeze. }
+pan: 7 litre (7 quart) stockpot
+ingredients:
+  - { food: beef-bones, amount: 2000, unit: g, prep: "a mix of knuckle, neck and marrow", eaten: 0.15 }
+  - { food: onion, amount: 1, unit: each, prep: halved, eaten: 0.3 }
+  - { food: carrot, amount: 1, unit: each, prep: halved, eaten: 0.3 }
+  - { food: water, amount: 3500, unit: ml, eaten: 0.65 }
+  - { food: vinegar-cider, amount: 1, unit: tbsp }
+  - { food: celery, amount: 2, unit: stalk, eaten: 0.3 }
+  - { food: bay-leaf, amount: 2, unit: each, eaten: 0.1 }
+  - { food: salt, amount: 2, unit: tsp }
+  - { food: parsley-fresh, amount: 1, unit: tbsp, prep: finely chopped }
+steps:
+  - text: Heat the oven to 220°C (425°F). Roast the bones, onion and carrot for 45 minutes, turning once, until dark brown.
+    uses: [beef-bones, onion, carrot]
+  - text: Move them to the pot, leaving the fat behind. Loosen the crust in the roasting pan with some of the water and add that too, with the rest of the water and the vinegar.
+    uses: [water, vinegar-cider]
+  - text: Bring slowly to a simmer and skim off the foam. Add the celery and bay leaves.
+    uses: [celery, bay-leaf]
+  - text: Cook partly covered for 9 hours, with only an occasional bubble rising. Check it now and then, and top up if the bones stand clear.
+  - text: Strain through a fine sieve, skim off the fat and stir in the salt. Serve hot with a pinch of the parsley.
+    uses: [salt, parsley-fresh]

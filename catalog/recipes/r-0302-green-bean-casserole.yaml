@@ -1,0 +1,37 @@
+id: r-0302
+title: Green Bean Casserole
+summary: Beans in a fresh mushroom cream under an oniony almond and Parmesan crumb.
+categories: [sides]
+cuisine: american
+course: side
+meals: [dinner]
+alsoCalled: [Thanksgiving green beans, green bean bake]
+standsInFor: [canned-soup green bean casserole]
+servings: 6
+serving: about 180 ml (¾ cup)
+minutes: { handsOn: 25, total: 50 }
+keeps: { fridgeDays: 3, freezes: false, advice: "Assemble it a day ahead without the crumb, and allow ten minutes more in the oven." }
+pan: 2 litre (2 quart) baking dish
+ingredients:
+  - { food: green-beans, amount: 450, unit: g, prep: trimmed and halved }
+  - { food: mushroom-white, amount: 225, unit: g, prep: chopped }
+  - { food: butter, amount: 3, unit: tbsp }
+  - { food: garlic, amount: 1, unit: clove, prep: minced }
+  - { food: broth-vegetable, amount: 120, unit: ml }
+  - { food: heavy-cream, amount: 160, unit: ml }
+  - { food: cream-cheese, amount: 40, unit: g }
+  - { food: salt, amount: 0.5, unit: tsp }
+  - { food: black-pepper, amount: 0.25, unit: tsp }
+  - { food: almond-flour, amount: 45, unit: g }
+  - { food: parmesan, amount: 30, unit: g, prep: grated }
+  - { food: onion-powder, amount: 1, unit: tsp }
+steps:
+  - text: Heat the oven to 190°C (375°F). Boil the green beans for 6 minutes, until tender, and drain them thoroughly.
+    uses: [green-beans]
+  - text: Fry the mushrooms in half the butter over medium-high heat for 7 minutes, until browned. Stir in the garlic.
+    uses: [mushroom-white, butter, garlic]
+  - text: Add the broth, cream, cream cheese, salt and pepper and simmer for 4 minutes, until thick. Mix with the beans in the dish.
+    uses: [broth-vegetable, heavy-cream, cream-cheese, salt, black-pepper]
+  - text: Rub the remaining butter into the almond flour, Parmesan and onion powder and crumble it on top.
+    uses: [almond-flour, parmesan, onion-powder]
+  - text: Bake for 18 to 20 minutes, until the crumb is golden and the sauce bubbles round it.
