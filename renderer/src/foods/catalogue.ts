@@ -1,12 +1,14 @@
 import { mergeTables } from '../tables';
 import { BREADS_FOODS } from './breads/table';
 import { DAIRY_FOODS } from './dairy/table';
+import { DIP_BOWLS } from './dip-bowl';
 import { DRINKS_FOODS } from './drinks/table';
 import { EGGS_FOODS } from './eggs/table';
 import { FRUIT_FOODS } from './fruit/table';
 import { HERBS_FOODS } from './herbs/table';
 import { MEAT_FOODS } from './meat/table';
 import { NUTS_FOODS } from './nuts/table';
+import { PORK_FOODS } from './pork/table';
 import { POULTRY_FOODS } from './poultry/table';
 import { SEAFOOD_FOODS } from './seafood/table';
 import { SNACKS_FOODS } from './snacks/table';
@@ -14,6 +16,8 @@ import { SWEETS_FOODS } from './sweets/table';
 import { VEGETABLES_FOODS } from './vegetables/table';
 
 export const FOODS = mergeTables([
+  PORK_FOODS,
+  DIP_BOWLS,
   MEAT_FOODS,
   POULTRY_FOODS,
   SEAFOOD_FOODS,

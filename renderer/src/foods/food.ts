@@ -2,6 +2,7 @@ import type { Random } from '../math/random';
 import type { Landing } from '../plating/pile';
 import type { Shows } from '../plating/shows';
 import type { Material } from '../render/scene';
+import type { Sauce } from '../sauces/sauce';
 import type { Shape } from '../shapes/cuts';
 import { cutJoint, type Joint } from '../shapes/joint';
 import type { Piece } from '../shapes/mesh';
@@ -17,14 +18,19 @@ export interface Food extends Landing {
   settle?: number;
   /** Leaves a buttery pool round itself. */
   melts?: boolean;
+  /** Has a crust to keep dry: it leaves no juices, and a sauce goes round it rather than over. */
+  crisp?: boolean;
   /** Set for foods that the `fanned` layout can slice. */
   joint?: Joint;
+  /** Set for containers, which a sauce fills instead of coating. */
+  holding?: (sauce: Sauce) => Food['make'];
 }
 
 /** How pieces land. */
 type Habit = Omit<Food, 'shows' | 'make' | 'count'>;
 export const FLAT = { tumble: 0.12, give: 0.1 };
 export const SETTLED = { tumble: 0.08, give: 0.04, settle: 0.7 };
+export const CRISP = { ...SETTLED, crisp: true };
 export const TUMBLED = { tumble: 0.7, give: 0.16 };
 export const LIMP = { tumble: 0.1, give: 0.2, drape: 4 };
 export const MELTING = { tumble: 0, give: 0.04, melts: true };
@@ -47,10 +53,10 @@ export const cut = (
 ): Food => modelled(shows, (random) => shape(random, material), count, habit);
 
 /** A joint, whole or with `count` slices cut from it. */
-export const sliced = (shows: Shows, joint: Joint, count: number): Food =>
+export const sliced = (shows: Shows, joint: Joint, count: number, habit: Habit = FLAT): Food =>
   modelled(
     shows,
     (random) => cutJoint(joint, -joint.length / 2, joint.length / 2, random(0, 99)),
     count,
-    { ...FLAT, joint },
+    { ...habit, joint },
   );

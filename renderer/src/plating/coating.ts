@@ -27,13 +27,16 @@ const underSauce =
 
 /** The same food, tossed in a sauce. The cut faces of a joint stay clean. */
 export function coated(food: Food, sauce: Sauce): Food {
-  const { joint } = food;
+  const { joint, holding } = food;
+  if (holding) return { ...food, make: holding(sauce) };
   return {
     ...food,
     make: (random) =>
       [food.make(random)]
         .flat()
-        .map((mesh) => ({ ...mesh, material: underSauce(mesh.material, sauce) })),
+        .map((mesh) =>
+          mesh.staysClean ? mesh : { ...mesh, material: underSauce(mesh.material, sauce) },
+        ),
     joint: joint && { ...joint, crust: underSauce(joint.crust, sauce) },
   };
 }

@@ -3,5 +3,6 @@ import { BOWLS } from './tables/bowls';
 import { COOKWARE } from './tables/cookware';
 import { DRINKWARE } from './tables/drinkware';
 import { FLAT_VESSELS } from './tables/flat';
+import { SERVING_VESSELS } from './tables/serving';
 
-export const VESSELS = mergeTables([FLAT_VESSELS, BOWLS, COOKWARE, DRINKWARE]);
+export const VESSELS = mergeTables([SERVING_VESSELS, FLAT_VESSELS, BOWLS, COOKWARE, DRINKWARE]);

@@ -1,10 +1,11 @@
 import { BEEF, browned, PORK } from '../../materials/families';
 import { bacon } from '../../materials/ingredients';
 import { chunk } from '../../shapes/bits';
-import { ball, mince, patty, pod } from '../../shapes/cuts';
+import { ball, mince, patty } from '../../shapes/cuts';
 import { mergeTables, type Table } from '../../tables';
-import { cut, FLAT, type Food, SETTLED, sliced } from '../food';
+import { cut, type Food, SETTLED, sliced } from '../food';
 import { crinkled, rasherBit } from './bacon';
+import { CURED_MEATS } from './sausages';
 import { STEAK } from './steak';
 
 const BASICS: Table<Food> = {
@@ -34,8 +35,7 @@ const BASICS: Table<Food> = {
     SETTLED,
   ),
   'beef-patty': cut('ground-beef*|ground-lamb', patty(88, 19, 2, 1.8), browned(BEEF, 0.6), 3),
-  sausage: cut('sausage*', pod(115, 25), browned(PORK, 0.6), 3, FLAT),
   'bacon-bits': cut('bacon*|pancetta', crinkled(rasherBit), bacon, 20, { tumble: 0.4, give: 0.13 }),
 };
 
-export const MEAT_FOODS: Table<Food> = mergeTables([BASICS]);
+export const MEAT_FOODS: Table<Food> = mergeTables([CURED_MEATS, BASICS]);

@@ -2,6 +2,9 @@ import { cube } from '../../shapes/cuts';
 import { mergeTables, type Table } from '../../tables';
 import { cut, type Food, modelled } from '../food';
 import { chickenBreast, chickenThigh } from './chicken';
+import { CHICKEN_CUTS } from './cuts';
+import { POULTRY_JOINTS } from './joints';
+import { TOPPED_CUTLETS } from './topped';
 
 const BASICS: Table<Food> = {
   'chicken-thigh': modelled('chicken-thigh*', chickenThigh, 4),
@@ -13,4 +16,9 @@ const BASICS: Table<Food> = {
   ),
 };
 
-export const POULTRY_FOODS: Table<Food> = mergeTables([BASICS]);
+export const POULTRY_FOODS: Table<Food> = mergeTables([
+  POULTRY_JOINTS,
+  TOPPED_CUTLETS,
+  CHICKEN_CUTS,
+  BASICS,
+]);

@@ -1,0 +1,155 @@
+import { cooked, LACQUER } from '../../materials/cooked';
+import { PORK } from '../../materials/families';
+import { finish, grain, paint, ramp } from '../../materials/surface';
+import { noise } from '../../math/noise';
+import { abs, clamp, cos, gauss, max, PI, sin, smoothstep, sqrt } from '../../math/scalar';
+import type { Material } from '../../render/scene';
+import { halved } from '../../shapes/bits';
+import { cube, type Shape } from '../../shapes/cuts';
+import { fleshy, ribbon } from '../../shapes/flesh';
+import { tube, vertex } from '../../shapes/mesh';
+import { warp } from '../../shapes/transform';
+import type { Table } from '../../tables';
+import { cut, FLAT, type Food, SETTLED } from '../food';
+
+/** A plump, bowed link, with its skin gathered at both ends. */
+export const link =
+  (length: number, width: number, rough = 0.22): Shape =>
+  (random, material) => {
+    const [half, bow, roughen] = [
+      (length / 2) * random(0.94, 1.05),
+      random(0.08, 0.17),
+      fleshy(random, rough),
+    ];
+    const radius = width / 2;
+    return tube(
+      width * 3,
+      length * 1.3,
+      (angle, t) => {
+        const x = -cos(t * PI) * half; // rows crowd towards the ends, where it curves
+        const end = clamp((abs(x) - half + radius) / radius);
+        const round = sqrt(1 - end * end);
+        const r = radius * round * (1 + 0.1 * end ** 4 * sin(angle * 7));
+        const knot = 2.5 * smoothstep(0.25, 0.1, round) * Math.sign(x);
+        return roughen(
+          x + knot,
+          r * cos(angle) + (bow * x * x) / half,
+          r * sin(angle),
+          end * Math.sign(x),
+          round * cos(angle),
+          round * sin(angle),
+        );
+      },
+      material,
+    );
+  };
+
+/** Coarse meat with flecks of fat, as a sausage shows where it is cut. */
+const forcemeat =
+  (colours: number[], fat: number, fleck: number): Material =>
+  (surface) => {
+    ramp(
+      surface,
+      colours,
+      0.35 + 0.3 * grain(surface, 9, 2) + 0.2 * sin(surface.seed) + 0.45 * surface.v ** 4,
+    );
+    const marbling = grain(surface, fleck, 2);
+    paint(surface, fat, 0.75 * smoothstep(0.2, 0.45, marbling));
+    surface.bump = 0.18 * marbling;
+    finish(surface, 0.4, 0.75, 0.35);
+  };
+
+const searedFace = forcemeat([0xcc8860, 0xb4603a, 0x843818, 0x4c1c0c], 0xd89c68, 1.6);
+const smokedSkin = cooked({ colours: LACQUER, level: 0.6 });
+
+const sausageSlice: Shape = (random, material) =>
+  warp(
+    halved(random, 19, 14, 7, 0, (x, y) => 1.4 - (x * x + y * y) / 220, material),
+    (x, y, z) => [x, y, max(z, -6)],
+  );
+
+/** A thin slice, dropped so that it falls in soft folds. */
+const ruffled =
+  (radius: number): Shape =>
+  (random, material) => {
+    const seed = random(0, 99);
+    return tube(
+      110,
+      radius,
+      (angle, t) => {
+        const ruffle = sin(angle * 3 + seed + 2 * noise(cos(angle) + seed, sin(angle)));
+        const r = radius * t * (1 - 0.07 * ruffle);
+        return vertex(r * cos(angle), r * sin(angle), radius * 0.16 * t * t * (1 + ruffle), 1, t);
+      },
+      material,
+    );
+  };
+
+export const ham: Material = (surface) => {
+  const muscle = grain(surface, 16, 3);
+  ramp(surface, [0xe4ac98, 0xd88c7c, 0xc47064], 0.5 + 0.6 * muscle + 0.2 * sin(surface.seed));
+  paint(surface, 0xf0d4bc, 0.55 * gauss(muscle / 0.04));
+  surface.bump = 0.08 * grain(surface, 1.2, 2) + 0.2 * grain(surface, 4);
+  finish(surface, 0.42, 0.55, 0.5);
+};
+
+/** Bands of lean and fat that wander along a ribbon. */
+export const streaky =
+  (lean: number[], fat: number[]): Material =>
+  (surface) => {
+    const crisp = grain(surface, 1.5, 3);
+    const band = sin(
+      surface.v * 5.4 + surface.seed + 2.6 * noise(surface.x / 34, surface.v, surface.seed),
+    );
+    const done =
+      0.36 +
+      0.4 * grain(surface, 11, 2) +
+      0.2 * crisp +
+      0.3 * max(abs(surface.v), abs(surface.w)) ** 8;
+    const fatty = smoothstep(0.15, 0.7, band + 0.3 * crisp);
+    ramp(surface, lean, done);
+    ramp(surface, fat, done, fatty);
+    surface.bump = 0.2 * crisp + 0.25 * grain(surface, 3.4) + 0.2 * fatty;
+    finish(surface, 0.36, 0.9, 0.25 + 0.3 * fatty);
+  };
+
+export const friedBacon = streaky([0xa45430, 0x7c3016, 0x48190a], [0xdcac74, 0xc08040, 0x84441a]);
+export const prosciutto = streaky([0xd88470, 0xbc5848, 0x9c4034], [0xf4dcc8, 0xecc8b0, 0xe0ac94]);
+
+const FRESH_SAUSAGE = 'sausage|sausage-italian|sausage-bratwurst|sausage-smoked|chorizo-fresh';
+const DRAPED = { tumble: 0.1, give: 0.12, drape: 9 };
+
+export const CURED_MEATS: Table<Food> = {
+  sausage: cut(
+    FRESH_SAUSAGE,
+    link(122, 28),
+    cooked({ colours: PORK, level: 0.62, char: 0.3 }),
+    3,
+    FLAT,
+  ),
+  'grilled-sausage': cut(
+    FRESH_SAUSAGE,
+    link(140, 29),
+    cooked({ colours: PORK, level: 0.45, bars: 0.9 }),
+    4,
+    FLAT,
+  ),
+  'sausage-slice': cut(
+    'sausage*|chorizo*',
+    sausageSlice,
+    (surface) => (surface.u > 0.5 && surface.v < 0.94 ? searedFace : smokedSkin)(surface),
+    16,
+    SETTLED,
+  ),
+  'bacon-rasher': cut('bacon*', ribbon(135, 27, 2.4), friedBacon, 3, DRAPED),
+  prosciutto: cut('prosciutto', ribbon(70, 30, 5, 0.8), prosciutto, 4, DRAPED),
+  'ham-slice': cut('ham', ruffled(38), ham, 3, SETTLED),
+  'ham-dice': cut('ham', cube(11), ham, 24),
+  salami: cut(
+    'salami|pepperoni|chorizo-cured',
+    ruffled(22),
+    forcemeat([0xb84c3c, 0x9c3428, 0x7c241c], 0xecc4ac, 2),
+    6,
+    SETTLED,
+  ),
+};

@@ -1,0 +1,136 @@
+import { crumbed, fibrous, HERB_RUB } from '../../materials/cooked';
+import { layer, plain, PORK, ROAST } from '../../materials/families';
+import { brighten, finish, grain, paint, ramp, specks } from '../../materials/surface';
+import { findCell, noise } from '../../math/noise';
+import type { Random } from '../../math/random';
+import { abs, gauss, hypot, sin, smoothstep } from '../../math/scalar';
+import type { Material, Mesh, Surface } from '../../render/scene';
+import { halved } from '../../shapes/bits';
+import type { Shape } from '../../shapes/cuts';
+import { fleshy, slab } from '../../shapes/flesh';
+import { solid } from '../../shapes/mesh';
+import { sculpt } from '../../shapes/sculpt';
+import { move, warp } from '../../shapes/transform';
+
+const bone = plain([0x9c6c3c, 0xd0b080], 0.55, 0.4, 0.2, 0.15);
+
+/** Adds the golden rim of fat that runs round the far side of a chop. */
+export const fatRimmed =
+  (meat: Material): Material =>
+  (surface) => {
+    meat(surface);
+    const rim = surface.w + 0.05 * grain(surface, 12, 2) - 0.83;
+    const side = smoothstep(-22, -4, surface.y);
+    ramp(
+      surface,
+      ROAST,
+      0.4 + 0.3 * grain(surface, 6, 3) + 0.15 * surface.v,
+      side * smoothstep(0, 0.03, rim) * 0.85,
+    );
+    paint(surface, 0x54260c, 0.5 * side * gauss(rim / 0.02));
+    surface.bump -= 0.9 * side * gauss(rim / 0.025);
+  };
+
+/** The eye of the loin, with its rib curving along the near edge and out past the meat. */
+export const ribChop: Shape = (random, material) => {
+  const meat = slab([66, 44, 42, 50, 54, 50, 38, 42], 23, 0.7)(random, material);
+  // prettier-ignore
+  const rib = [[-30, -33, 0, 7], [-5, -36, 2, 6], [30, -30, 2, 6], [58, -14, 1, 6], [80, 4, 0, 5.5]];
+  const scorched: Material = (surface) => {
+    bone(surface);
+    ramp(
+      surface,
+      PORK,
+      0.62 + 0.25 * grain(surface, 4, 2),
+      smoothstep(-0.5, 0.5, 0.4 * grain(surface, 9, 3) + (68 - surface.x) / 50),
+    );
+  };
+  return move(
+    [
+      meat,
+      warp(sculpt([rib], 4, 0.9, fleshy(random, 0.3), scorched), (x, y, z) => [x, y, z * 1.4]),
+    ].flat(),
+    -12,
+  );
+};
+
+/** One rib cut from the rack: glazed on top, pale at the cut sides, with the bone showing at each end. */
+export const spareRib: Shape = (random, material) => {
+  const roughen = fleshy(random, 1);
+  const torn = fibrous([0xc89470, 0xa86848, 0x7c3c20], 0.45);
+  const meat = solid(54, 14, 14, 0.5, 0.8, roughen, (surface) => {
+    material(surface);
+    layer(
+      surface,
+      torn,
+      smoothstep(0.55, 0.25, surface.u + 0.3 * grain(surface, 7, 2)) *
+        smoothstep(46, 40, abs(surface.x)),
+    );
+  });
+  const rib = solid(64, 5.5, 3.6, 0.8, 1, null, bone);
+  return warp([meat, ...move(rib, 0, 0, -3)], (x, y, z) => [
+    x,
+    y + (x * x) / 700,
+    z - (x * x) / 330,
+  ]);
+};
+
+/** Puffed skin: small bubbles, each browner at its crown. */
+export const crackling: Material = (surface) => {
+  const bubble = findCell(
+    surface.x / 2.6 + 0.4 * grain(surface, 3),
+    (surface.y + surface.z * 0.6) / 2.6,
+  );
+  ramp(
+    surface,
+    ROAST,
+    0.56 +
+      0.2 * grain(surface, 13, 3) -
+      0.28 * (bubble.id - 0.5) * (1 - bubble.distance) +
+      0.1 * surface.v,
+  );
+  surface.bump = -0.9 * bubble.distance ** 2 * bubble.id + 0.35 * grain(surface, 4, 2);
+  finish(surface, 0.42, 0.65, 0.3);
+};
+
+/** Paints the alternating lean and fat of belly, `depth` mm under its skin. */
+export function bellyLayers(surface: Surface, depth: number): void {
+  const fat = smoothstep(-0.1, 0.4, sin((depth + 2 * grain(surface, 14, 2)) / 1.9 - 1));
+  ramp(surface, [0xd0a474, 0xb8844c], 0.5 + 0.6 * grain(surface, 2.5, 2));
+  paint(surface, 0xe4c48c, fat);
+  surface.bump = 0.25 * (1 - fat) * grain(surface, 1.2, 2) - 0.3 * fat;
+  finish(surface, 0.38, 0.5 + 0.4 * fat, 0.4 + 0.3 * fat);
+}
+
+export const roastBelly: Material = (surface) => {
+  const depth = 16 - surface.z;
+  bellyLayers(surface, depth);
+  paint(surface, 0x74401c, 0.85 * smoothstep(26, 31, depth + 2 * grain(surface, 6)));
+  layer(surface, crackling, smoothstep(6.5, 5.5, depth + grain(surface, 4)));
+};
+
+export const bellyCube: Shape = (random, material) =>
+  solid(random(17, 19), random(13, 15), 16, 0.22, 0.7, fleshy(random, 0.4), material);
+
+const sausageMeat = plain([0x946440, 0xb88c60], 0.5, 0.5, 0.3, 0.35);
+const eggWhite = plain([0xd8ccb4, 0xe0d8c4], 0.35, 0.5, 0.7, 0.01);
+const yolk = plain([0xcc8c24, 0xe0b04c], 0.6, 0.2, 0.4, 0.15);
+const eggCrumb = crumbed(0.58);
+
+export const scotchEggHalf = (random: Random): Mesh =>
+  halved(
+    random,
+    38,
+    33,
+    27,
+    0.08,
+    (x, y) => 0.4 * noise(x / 6, y / 6),
+    (surface) => {
+      if (surface.u < 0.5 || surface.v + 0.04 * grain(surface, 2) > 0.93) return eggCrumb(surface);
+      if (hypot(surface.x + 1.5, surface.y) + 0.6 * grain(surface, 3) < 13) return yolk(surface);
+      if (surface.v < 0.64) return eggWhite(surface);
+      sausageMeat(surface);
+      brighten(surface, 1 + 0.25 * grain(surface, 1.8, 2));
+      specks(surface, ...HERB_RUB);
+    },
+  );
