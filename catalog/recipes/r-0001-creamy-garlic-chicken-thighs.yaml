@@ -34,3 +34,10 @@ steps:
     uses: [heavy-cream, parmesan, spinach]
   - text: Return the thighs skin up and simmer uncovered for 5 to 7 minutes, until they reach 74°C (165°F) and the sauce coats a spoon. Scatter with the thyme.
     uses: [thyme-fresh]
+picture:
+  vessel: skillet
+  layout: nestled
+  sauce: cream
+  main: chicken-thigh x4
+  mix: [spinach x60, garlic x8]
+  table: walnut

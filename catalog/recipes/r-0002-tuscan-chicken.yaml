@@ -36,3 +36,11 @@ steps:
     uses: [parmesan, spinach]
   - text: Slide the cutlets back in with their juices and spoon the sauce over for 1 minute. Tear the basil on top.
     uses: [basil-fresh]
+picture:
+  vessel: skillet
+  layout: nestled
+  sauce: cream
+  main: chicken-breast x3
+  mix: [spinach x50, sun-dried-tomato x22]
+  topping: [basil x5]
+  table: marble

@@ -36,3 +36,12 @@ steps:
     uses: [tomato-crushed, garlic, mozzarella]
   - text: Bake for 8 to 10 minutes, until the cheese blisters and the chicken is 74°C (165°F). Top with the basil.
     uses: [basil-fresh]
+picture:
+  vessel: plate
+  layout: lined
+  main: chicken-parmesan x2
+  topping: [basil x4]
+  garnish: [parmesan x300]
+  glaze: navy
+  table: oak
+  zoom: 0.95

@@ -32,3 +32,10 @@ steps:
     uses: [butter, hot-sauce]
   - text: Toss the wings with the sauce in a big bowl and serve straight away, with the celery and dip.
     uses: [celery]
+picture:
+  vessel: platter
+  layout: piled
+  main: chicken-wing x14 in buffalo-glaze
+  mix: [celery-stick x7, dip-bowl in ranch]
+  table: slate
+  glaze: white

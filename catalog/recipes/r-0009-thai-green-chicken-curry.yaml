@@ -28,7 +28,7 @@ ingredients:
 steps:
   - text: Boil the oil with a quarter of the coconut milk over medium-high heat for 3 minutes, until thick and starting to separate.
     uses: [coconut-oil, coconut-milk]
-  - text: Fry the curry paste in it for 2 minutes, pressing out the lumps, until it smells sharp and green beads form at the edge.
+  - text: Fry the curry paste in it for 2 minutes, pressing out the lumps, until it smells sharp and beads of green oil form at the edge.
     uses: [curry-paste]
   - text: Stir in the chicken to coat, then add the broth, remaining coconut milk, eggplant and bamboo shoots.
     uses: [chicken-thigh-boneless, broth-chicken, eggplant, bamboo-shoots]

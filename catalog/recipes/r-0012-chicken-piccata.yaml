@@ -9,7 +9,7 @@ wantsSide: true
 alsoCalled: [lemon caper chicken, lemon butter chicken]
 servings: 4
 serving: 2 small cutlets with sauce
-minutes: { handsOn: 25, total: 25 }
+minutes: { handsOn: 30, total: 30 }
 keeps: { fridgeDays: 2, freezes: false, advice: The butter separates on reheating; swirl in a spoonful of water over low heat to mend it. }
 pan: 30 cm (12 in) skillet
 ingredients:

@@ -36,3 +36,10 @@ steps:
   - text: Bake for 25 to 30 minutes, until brown and 74°C (165°F) right to the centre.
   - text: Wait 5 minutes, pull out the toothpicks and slice thickly. Scatter with the parsley.
     uses: [parsley-fresh]
+picture:
+  vessel: plate
+  layout: carved
+  main: cordon-bleu
+  garnish: [parsley x60]
+  glaze: navy
+  table: oak

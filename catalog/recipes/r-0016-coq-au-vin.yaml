@@ -9,7 +9,7 @@ wantsSide: true
 alsoCalled: [chicken in red wine]
 servings: 4
 serving: 1 leg with a quarter of the sauce
-minutes: { handsOn: 30, total: 85 }
+minutes: { handsOn: 40, total: 95 }
 keeps: { fridgeDays: 4, freezes: true, advice: Make it a day ahead if you can. The sauce jellies when cold and melts again over low heat. }
 pan: 5 litre (5 quart) Dutch oven
 ingredients:
@@ -30,7 +30,7 @@ ingredients:
 steps:
   - text: Render the bacon in a Dutch oven over medium heat for 6 minutes, until browned. Scoop it out and leave the fat.
     uses: [bacon]
-  - text: Rub the chicken with the salt and pepper and brown it in the pot over medium-high heat for 5 minutes a side. Set it with the bacon.
+  - text: Rub the chicken with the salt and pepper and brown it in batches in the pot over medium-high heat for 5 minutes a side. Set it with the bacon.
     uses: [chicken-leg, salt, black-pepper]
   - text: Fry the mushrooms and shallots for 5 minutes, until golden, then stir in the garlic and tomato paste. Add the wine and boil for 3 minutes.
     uses: [mushroom-white, shallot, garlic, tomato-paste, wine-red]

@@ -36,3 +36,11 @@ steps:
   - text: Fry in the oil over medium heat, seam first, for 5 minutes in all, turning until evenly golden.
     uses: [avocado-oil]
   - text: Bake on a sheet pan for 18 to 22 minutes, until the meat is 74°C (165°F). Cut with care, as the hot butter can spurt.
+picture:
+  vessel: plate
+  layout: carved
+  main: chicken-kyiv
+  sauce: melted-butter
+  topping: [dill x1]
+  garnish: [parsley x60]
+  glaze: white

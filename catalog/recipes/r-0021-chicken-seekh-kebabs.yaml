@@ -9,7 +9,7 @@ wantsSide: true
 alsoCalled: [chicken kofta, minced chicken kebabs]
 servings: 4
 serving: 2 kebabs with cucumber
-minutes: { handsOn: 20, total: 30 }
+minutes: { handsOn: 25, total: 40 }
 keeps: { fridgeDays: 3, freezes: true, advice: "Slide them off the skewers to store, and warm through in a covered skillet." }
 pan: sheet pan and flat metal skewers
 ingredients:

@@ -21,7 +21,7 @@ ingredients:
   - { food: garlic, amount: 3, unit: clove, prep: minced }
   - { food: ginger-fresh, amount: 10, unit: g, prep: grated }
   - { food: scallion, amount: 45, unit: g, prep: sliced }
-  - { food: coconut-oil, amount: 1, unit: tbsp }
+  - { food: coconut-oil, amount: 2, unit: tbsp }
   - { food: onion, amount: 70, unit: g, prep: chopped }
   - { food: chayote, amount: 250, unit: g, prep: peeled and cubed }
   - { food: water, amount: 350, unit: ml }

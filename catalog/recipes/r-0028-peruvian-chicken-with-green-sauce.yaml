@@ -9,7 +9,7 @@ wantsSide: true
 alsoCalled: [pollo a la brasa, aji verde chicken]
 servings: 4
 serving: a quarter of the chicken with about 2 tablespoons of sauce
-minutes: { handsOn: 20, total: 180 }
+minutes: { handsOn: 20, total: 190 }
 keeps: { fridgeDays: 3, freezes: false, advice: "Jar the sauce separately, and expect it to fade a little. Reheat the chicken skin up in the oven." }
 pan: sheet pan with a wire rack
 ingredients:
@@ -29,8 +29,8 @@ ingredients:
 steps:
   - text: Mix the soy sauce, vinegar, garlic, cumin, paprika, oregano and most of the salt. Ease the skin away from the legs and spread the mixture both under and over it.
     uses: [soy-sauce, vinegar-red-wine, garlic, cumin, paprika-smoked, oregano-dried, salt, chicken-leg]
-  - text: Leave uncovered in the fridge for 2 hours, or until the next day.
-  - text: Heat the oven to 210°C (410°F). Roast on a rack over a foil-lined pan for 40 to 45 minutes, until mahogany and at least 74°C (165°F) at the bone.
+  - text: Leave uncovered on the bottom shelf of the fridge for 2 hours, or until the next day.
+  - text: Heat the oven to 200°C (400°F). Roast on a rack over a foil-lined pan for 45 to 50 minutes, until mahogany and at least 74°C (165°F) at the bone.
   - text: While it roasts, blend the mayonnaise, jalapeños, scallion, lime juice, remaining salt and nearly all the cilantro until smooth and bright green.
     uses: [mayonnaise, chile-jalapeno, scallion, lime-juice, cilantro]
     meanwhile: true

@@ -35,7 +35,7 @@ steps:
     uses: [curry-paste, coconut-milk-for-sauce]
   - text: Whisk in the peanut butter, allulose and soy sauce and cook on low for 2 minutes, until thick enough to dip into. Sharpen with the lime juice.
     uses: [peanut-butter, allulose, soy-sauce, lime-juice]
-  - text: Weave the strips onto the skewers so that they lie flat, and brush with the oil.
+  - text: Weave the strips onto four skewers per serving so that they lie flat, and brush with the oil.
     uses: [avocado-oil]
   - text: Grill over medium-high heat for 3 to 4 minutes a side, until striped and 74°C (165°F). Serve with the warm sauce and the cucumber.
     uses: [cucumber]

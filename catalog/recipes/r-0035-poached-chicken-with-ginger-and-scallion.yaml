@@ -26,7 +26,7 @@ ingredients:
 steps:
   - text: Bring enough water to cover the chicken to the boil with the sliced ginger and the salt for poaching. Lower in the legs.
     uses: [ginger-for-poaching, salt-for-poaching, chicken-leg]
-  - text: Once bubbles return, turn the heat to its lowest, cover and poach for 20 minutes. Switch off and leave for 15 minutes, then check for 74°C (165°F) at the joint.
+  - text: Once bubbles return, turn the heat to its lowest, cover and poach for 20 minutes. Switch off and leave for 15 minutes, then check for 74°C (165°F) at the joint, simmering a little longer if it falls short.
   - text: Meanwhile, put the scallions, minced ginger and remaining salt in a deep heatproof bowl. Heat the avocado oil until it ripples and pour it over; it should crackle loudly.
     uses: [scallion, ginger-fresh, salt, avocado-oil]
     meanwhile: true

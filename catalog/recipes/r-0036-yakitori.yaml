@@ -9,7 +9,7 @@ wantsSide: true
 alsoCalled: [negima, Japanese chicken skewers]
 servings: 4
 serving: 3 skewers
-minutes: { handsOn: 30, total: 30 }
+minutes: { handsOn: 35, total: 35 }
 keeps: { fridgeDays: 3, freezes: false, advice: "Reheat briefly under the broiler, and watch closely, since the glaze catches." }
 pan: sheet pan with a wire rack, and short metal skewers
 ingredients:
@@ -26,6 +26,13 @@ steps:
   - text: Heat the broiler to high. Thread chicken and scallion alternately, three skewers per serving, with all the skin facing the same way.
     uses: [chicken-thigh-skin-on, scallion]
   - text: Broil unglazed on a rack, 10 cm (4 in) from the heat, for 4 minutes a side, until the fat runs and the skin colours.
-  - text: Brush from the pan and broil for 1 minute a side. Do this twice, until shiny and 74°C (165°F).
+  - text: Brush from the pan and broil for 1 minute a side. Repeat once, until shiny and 74°C (165°F).
   - text: Paint on the saved glaze with a clean brush, then sprinkle with the sesame seeds and cayenne.
     uses: [sesame-seed, cayenne]
+picture:
+  vessel: plate
+  layout: lined
+  main: yakitori x4
+  garnish: [sesame x120]
+  glaze: charcoal
+  table: oak

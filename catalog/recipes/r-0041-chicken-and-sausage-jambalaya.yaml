@@ -9,7 +9,7 @@ alsoCalled: [cauliflower jambalaya]
 standsInFor: [rice jambalaya]
 servings: 6
 serving: about 350 ml (1½ cups)
-minutes: { handsOn: 35, total: 40 }
+minutes: { handsOn: 35, total: 45 }
 keeps: { fridgeDays: 4, freezes: true, advice: Reheat uncovered in a skillet so that any extra moisture can cook off. }
 pan: 5 litre (5 quart) Dutch oven
 ingredients:

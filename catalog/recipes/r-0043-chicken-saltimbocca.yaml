@@ -9,7 +9,7 @@ wantsSide: true
 alsoCalled: [saltimbocca di pollo, chicken with prosciutto and sage]
 servings: 4
 serving: 2 small cutlets
-minutes: { handsOn: 25, total: 25 }
+minutes: { handsOn: 30, total: 30 }
 keeps: { fridgeDays: 2, freezes: false, advice: "Prosciutto toughens and grows saltier with reheating, so warm these only briefly." }
 pan: 30 cm (12 in) skillet
 ingredients:

@@ -36,3 +36,11 @@ steps:
   - text: Spread each cutlet with ranch, crumble the bacon over and top with the cheddar.
     uses: [cheddar]
   - text: Broil for 2 minutes, until molten, and shower with the remaining chives.
+picture:
+  vessel: plate
+  layout: lined
+  main: cheddar-cutlet x2
+  garnish: [bacon-bits x25, chives x60]
+  glaze: white
+  table: walnut
+  cloth: sage

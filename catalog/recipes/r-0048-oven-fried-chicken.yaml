@@ -25,6 +25,7 @@ ingredients:
   - { food: onion-powder, amount: 0.5, unit: tsp }
   - { food: black-pepper, amount: 1, unit: tsp }
   - { food: sage-dried, amount: 0.5, unit: tsp }
+  - { food: pickle-dill, amount: 60, unit: g, prep: sliced }
 steps:
   - text: Heat the oven to 200°C (400°F), with a rack ready over a lined pan. Pat the drumsticks dry and sprinkle with the salt.
     uses: [chicken-drumstick, salt]
@@ -33,4 +34,5 @@ steps:
   - text: Pulse the pork rinds with the paprika, garlic powder, onion powder, pepper and sage until like coarse sand.
     uses: [pork-rinds, paprika, garlic-powder, onion-powder, black-pepper, sage-dried]
   - text: Holding each piece by the bone, spoon the crumbs over and press them on. Rolling it in the bowl would make the rest clump.
-  - text: Bake on the rack, unturned, for 40 to 45 minutes, until deep brown and at least 74°C (165°F). The crust hardens over 5 minutes of cooling.
+  - text: Bake on the rack, unturned, for 40 to 45 minutes, until deep brown and at least 74°C (165°F). The crust hardens over 5 minutes of cooling. Serve with the pickles.
+    uses: [pickle-dill]

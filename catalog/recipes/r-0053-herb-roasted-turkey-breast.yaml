@@ -25,11 +25,11 @@ ingredients:
   - { food: broth-chicken, amount: 300, unit: ml }
   - { food: xanthan, amount: 0.25, unit: tsp }
 steps:
-  - text: Heat the oven to 170°C (340°F). Tuck the thin end of the turkey under, tie it with string into an even log and rub with the salt.
+  - text: Heat the oven to 180°C (350°F). Tuck the thin end of the turkey under, tie it with string into an even log and rub with the salt.
     uses: [turkey-breast, salt]
   - text: Cream the butter with the sage, rosemary, thyme, garlic, lemon zest and pepper. Blot the meat again so that the butter will grip, and plaster it over the top and sides.
     uses: [butter, sage-fresh, rosemary-fresh, thyme-fresh, garlic, lemon-zest, black-pepper]
-  - text: Set it in the pan and pour half the broth around. Roast for 60 to 75 minutes, basting a few times, until the centre is 74°C (165°F).
+  - text: Set it in the pan and pour half the broth around. Roast for 55 to 70 minutes, basting a few times, until the centre is 74°C (165°F).
     uses: [broth-chicken]
   - text: Rest on a board under loose foil for 15 minutes.
   - text: Meanwhile, simmer the drippings with the remaining broth. Sprinkle in the xanthan, whisking hard, and cook for 2 minutes, until the gravy holds together.

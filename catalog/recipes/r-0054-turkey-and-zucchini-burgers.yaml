@@ -10,7 +10,7 @@ alsoCalled: [turkey burgers, turkey patties, turkey kofta]
 standsInFor: [turkey burger in a bun]
 servings: 4
 serving: 3 small patties with sauce
-minutes: { handsOn: 30, total: 30 }
+minutes: { handsOn: 35, total: 35 }
 keeps: { fridgeDays: 3, freezes: true, advice: "Freeze the cooked patties between squares of parchment, and make the sauce fresh." }
 pan: 30 cm (12 in) nonstick skillet
 ingredients:

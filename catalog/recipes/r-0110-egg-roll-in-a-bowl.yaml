@@ -8,7 +8,7 @@ meals: [lunch, dinner]
 alsoCalled: [crack slaw, deconstructed egg roll, pork and cabbage stir-fry]
 standsInFor: [egg rolls, spring rolls]
 servings: 4
-serving: a quarter of the pan, about 1½ cups
+serving: a quarter of the pan, about 350 ml (1½ cups)
 minutes: { handsOn: 20, total: 20 }
 keeps: { fridgeDays: 3, freezes: false, advice: Reheat in a hot skillet to drive off the moisture that the cabbage lets out overnight. }
 pan: 30 cm (12 in) skillet or wok

@@ -25,6 +25,7 @@ ingredients:
   - { food: water, amount: 120, unit: ml }
   - { food: vinegar-cider, amount: 100, unit: ml }
   - { food: red-pepper-flakes, amount: 1, unit: tsp }
+  - { food: pickle-dill, amount: 120, unit: g, prep: sliced }
 steps:
   - text: Heat the oven to 150°C (300°F). Smear the pork all over with the mustard.
     uses: [pork-shoulder, mustard-yellow]
@@ -35,4 +36,5 @@ steps:
   - text: Uncover and roast for 1 hour more, until the crust is dark and a fork twists easily, at about 93°C (200°F) inside. Rest for 20 minutes.
   - text: Shake the vinegar, red pepper flakes and remaining allulose in a jar.
     uses: [vinegar-cider, red-pepper-flakes, allulose]
-  - text: Pull the pork into shreds in the pot, turning it through the juices and fat. Add the vinegar sauce a splash at a time, tasting as you go.
+  - text: Pull the pork into shreds in the pot, turning it through the juices and fat. Add the vinegar sauce a splash at a time, tasting as you go, and serve with the pickles.
+    uses: [pickle-dill]

@@ -15,7 +15,7 @@ keeps: { fridgeDays: 4, freezes: true, advice: "Wrap in foil and warm through in
 pan: large rimmed baking sheet
 ingredients:
   - { food: pork-ribs-baby-back, amount: 1800, unit: g, prep: "in whole racks, about half a rack per serving" }
-  - { food: salt, amount: 2, unit: tsp }
+  - { food: salt, amount: 1.5, unit: tsp }
   - { food: black-pepper, amount: 1, unit: tsp }
   - { food: paprika-smoked, amount: 1, unit: tbsp }
   - { food: chili-powder, amount: 2, unit: tsp }
@@ -24,6 +24,7 @@ ingredients:
   - { food: vinegar-cider, amount: 3, unit: tbsp }
   - { food: allulose, amount: 4, unit: tbsp }
   - { food: mustard-yellow, amount: 1, unit: tbsp }
+  - { food: scallion, amount: 1, unit: each, prep: finely sliced }
 steps:
   - text: Heat the oven to 150°C (300°F). Loosen the membrane on the bony side of the ribs with a knife, grip it with a paper towel and pull it off.
     uses: [pork-ribs-baby-back]
@@ -34,4 +35,12 @@ steps:
     uses: [tomato-sauce, vinegar-cider, allulose, mustard-yellow]
     meanwhile: true
   - text: Unwrap the ribs and raise the oven to 220°C (425°F). Brush with half the glaze and bake for 6 minutes, then add the rest and bake for 6 minutes more, watching that it does not blacken.
-  - text: Leave for 5 minutes, then cut between the bones.
+  - text: Leave for 5 minutes, then cut between the bones and scatter with the scallion.
+    uses: [scallion]
+picture:
+  vessel: board
+  layout: lined
+  main: bbq-rib x7
+  garnish: [spring-onion x24]
+  table: slate
+  take: 2

@@ -9,7 +9,7 @@ alsoCalled: [kielbasa and cabbage, fried cabbage with sausage]
 standsInFor: [haluski]
 servings: 4
 serving: a quarter of the skillet
-minutes: { handsOn: 20, total: 25 }
+minutes: { handsOn: 20, total: 30 }
 keeps: { fridgeDays: 4, freezes: false, advice: It tastes better on the second day; fry it again until the edges catch. }
 pan: deep 30 cm (12 in) skillet with a lid
 ingredients:

@@ -23,6 +23,7 @@ ingredients:
   - { food: water, amount: 180, unit: ml }
   - { food: black-pepper, amount: 0.25, unit: tsp }
   - { food: mustard-dijon, amount: 4, unit: tsp }
+  - { food: parsley-fresh, amount: 1, unit: tbsp, prep: chopped }
 steps:
   - text: Brown the bratwursts in the oil over medium heat for 6 minutes, rolling them so that they colour without splitting. Set them aside.
     uses: [sausage-bratwurst, avocado-oil]
@@ -31,5 +32,5 @@ steps:
   - text: Stir in the sauerkraut, caraway, bay leaf and water. Lay the sausages on top.
     uses: [sauerkraut, caraway, bay-leaf, water]
   - text: Cover and simmer for 15 minutes, until the sauerkraut is mellow and the sausages are piping hot, 71°C (160°F) inside.
-  - text: Remove the bay leaf, add the pepper and serve with the mustard alongside.
-    uses: [black-pepper, mustard-dijon]
+  - text: Remove the bay leaf, add the pepper and parsley and serve with the mustard alongside.
+    uses: [black-pepper, mustard-dijon, parsley-fresh]

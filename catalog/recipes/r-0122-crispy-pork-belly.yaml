@@ -8,7 +8,7 @@ meals: [lunch, dinner]
 alsoCalled: [siu yuk, Cantonese roast pork, crackling pork belly]
 servings: 10
 serving: a tenth of the belly, about 4 cubes, as a first course
-minutes: { handsOn: 20, total: 850 }
+minutes: { handsOn: 20, total: 860 }
 keeps: { fridgeDays: 3, freezes: false, advice: Reheat skin side up and uncovered in a hot oven or air fryer until the crackling snaps again. }
 pan: roasting pan with a rack
 ingredients:
@@ -19,6 +19,7 @@ ingredients:
   - { food: vinegar-rice, amount: 2, unit: tsp }
   - { food: mustard-powder, amount: 1, unit: tbsp }
   - { food: water, amount: 1, unit: tbsp }
+  - { food: cucumber, amount: 150, unit: g, prep: sliced }
 steps:
   - text: Prick the skin of the pork all over with a skewer, as densely as you can, without going through to the meat.
     uses: [pork-belly]
@@ -28,5 +29,5 @@ steps:
     uses: [vinegar-rice, salt]
   - text: Roast on the rack for 1 hour 15 minutes, until tender and well past 63°C (145°F). Carefully pour off the fat that has gathered in the foil.
   - text: Raise the oven to 240°C (475°F) and roast for 20 to 25 minutes, until the skin is puffed from edge to edge.
-  - text: Rest uncovered for 15 minutes. Cut into cubes skin side down, and serve with the mustard powder stirred to a paste with the water.
-    uses: [mustard-powder, water]
+  - text: Rest uncovered for 15 minutes. Cut into cubes skin side down, and serve with the cucumber and the mustard powder stirred to a paste with the water.
+    uses: [mustard-powder, water, cucumber]

@@ -33,3 +33,9 @@ steps:
   - text: Paint with the saved glaze and broil for 2 minutes a side, until bubbling and charred at the tips. Stay close, as it darkens fast.
   - text: Rest for 10 minutes, slice across the grain and scatter with the scallion.
     uses: [scallion]
+picture:
+  vessel: platter
+  layout: carved
+  main: char-siu
+  garnish: [spring-onion x30]
+  glaze: celadon

@@ -14,7 +14,7 @@ keeps: { fridgeDays: 0, freezes: false, advice: "Eat it straight from the pan, b
 pan: 30 cm (12 in) skillet
 caution: runny-egg
 ingredients:
-  - { food: zucchini, amount: 380, unit: g, prep: spiralized }
+  - { food: zucchini, amount: 380, unit: g, prep: spiralised }
   - { food: salt, amount: 0.25, unit: tsp, eaten: 0.5 }
   - { food: pancetta, amount: 130, unit: g, prep: diced }
   - { food: egg-yolk, amount: 4, unit: each }

@@ -22,13 +22,14 @@ ingredients:
   - { food: egg, as: egg-to-coat, amount: 1, unit: each, prep: beaten }
   - { food: pork-rinds, amount: 40, unit: g, prep: finely crushed }
   - { food: mustard-dijon, amount: 4, unit: tsp }
+  - { food: watercress, amount: 40, unit: g }
 steps:
-  - text: Lower the eggs into boiling water and cook for 7 minutes. Chill in cold water for 5 minutes, then peel and dry them.
+  - text: Lower one egg per serving into boiling water and cook for 7 minutes. Chill in cold water for 5 minutes, then peel and dry them.
     uses: [egg]
   - text: Heat the oven to 200°C (400°F). Knead the sausage with the sage, nutmeg and pepper and divide it into one piece per egg.
     uses: [sausage, sage-fresh, nutmeg, black-pepper]
   - text: Pat each piece into a thin oval on plastic wrap and use the wrap to draw it up round an egg. Pinch every seam shut, or it will open in the oven.
   - text: Roll each ball in the beaten egg and then in the pork rinds.
     uses: [egg-to-coat, pork-rinds]
-  - text: Bake on the rack for 25 to 28 minutes, until browned and the meat reads 71°C (160°F). Cool a little, halve and serve with the mustard.
-    uses: [mustard-dijon]
+  - text: Bake on the rack for 25 to 28 minutes, until browned and the meat reads 71°C (160°F). Cool a little, halve and serve with the mustard and watercress.
+    uses: [mustard-dijon, watercress]

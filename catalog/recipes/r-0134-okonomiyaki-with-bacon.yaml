@@ -35,6 +35,6 @@ steps:
     uses: [egg, almond-flour, psyllium, baking-powder, tamari, cabbage-green, scallion]
   - text: Warm the oil in the skillets over medium-low heat. Pat in one pancake per serving, 2 cm (¾ in) thick, and lay the bacon over the top.
     uses: [avocado-oil, bacon]
-  - text: Cover and cook for 6 minutes, until brown underneath. Turn with the help of a plate and cook uncovered for 7 minutes, until the bacon is crisp and the centre is set.
+  - text: Cover and cook for 6 minutes, until brown underneath. Turn with the help of a plate and cook uncovered over medium heat for 7 minutes, until the bacon is crisp and the centre is set.
   - text: Serve bacon side up, brushed with the sauce and zigzagged with the mayonnaise. Shower with the nori and remaining scallion.
     uses: [mayonnaise, nori, scallion]

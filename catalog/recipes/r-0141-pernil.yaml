@@ -24,6 +24,7 @@ ingredients:
   - { food: pork-shoulder, amount: 2200, unit: g, prep: with its skin or a thick fat cap }
   - { food: water, amount: 240, unit: ml }
   - { food: lime, amount: 1, unit: each, prep: cut into wedges }
+  - { food: cilantro, amount: 10, unit: g }
 steps:
   - text: Pound the garlic with the salt, pepper, oregano and cumin. Loosen the paste with the oil, vinegar and lime juice.
     uses: [garlic, salt, black-pepper, oregano-dried, cumin, olive-oil, vinegar-white, lime-juice]
@@ -33,5 +34,5 @@ steps:
   - text: Heat the oven to 160°C (325°F). Pour the water into the pan, tent with foil and roast for 3 hours.
     uses: [water]
   - text: Remove the foil and roast for 1 hour, until the meat pulls away at about 90°C (195°F). Raise the heat to 240°C (475°F) for 15 to 20 minutes, until the top sounds hard when tapped.
-  - text: Rest for 20 minutes. Chop the skin, tear the meat into its juices and serve with the lime wedges.
-    uses: [lime]
+  - text: Rest for 20 minutes. Chop the skin, tear the meat into its juices and serve with the cilantro and lime wedges.
+    uses: [lime, cilantro]

@@ -10,7 +10,7 @@ alsoCalled: [Danish meatballs, Danish pork patties]
 standsInFor: [breadcrumb meatballs]
 servings: 4
 serving: 3 frikadeller with pickles
-minutes: { handsOn: 20, total: 30 }
+minutes: { handsOn: 35, total: 45 }
 keeps: { fridgeDays: 3, freezes: true, advice: "Danes eat them cold for lunch, sliced. Freeze them on a tray before bagging." }
 pan: 30 cm (12 in) skillet
 ingredients:
@@ -32,8 +32,17 @@ steps:
     uses: [ground-pork, salt]
   - text: Mix in the onion, egg, psyllium, allspice and pepper, then the cream and sparkling water a little at a time. Chill for 10 minutes to thicken.
     uses: [onion, egg, psyllium, allspice, black-pepper, heavy-cream, sparkling-water]
-  - text: Melt the butter with the oil over medium heat. Dip a large spoon in the fat and use it to shape three ovals per serving against your palm, dropping each into the pan.
+  - text: Melt the butter with the oil over medium heat. Dip a large spoon in the fat and use it to shape three ovals per serving against your palm, dropping each into the pan. Work in two batches, to leave room for turning.
     uses: [butter, avocado-oil]
   - text: Flatten them slightly and fry for 5 to 6 minutes a side, until dark gold and 71°C (160°F) in the middle.
   - text: Spoon the browned butter over them and serve with the pickles and parsley.
     uses: [pickle-dill, parsley-fresh]
+picture:
+  vessel: plate
+  layout: piled
+  main: pork-patty x9
+  mix: [pickle x8]
+  garnish: [parsley x60]
+  glaze: cream
+  table: oak
+  cloth: blue

@@ -8,7 +8,7 @@ meals: [lunch, dinner]
 alsoCalled: [Cajun rice dressing, Cajun cauliflower rice]
 standsInFor: [dirty rice]
 servings: 4
-serving: a quarter of the pan, about 1½ cups
+serving: a quarter of the pan, about 350 ml (1½ cups)
 minutes: { handsOn: 30, total: 30 }
 keeps: { fridgeDays: 2, freezes: true, advice: "Reheat in an uncovered pan until steaming, so that the cauliflower stays loose." }
 pan: 30 cm (12 in) cast-iron skillet

@@ -24,6 +24,7 @@ ingredients:
   - { food: black-pepper, amount: 0.25, unit: tsp }
   - { food: gruyere, amount: 140, unit: g, prep: grated }
   - { food: ham, amount: 300, unit: g, prep: "in large slices, two per serving" }
+  - { food: chives, amount: 1, unit: tbsp, prep: snipped }
 steps:
   - text: Trim the endives and cut a small cone from each base, where the bitterness lies. Brown them in the butter over medium heat for 5 minutes.
     uses: [endive, butter]
@@ -34,4 +35,5 @@ steps:
     meanwhile: true
   - text: Roll each endive in a slice of ham and line them up in the dish. Cover with the sauce and the remaining cheese.
     uses: [ham, gruyere]
-  - text: Bake for 20 minutes, until bubbling and well browned. Let the sauce settle for 5 minutes before serving.
+  - text: Bake for 20 minutes, until bubbling and well browned. Let the sauce settle for 5 minutes, then sprinkle with the chives.
+    uses: [chives]
