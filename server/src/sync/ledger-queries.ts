@@ -4,15 +4,16 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/open';
 import { openLedger, type Ledger } from './ledger';
 import type { AccountRow } from './tables';
+import { writeRecords } from './write-records';
 
 type Db = Database['db'];
 
 /**
- * Any number of rows as one parameter, so that a statement's text never changes. `json_each` over
+ * Any number of rows as one parameter, so that a statement's text never changes. `jsonb_each` over
  * an object, with `->>`, means the same in SQLite and PostgreSQL.
  */
 function table(rows: (string | number | null)[][]): RawBuilder<unknown> {
-  return sql`json_each(${JSON.stringify({ ...rows })}) as given`;
+  return sql`jsonb_each(${JSON.stringify({ ...rows })}) as given`;
 }
 
 /** Locks in a fixed order, so that instances cannot deadlock. Deleted accounts are left out. */
@@ -50,35 +51,6 @@ export async function readRecords(
   }
 }
 
-async function writeRecords(db: Db, ledgers: Ledger[], now: string): Promise<void> {
-  const rows = ledgers.flatMap(({ account, known, positions }) =>
-    [...known.values()].flatMap((record) => {
-      const position = positions.get(record.key);
-      if (position === undefined) return [];
-      const deletedAt = record.value === null ? now : null;
-      return [
-        [
-          account.account_id,
-          position,
-          record.key,
-          record.updatedAt,
-          deletedAt,
-          JSON.stringify(record),
-        ],
-      ];
-    }),
-  );
-  await sql`
-    insert into sync_records (account_id, position, key, updated_at, deleted_at, body)
-    select given.value ->> 0, cast(given.value ->> 1 as integer), given.value ->> 2,
-      given.value ->> 3, given.value ->> 4, given.value ->> 5
-    from ${table(rows)} where true
-    on conflict (account_id, key) do update set position = excluded.position,
-      updated_at = excluded.updated_at, deleted_at = excluded.deleted_at, body = excluded.body`.execute(
-    db,
-  );
-}
-
 /** Needs no tombstones: each device deletes the same records when it pulls the marker. */
 async function applyDeleteAll(db: Db, account: AccountRow): Promise<void> {
   const { numDeletedRows } = await db
@@ -97,8 +69,13 @@ async function closePastEpochs(db: Db, ledgers: Ledger[]): Promise<void> {
   if (past.length > 0) await db.insertInto('sync_past_epochs').values(past).execute();
 }
 
-export async function saveLedgers(db: Db, ledgers: Ledger[], now: string): Promise<void> {
-  await writeRecords(db, ledgers, now);
+export async function saveLedgers(
+  database: Database,
+  ledgers: Ledger[],
+  now: string,
+): Promise<void> {
+  const { db } = database;
+  await writeRecords(database, ledgers, now);
   for (const { before, account } of ledgers) {
     if (account.deleted_all_at !== before.deleted_all_at) await applyDeleteAll(db, account);
   }

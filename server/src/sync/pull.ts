@@ -34,6 +34,7 @@ const NEVER_PUSHED: Page = {
 
 /** One statement, so that the account's state and its records come from one snapshot. */
 async function readPage(db: Db, { accountId, since, limit }: PullRequest): Promise<Page> {
+  // Given a bare parameter as its limit, SQLite plans the statement again on every call.
   const { rows } = await sql<Page>`
     select account.head, account.epoch, account.purged, page.count, page.last, page.bodies,
       case when account.epoch = ${since.epoch} then account.head else (
@@ -45,7 +46,7 @@ async function readPage(db: Db, { accountId, since, limit }: PullRequest): Promi
       from (
         select position, body from sync_records
         where account_id = ${accountId} and position > ${since.position}
-        order by position limit ${limit}
+        order by position limit cast(${limit} as integer)
       ) records
     ) page
     where account.account_id = ${accountId}`.execute(db);

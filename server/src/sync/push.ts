@@ -29,9 +29,9 @@ async function enterAll(
   });
 }
 
-/** Stores any number of pushes in one transaction of four statements. */
+/** Stores any number of pushes in one transaction. */
 export function storePushes(
-  db: Database['db'],
+  { db, kind }: Database,
   pushes: Push[],
   now: string,
 ): Promise<PushOutcome[]> {
@@ -46,7 +46,7 @@ export function storePushes(
       records: earlier.splice(0),
     }));
     await enterAll(transaction, ledgers, conflicts);
-    await saveLedgers(transaction, [...ledgers.values()], now);
+    await saveLedgers({ db: transaction, kind }, [...ledgers.values()], now);
     return outcomes;
   });
 }

@@ -23,12 +23,16 @@ export interface SyncService {
 
 const ACCOUNT_FULL = `This account is full: it holds ${MAX_RECORDS_PER_ACCOUNT.toLocaleString('en')} records. Deleted ones make room after 30 days, and Delete all at once.`;
 
-export async function startSyncService({ db }: Database, now: () => number): Promise<SyncService> {
+export async function startSyncService(
+  database: Database,
+  now: () => number,
+): Promise<SyncService> {
+  const { db } = database;
   await db
     .updateTable('sync_epoch')
     .set({ epoch: randomBytes(9).toString('base64url') })
     .execute();
-  const store = groupCommit((pushes: Push[]) => storePushes(db, pushes, isoTime(now())));
+  const store = groupCommit((pushes: Push[]) => storePushes(database, pushes, isoTime(now())));
 
   return {
     async push(accountId, inputs) {
