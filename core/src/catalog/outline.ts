@@ -28,6 +28,8 @@ export type RecipeOutline = Picture &
     proteinG: number;
     netCarbsG: number;
     fridgeDays: number;
+    /** The fewest servings that are worth making: nobody bakes one slice of a cake. */
+    leastServings: number;
     /** Each food once, in the order of the ingredient list. */
     foodIds: string[];
   };
@@ -41,6 +43,14 @@ export function pictureOf({
   thumbhash,
 }: Picture): Picture {
   return { id, titleSort, imageUrl, thumbnailUrl, imageVersion, thumbhash };
+}
+
+const MADE_WHOLE = /\b(tin|loaf|springform|cake|pie|tart|soufflé|pizza|roasting)\b/;
+
+function leastServingsOf({ servings, pan = '', readyInMinutes }: Recipe): number {
+  if (MADE_WHOLE.test(pan)) return servings;
+  const isBigBatch = servings >= 6 || readyInMinutes >= 90;
+  return isBigBatch ? Math.ceil(servings / 2) : 1;
 }
 
 export function outlineOf(recipe: Recipe): RecipeOutline {
@@ -63,6 +73,7 @@ export function outlineOf(recipe: Recipe): RecipeOutline {
     proteinG: recipe.nutrition.proteinG,
     netCarbsG: recipe.nutrition.netCarbsG,
     fridgeDays: recipe.keeps.fridgeDays,
+    leastServings: leastServingsOf(recipe),
     foodIds: [...new Set(recipe.ingredients.map(({ foodId }) => foodId))],
   };
 }

@@ -14,11 +14,13 @@ interface SheetProps {
   onClose: () => void;
   /** Stays in view under the scrolling content. */
   footer?: ReactNode;
+  /** Takes all the height that it may, so that it holds still while its content changes. */
+  tall?: boolean;
   children: ReactNode;
 }
 
 /** Open for as long as it is rendered: from the bottom on a phone, in the middle on a tablet. */
-export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, footer, tall, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const wide = useIsWide();
   const { top, bottom } = useSafeAreaInsets();
@@ -45,6 +47,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
         <View
           style={[
             styles.sheet,
+            tall && styles.tall,
             wide ? styles.floating : { paddingBottom: Math.max(bottom, MARGIN) },
           ]}
         >
@@ -123,6 +126,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: 22,
     backgroundColor: colors.background,
   },
+  tall: { flexGrow: 1, maxHeight: 860 },
   floating: { borderRadius: 22, paddingBottom: MARGIN, marginBottom: 24 },
   bar: { paddingLeft: MARGIN, paddingRight: 6, paddingTop: 10, paddingBottom: 4 },
   content: { paddingHorizontal: MARGIN, paddingVertical: 4, gap: 16 },

@@ -57,13 +57,14 @@ export function Failure({ error, onRetry }: { error: Error; onRetry: () => void 
   );
 }
 
-interface Awaited {
+/** A query that a screen is waiting for. */
+export interface Awaiting {
   error: Error | null;
   refetch: () => Promise<unknown>;
 }
 
 /** Stands in for content whose queries have not all answered. */
-export function Pending({ queries }: { queries: Awaited[] }): ReactNode {
+export function Pending({ queries }: { queries: Awaiting[] }): ReactNode {
   const failed = queries.find(({ error }) => error);
   return failed?.error ? (
     <Failure error={failed.error} onRetry={() => void failed.refetch()} />

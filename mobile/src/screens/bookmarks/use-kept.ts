@@ -6,6 +6,7 @@ import { useMemo } from 'react';
 import type { Preferences } from '../../data/preferences';
 import { useOutlines } from '../../data/queries/catalog';
 import { useRecipesWithEarlierVersions, useRecords } from '../../data/queries/records';
+import type { Awaiting } from '../../ui/states';
 
 export type Shelf = 'bookmarks' | 'notes';
 
@@ -25,7 +26,7 @@ interface Shelved {
   /** Undefined until it is read. */
   all: Kept[] | undefined;
   matching: Kept[];
-  queries: { error: Error | null; refetch: () => Promise<unknown> }[];
+  queries: Awaiting[];
 }
 
 export function useKept(shelf: Shelf, order: Preferences['bookmarkOrder'], query: string): Shelved {

@@ -20,6 +20,7 @@ import { GoodToKnow } from './good-to-know';
 import { Ingredients, Method } from './instructions';
 import { NutritionTable } from './nutrition-table';
 import { Overview } from './overview';
+import { PlanningButtons } from './planning-buttons';
 import { ShareButton } from './share-button';
 
 const BAR_HEIGHT = 56;
@@ -105,6 +106,7 @@ function RecipePage({ recipe, foods }: RecipeProps): ReactNode {
           glyph={ChefHat}
           href={`/cook/${recipe.id}`}
         />
+        <PlanningButtons recipe={recipe} />
       </Footer>
     </View>
   );

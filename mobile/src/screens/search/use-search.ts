@@ -3,6 +3,7 @@ import { isSearchable } from '@keto/core/search/query';
 import { createSearch, type SearchRequest, type SearchResult } from '@keto/core/search/search';
 import { useEffect, useMemo, useState } from 'react';
 import { useCategories, useFoods, useOutlines } from '../../data/queries/catalog';
+import type { Awaiting } from '../../ui/states';
 
 const DEBOUNCE_MS = 250;
 
@@ -19,7 +20,7 @@ export function useSettled(typed: string): [settled: string, settleNow: (text: s
 interface Searching {
   /** Null with neither a query nor a filter; undefined until the book is read. */
   result: SearchResult | null | undefined;
-  queries: { error: Error | null; refetch: () => Promise<unknown> }[];
+  queries: Awaiting[];
 }
 
 export function useSearch({ query, scope, filters }: Required<SearchRequest>): Searching {

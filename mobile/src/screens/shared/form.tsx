@@ -16,29 +16,33 @@ import { messageOf } from './attempt';
 
 export type Field = ComponentProps<typeof TextField>;
 
-interface Props<Values extends FieldValues> {
-  /** The same rules that the server applies. */
-  schema: ZodType<Values, Values>;
+interface Props<Values extends FieldValues, Checked> {
+  /** The same rules that the server applies, from typed text to checked values. */
+  schema: ZodType<Checked, Values>;
   /** In their order on screen. A field's `defaultValue` is its first text. */
   fields: Record<keyof Values, Field>;
   submitLabel: string;
   isDangerous?: boolean;
   /** What it rejects with is shown over the button, and the text stays. */
-  onSubmit: (values: Values) => Promise<void>;
+  onSubmit: (values: Checked) => Promise<void>;
   /** Between the fields and the button. */
   children?: ReactNode;
 }
 
-export function Form<Values extends FieldValues>({
+export function Form<Values extends FieldValues, Checked>({
   schema,
   fields,
   submitLabel,
   isDangerous,
   onSubmit,
   children,
-}: Props<Values>): ReactNode {
+}: Props<Values, Checked>): ReactNode {
   const entries = Object.entries(fields) as [Path<Values>, Field][];
-  const { control, handleSubmit, setError, setFocus, formState } = useForm<Values>({
+  const { control, handleSubmit, setError, setFocus, formState } = useForm<
+    Values,
+    unknown,
+    Checked
+  >({
     resolver: zodResolver(schema),
     defaultValues: Object.fromEntries(
       entries.map(([name, field]) => [name, field.defaultValue ?? '']),
@@ -59,12 +63,12 @@ export function Form<Values extends FieldValues>({
             name={name}
             render={({ field, fieldState }) => (
               <TextField
+                autoCapitalize="none"
                 {...props}
                 ref={field.ref}
                 defaultValue={undefined}
                 value={field.value}
                 error={fieldState.error?.message}
-                autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint={next ? 'next' : 'go'}
                 onChangeText={field.onChange}

@@ -1,0 +1,85 @@
+import { weekFrom, type PlainDate } from './dates';
+import { drawDay, type DrawnDay } from './draw-day';
+import { batchesOf, mealsOf, type PlannedMeal } from './meals';
+import type { Planning } from './menu';
+import { openDay, pantryOf, type Pantry } from './open-day';
+import { dayCost } from './taste';
+
+export interface PlanRequest extends Planning {
+  /** Like Math.random. */
+  random: () => number;
+  /** Awaited between days, so that a screen can draw. */
+  pause?: () => Promise<void>;
+}
+
+export type WeekPlan =
+  /** `replaced` are the meals that go. An added meal may take the id of one of them. */
+  | { added: PlannedMeal[]; replaced: PlannedMeal[] }
+  /** The first day that no meals could be found for. */
+  | { stuckOn: PlainDate };
+
+/** A day is the best of this many that fit, drawn from at most so many tries. */
+const ENOUGH_FITS = 120;
+const MOST_DRAWS = 4000;
+
+/** Past and locked meals stay, and so does the cooking that a locked leftover comes from. */
+export function keptMeals({ meals, recipes, today }: Planning): PlannedMeal[] {
+  const week = weekFrom(today);
+  const sources = batchesOf(meals, recipes)
+    .filter((batch) => mealsOf(batch).some(({ locked }) => locked))
+    .map(({ cooked }) => cooked);
+  return meals.filter((meal) => meal.locked || !week.includes(meal.date) || sources.includes(meal));
+}
+
+function bestDay(
+  date: PlainDate,
+  meals: readonly PlannedMeal[],
+  pantry: Pantry,
+  request: PlanRequest,
+): DrawnDay | undefined {
+  const day = openDay(date, meals, pantry, request);
+  let best: { day: DrawnDay; cost: number } | undefined;
+  for (let draws = 0, found = 0; draws < MOST_DRAWS && found < ENOUGH_FITS; draws++) {
+    const drawn = drawDay(day, request.targets, request.random);
+    if (!drawn) continue;
+    found += 1;
+    const cost = dayCost(drawn.servings, drawn.total, request);
+    if (!best || cost < best.cost) best = { day: drawn, cost };
+  }
+  return best?.day;
+}
+
+/** Ids name the place, so two phones that each plan offline end with one plan and not both. */
+function freeId(date: PlainDate, slot: string, meals: readonly PlannedMeal[]): string {
+  for (let place = 0; ; place++) {
+    const id = `${date}/${slot}/${place}`;
+    if (!meals.some((meal) => meal.id === id)) return id;
+  }
+}
+
+/** Fills the seven days from today around the kept meals. Every day meets the targets, or none is planned. */
+export async function planWeek(request: PlanRequest): Promise<WeekPlan> {
+  const pantry = pantryOf(request);
+  const kept = keptMeals(request);
+  const meals = [...kept];
+  for (const date of weekFrom(request.today)) {
+    await request.pause?.();
+    const day = bestDay(date, meals, pantry, request);
+    if (!day) return { stuckOn: date };
+    for (const { recipe, slot, portion, leftover } of day.servings) {
+      meals.push({
+        id: freeId(date, slot, meals),
+        date,
+        slot,
+        dish: recipe.id,
+        portion,
+        leftover,
+        locked: false,
+      });
+    }
+  }
+  return {
+    added: meals.slice(kept.length),
+    replaced: request.meals.filter((meal) => !kept.includes(meal)),
+  };
+}

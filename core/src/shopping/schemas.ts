@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { nameSchema } from '../plan/schemas';
+
+/** A recipe put on the list from its own page. */
+export const listedRecipeSchema = z.object({ servings: z.number().positive() });
+
+/** Something that the cook typed. */
+export const ownItemSchema = z.object({ name: nameSchema, ticked: z.boolean() });
+
+/** The grams that were needed when a food was ticked, by the `use` that needed them. */
+export const tickSchema = z.object({ bought: z.record(z.string(), z.number().nonnegative()) });
+
+/** Overrides whether the food table counts a food as a cupboard staple. */
+export const stapleSchema = z.object({ inCupboard: z.boolean() });
+
+export type Tick = z.infer<typeof tickSchema>;

@@ -1,0 +1,53 @@
+import { missesOf, rounded, type Figures } from '@keto/core/plan/day-totals';
+import type { Targets } from '@keto/core/plan/targets';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, Row } from '../../ui/layout';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Text } from '../../ui/text';
+
+const BARS = [
+  { figure: 'netCarbsG', name: 'Net carbs', unit: 'g', color: 'accent' },
+  { figure: 'kcal', name: 'Energy', unit: 'kcal', color: 'fat' },
+  { figure: 'proteinG', name: 'Protein', unit: 'g', color: 'protein' },
+] as const;
+
+/** A day's net carbs against the budget, with its energy and protein. */
+export function DayBars({ total, targets }: { total: Figures; targets: Targets }): ReactNode {
+  const shown = rounded(total);
+  const over = missesOf(total, targets).netCarbsG;
+  return (
+    <Column gap={6}>
+      <Row wrap gap={12} style={styles.bars}>
+        {BARS.map(({ figure, name, unit, color }) => {
+          const amounts = `${shown[figure]} of ${targets[figure]} ${unit}`;
+          const isOver = figure === 'netCarbsG' && over > 0;
+          return (
+            <Column key={figure} gap={3} style={styles.bar}>
+              <Text aria-hidden variant="small" color="muted">
+                {name}
+              </Text>
+              <ProgressBar
+                label={`${name} ${amounts}`}
+                value={total[figure]}
+                max={targets[figure]}
+                color={isOver ? 'danger' : color}
+              />
+              <Text aria-hidden variant="label" color={isOver ? 'danger' : 'text'}>
+                {amounts}
+              </Text>
+            </Column>
+          );
+        })}
+      </Row>
+      {over > 0 && (
+        <Text
+          variant="label"
+          color="danger"
+        >{`${rounded({ ...total, netCarbsG: over }).netCarbsG} g over the net carb limit`}</Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ bars: { rowGap: 8 }, bar: { flexGrow: 1, minWidth: '26%' } });

@@ -1,0 +1,141 @@
+import { adviceFor } from '@keto/core/plan/advice';
+import type { Planning } from '@keto/core/plan/menu';
+import { planWeek } from '@keto/core/plan/plan-week';
+import { TARGET_RANGES, WEEKDAY_MINUTES, type Targets } from '@keto/core/plan/targets';
+import { useMutation } from '@tanstack/react-query';
+import Ban from 'lucide-react-native/icons/ban';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { PlanChange } from '../../data/plan';
+import { useServices } from '../../data/services';
+import { Button } from '../../ui/button';
+import { Choices } from '../../ui/chip';
+import { Column, Row } from '../../ui/layout';
+import { ActionRow } from '../../ui/rows';
+import { Sheet } from '../../ui/sheet';
+import { Notice } from '../../ui/states';
+import { Stepper } from '../../ui/stepper';
+import { Text } from '../../ui/text';
+import { AvoidEditor } from '../avoid/avoid-editor';
+import { describeAvoid } from '../avoid/describe-avoid';
+import { attempt } from '../shared/attempt';
+
+const STEPPERS = [
+  { name: 'netCarbsG', label: 'Net carbs, at most', noun: 'net carbs', unit: ' g' },
+  { name: 'kcal', label: 'Energy, within 10%', noun: 'energy', unit: ' kcal' },
+  { name: 'proteinG', label: 'Protein, at least', noun: 'protein', unit: ' g' },
+  { name: 'people', label: 'People', noun: 'people', unit: '' },
+] as const;
+
+const TIMES = [
+  ...WEEKDAY_MINUTES.map((value) => ({ value, label: `${value} min` })),
+  { value: null, label: 'Any' },
+];
+
+/** Half a frame of work at a time, so that the screen keeps drawing. */
+const SLICE_MS = 8;
+
+function breather(): () => Promise<void> {
+  let since = Date.now();
+  return async () => {
+    if (Date.now() - since < SLICE_MS) return;
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    since = Date.now();
+  };
+}
+
+interface Props {
+  planning: Planning;
+  onPlanned: (change: PlanChange) => Promise<void>;
+  onClose: () => void;
+}
+
+export function TargetsSheet({ planning, onPlanned, onClose }: Props): ReactNode {
+  const { records } = useServices();
+  const [targets, setTargets] = useState(planning.targets);
+  const [avoid, setAvoid] = useState(planning.avoid);
+  const [editsAvoid, setEditsAvoid] = useState(false);
+
+  function saveSettings(): Promise<void> {
+    return records.write([
+      ...(targets === planning.targets
+        ? []
+        : [{ kind: 'setting', id: 'targets', value: targets } as const]),
+      ...(avoid === planning.avoid
+        ? []
+        : [{ kind: 'setting', id: 'avoid', value: avoid } as const]),
+    ]);
+  }
+
+  const making = useMutation({
+    /** Resolves with advice if no plan was found. */
+    async mutationFn(): Promise<string[] | null> {
+      await saveSettings();
+      const request = { ...planning, targets, avoid, random: Math.random, pause: breather() };
+      const plan = await planWeek(request);
+      if ('stuckOn' in plan) return adviceFor(request, plan.stuckOn);
+      await onPlanned({ remove: plan.replaced, put: plan.added });
+      return null;
+    },
+  });
+
+  const change = (part: Partial<Targets>): void => setTargets({ ...targets, ...part });
+  function close(): void {
+    attempt(saveSettings(), 'Your targets could not be saved');
+    onClose();
+  }
+
+  const footer = (
+    <>
+      {making.error && (
+        <Notice tone="error">{`The plan could not be saved: ${making.error.message}`}</Notice>
+      )}
+      {making.data && (
+        <Notice tone="error">
+          {['No week fits these settings, so your plan is unchanged.', ...making.data].join('\n')}
+        </Notice>
+      )}
+      <Button label="Make plan" busy={making.isPending} onPress={() => making.mutate()} />
+    </>
+  );
+  return (
+    <Sheet title="Your targets for a day" onClose={close} footer={footer}>
+      <Column gap={8}>
+        {STEPPERS.map(({ name, label, noun, unit }) => (
+          <Row key={name} wrap spread>
+            <Text>{label}</Text>
+            <Stepper
+              text={`${targets[name]}${unit}`}
+              lessLabel={`Decrease ${noun}`}
+              moreLabel={`Increase ${noun}`}
+              value={targets[name]}
+              {...TARGET_RANGES[name]}
+              onChange={(value) => change({ [name]: value })}
+            />
+          </Row>
+        ))}
+      </Column>
+      <View>
+        <Text>Longest dish on a weekday</Text>
+        <Choices
+          label="Weekday cooking time"
+          options={TIMES}
+          value={targets.weekdayMinutes}
+          onChange={(weekdayMinutes) => change({ weekdayMinutes })}
+        />
+      </View>
+      <ActionRow
+        label="Foods to avoid"
+        detail={describeAvoid(avoid, planning.foods)}
+        glyph={Ban}
+        aria-expanded={editsAvoid}
+        onPress={() => setEditsAvoid(!editsAvoid)}
+      />
+      {editsAvoid && <AvoidEditor avoid={avoid} onChange={setAvoid} />}
+      <Text variant="small" color="muted">
+        Meals that you added or locked stay where they are. These targets are your own choice, not
+        medical advice.
+      </Text>
+    </Sheet>
+  );
+}
