@@ -2,7 +2,7 @@ import { findCell, noise } from '../math/noise';
 import { sin, smoothstep } from '../math/scalar';
 import type { Material } from '../render/scene';
 import { ROAST } from './families';
-import { blackPepper, brighten, finish, grain, ramp, specks } from './surface';
+import { blackPepper, brighten, finish, grain, ramp, specks, stain } from './surface';
 
 // Ramps for marinated meat, from barely cooked to burnt, like ROAST.
 export const TANDOORI = [0xe8bc80, 0xdc9448, 0xc86c2c, 0xac4c1e, 0x843212, 0x54200c, 0x2c1408];
@@ -108,13 +108,15 @@ export const fibrous =
 export const carvedFace =
   (colours: number[]): Material =>
   (surface) => {
-    const slant = surface.y + surface.z * 0.8 + 1.5 * grain(surface, 7);
+    const slant = surface.y + surface.z * 0.5 + 3 * grain(surface, 9, 2);
     const fibre = noise(slant / 0.9, surface.z / 4, surface.seed);
-    const bundle = noise(slant / 3, surface.z / 9, surface.seed);
+    const bundle = noise(slant / 4.5, surface.z / 7, surface.seed);
     ramp(surface, colours, (surface.v + 0.7 * grain(surface, 4, 2)) / 5);
     brighten(surface, 0.98 + 0.04 * fibre + 0.06 * bundle + 0.03 * grain(surface, 12));
-    surface.bump = 0.09 * fibre + 0.28 * bundle;
-    finish(surface, 0.45, 0.45, 0.4);
+    const juice = smoothstep(0, 0.6, grain(surface, 13, 3));
+    stain(surface, 0xe8c088, 0.5 * juice);
+    surface.bump = 0.04 * fibre + 0.2 * bundle + 0.07 * grain(surface, 1.4, 2);
+    finish(surface, 0.42, 0.4 + 0.6 * juice, 0.4);
   };
 
 export const WHITE_MEAT = [0x9a5820, 0xcc9c60, 0xd8b488, 0xdcbe98, 0xdec2a0];

@@ -99,7 +99,7 @@ export const streaky =
   (surface) => {
     const crisp = grain(surface, 1.5, 3);
     const band = sin(
-      surface.v * 5.4 + surface.seed + 2.6 * noise(surface.x / 34, surface.v, surface.seed),
+      surface.v * 5.4 + surface.seed + 2.6 * noise(surface.w * 2, surface.v, surface.seed),
     );
     const done =
       0.36 +

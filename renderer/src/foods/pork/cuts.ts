@@ -35,14 +35,14 @@ export const fatRimmed =
 export const ribChop: Shape = (random, material) => {
   const meat = slab([66, 44, 42, 50, 54, 50, 38, 42], 23, 0.7)(random, material);
   // prettier-ignore
-  const rib = [[-30, -33, 0, 7], [-5, -36, 2, 6], [30, -30, 2, 6], [58, -14, 1, 6], [80, 4, 0, 5.5]];
+  const rib = [[-20, -30, 0, 6], [10, -32, 1, 6], [42, -22, 2, 6.5], [68, -8, 2, 5], [94, 12, 1, 5]];
   const scorched: Material = (surface) => {
     bone(surface);
     ramp(
       surface,
       PORK,
       0.62 + 0.25 * grain(surface, 4, 2),
-      smoothstep(-0.5, 0.5, 0.4 * grain(surface, 9, 3) + (68 - surface.x) / 50),
+      smoothstep(-0.5, 0.5, 0.4 * grain(surface, 9, 3) + (64 - surface.x) / 22),
     );
   };
   return move(

@@ -1,4 +1,4 @@
-import { carvedFace, cooked, PORK_MEAT } from '../../materials/cooked';
+import { carvedFace, cooked, LACQUER, PORK_MEAT } from '../../materials/cooked';
 import { ROAST } from '../../materials/families';
 import { brighten, grain, paint, ramp } from '../../materials/surface';
 import { abs, atan2, floor, gauss, hypot, sin, smoothstep, TAU } from '../../math/scalar';
@@ -13,16 +13,13 @@ const roastPork = carvedFace(PORK_MEAT);
 
 /** Rashers wound on the slant, each lapping the last. */
 const woundBacon: Material = (surface) => {
-  const lap = ((surface.x + surface.y * 0.25 + 2 * grain(surface, 20) + 200) / 21) % 1;
-  const { x } = surface;
-  // The rashers run round the joint, so their streaks must too.
-  [surface.x, surface.v, surface.w] = [
-    surface.y + surface.z + floor(x / 21) * 50,
-    lap * 1.6 - 0.8,
-    0,
-  ];
+  const turns = (surface.x + surface.y * 0.25 + 2 * grain(surface, 20) + 200) / 23;
+  const lap = turns % 1;
+  // A rasher reads v across itself and w along, which here is round the joint.
+  surface.v = lap * 1.3 - 0.3;
+  surface.w = 0.9 * sin(surface.y / 30 + floor(turns) * 2);
   friedBacon(surface);
-  surface.x = x;
+  ramp(surface, LACQUER, 0.55 + 0.5 * grain(surface, 9, 3), 0.3);
   brighten(surface, 1 - 0.5 * gauss(lap / 0.07));
   surface.bump += 1.4 * smoothstep(0, 0.08, lap) * (1 - lap);
 };
@@ -34,7 +31,7 @@ const BACON_WRAPPED: Joint = {
   slice: 17,
   squareness: [2.6, 2.1],
   ends: 4.5,
-  ragged: 0.7,
+  ragged: 1.2,
   crust: woundBacon,
   inside(surface) {
     const depth = surface.v + 0.5 * grain(surface, 5);

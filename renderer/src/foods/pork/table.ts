@@ -1,24 +1,12 @@
-import {
-  cooked,
-  crumbed,
-  fibrous,
-  HERB_RUB,
-  LACQUER,
-  PAPRIKA_RUB,
-  TANDOORI,
-} from '../../materials/cooked';
+import { cooked, crumbed, fibrous, HERB_RUB, PAPRIKA_RUB, TANDOORI } from '../../materials/cooked';
 import { browned, PORK } from '../../materials/families';
 import { bacon } from '../../materials/ingredients';
-import { grain, ramp } from '../../materials/surface';
-import { smoothstep } from '../../math/scalar';
-import type { Material } from '../../render/scene';
 import { ball } from '../../shapes/cuts';
 import { morsel, pulled, ribbon, slab } from '../../shapes/flesh';
 import { mergeTables, type Table } from '../../tables';
 import { CRISP, cut, FLAT, type Food, modelled, SETTLED } from '../food';
-import { ham, link, streaky } from '../meat/sausages';
+import { streaky } from '../meat/sausages';
 import { skewer } from '../meat/skewer';
-import { meltedMozzarella, spreadWith } from '../poultry/topped';
 import {
   bellyCube,
   crackling,
@@ -28,24 +16,24 @@ import {
   scotchEggHalf,
   spareRib,
 } from './cuts';
+import { friedHam, hamRoll } from './ham';
 import { PORK_JOINTS } from './joints';
+import { okonomiyaki } from './okonomiyaki';
 
 const LEAN = 'pork-loin|pork-tenderloin|pork-chop*';
 const STEWING = 'pork-shoulder|pork-belly';
 
-const seared = cooked({ colours: PORK, level: 0.48, char: 0.4, rub: [PAPRIKA_RUB] });
+const seared = cooked({ colours: PORK, level: 0.42, char: 0.55, rub: [PAPRIKA_RUB] });
 const crusty = cooked({ colours: PORK, level: 0.56, char: 0.45, wet: 0.7 });
 const paprikaStained = cooked({ colours: TANDOORI, level: 0.45, char: 0.75, rub: [HERB_RUB] });
 const round = (radius: number): number[] =>
   [1.1, 1, 0.95, 1.05, 1, 0.95].map((share) => share * radius);
 
-const friedHam: Material = (surface) => {
-  ham(surface);
-  const caught = grain(surface, 16, 3) + 0.3 * surface.v + 0.5 * surface.w ** 5;
-  ramp(surface, LACQUER, 0.15 + 0.5 * caught, 0.42 + 0.45 * smoothstep(-0.4, 0.5, caught));
-};
-
 const CUTS: Table<Food> = {
+  okonomiyaki: modelled('cabbage* egg bacon* worcestershire', okonomiyaki, 1, {
+    ...CRISP,
+    tumble: 0,
+  }),
   'pork-chop': cut('pork-chop-bone-in', ribChop, fatRimmed(seared), 2, FLAT),
   'boneless-chop': cut(
     LEAN,
@@ -118,13 +106,7 @@ const CUTS: Table<Food> = {
     2,
     FLAT,
   ),
-  'ham-roll': cut(
-    'ham endive',
-    link(140, 44, 0.5),
-    spreadWith(friedHam, meltedMozzarella, 0),
-    5,
-    FLAT,
-  ),
+  'ham-roll': modelled('ham endive gruyere', hamRoll, 5, CRISP),
   'scotch-egg': modelled('egg sausage*', scotchEggHalf, 6, CRISP),
   lardons: cut('bacon*|pancetta', morsel(15, 8, 7), bacon, 30),
 };

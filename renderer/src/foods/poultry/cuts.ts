@@ -21,6 +21,7 @@ import { link } from '../meat/sausages';
 import { skewer, type Threaded } from '../meat/skewer';
 import { flattenedBird, trussedBird } from './birds';
 import { breast, cutlet, drumstick, tender, wholeLeg, wing } from './pieces';
+import { quesadillaWedge } from './quesadilla';
 
 export const BONELESS = 'chicken-breast|chicken-thigh*|chicken-cooked|turkey-breast|turkey-cooked';
 const CRUMBS = 'pork-rinds|almond-flour';
@@ -140,6 +141,7 @@ export const CHICKEN_CUTS: Table<Food> = {
     1,
     FLAT,
   ),
+  quesadilla: modelled(`${BONELESS} mozzarella* monterey-jack|cheddar`, quesadillaWedge, 4, CRISP),
   'chicken-liver': cut(
     'chicken-liver',
     morsel(38, 25, 16),

@@ -103,7 +103,7 @@ export const tender: Shape = (random, material) => {
 /** A breast sliced level and beaten out. */
 export const cutlet = (thickness: number, size = 1): Shape =>
   slab(
-    [66, 46, 36, 44, 54, 48, 36, 42].map((radius) => radius * size),
+    [76, 42, 31, 34, 42, 52, 53, 44, 38, 47].map((radius) => radius * size),
     thickness,
     0.8,
   );

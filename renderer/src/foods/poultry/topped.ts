@@ -1,12 +1,11 @@
 import { cooked, crumbed, HERB_RUB } from '../../materials/cooked';
-import { blisterAt, layer, plain, ROAST, seeded, vegetable } from '../../materials/families';
+import { blisterAt, layer, ROAST, seeded, vegetable } from '../../materials/families';
 import { meltedCheese } from '../../materials/ingredients';
-import { finish, grain, ramp } from '../../materials/surface';
+import { finish, grain, ramp, specks } from '../../materials/surface';
 import { noise } from '../../math/noise';
 import { abs, gauss, max, sin, smoothstep } from '../../math/scalar';
 import type { Material, Mesh } from '../../render/scene';
 import { SIMMERED_SAUCES } from '../../sauces/simmered';
-import { chunk } from '../../shapes/bits';
 import { coin } from '../../shapes/cuts';
 import { ribbon } from '../../shapes/flesh';
 import { solid, vertex } from '../../shapes/mesh';
@@ -40,7 +39,7 @@ export const meltedMozzarella: Material = (surface) => {
 };
 
 /** Lays other pieces on a slab `height` mm thick, each at [x, y, tilt]. */
-const carrying =
+export const carrying =
   (
     under: Food['make'],
     height: number,
@@ -57,16 +56,17 @@ const carrying =
 const golden = cooked({ colours: ROAST, level: 0.52, char: 0.3, rub: [HERB_RUB] });
 const searedCutlet: Food['make'] = (random) => cutlet(15)(random, golden);
 
-const tomatoRound: Food['make'] = (random) =>
-  coin(50, 5)(
-    random,
-    seeded(vegetable([0xd85838, 0xc83c24], [0xb02814, 0xc4381c]), 0xb04414, 0xe0a848, 0.76),
-  );
+const softMozzarella: Material = (surface) => {
+  ramp(surface, [0xe8e0c8, 0xdcc890], 0.2 + 0.5 * surface.u + 0.5 * grain(surface, 12, 2));
+  surface.bump = 0.7 * grain(surface, 9);
+  finish(surface, 0.32, 0.8, 0.7);
+  specks(surface, ...HERB_RUB);
+};
 
-const softMozzarella: Food['make'] = (random) =>
-  warp(
-    chunk(random, 21, 31, 3, 1, 1.6, plain([0xdccca0, 0xe4dabc], 0.35, 0.8, 0.7, 0.05)),
-    (x, y, z) => [x, y * (1 + 0.2 * noise(x / 9, y / 20)), z + 1 - y ** 4 / 130_000],
+const tomatoRound: Food['make'] = (random) =>
+  coin(42, 4)(
+    random,
+    seeded(vegetable([0xc85838, 0xb44028], [0x9c2c18, 0xb03820]), 0x943c14, 0xd09c48, 0.76),
   );
 
 const friedProsciutto: Food['make'] = (random) =>
@@ -120,11 +120,9 @@ export const TOPPED_CUTLETS: Table<Food> = {
   ),
   'caprese-cutlet': modelled(
     'chicken-breast tomato mozzarella*',
-    carrying(searedCutlet, 15, [
-      [softMozzarella, 33, 0, -0.08],
-      [tomatoRound, 14, 0, -0.3],
-      [softMozzarella, -10, 0, -0.3],
-      [tomatoRound, -26, 0, -0.3],
+    carrying((random) => cutlet(17, 1.1)(random, spreadWith(golden, softMozzarella, 0.7)), 16, [
+      [tomatoRound, 14, -2, -0.02],
+      [tomatoRound, -17, -2, -0.2],
     ]),
     3,
   ),

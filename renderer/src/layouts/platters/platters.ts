@@ -14,14 +14,14 @@ import {
   sqrt,
   TAU,
 } from '../../math/scalar';
-import { poolJuices } from '../../plating/liquids';
+import { fillWith, poolJuices } from '../../plating/liquids';
 import { add, blurMap, drop, heightAt, readMap } from '../../plating/pile';
 import { asGroup, heap, sizeOf, spaceOut } from '../../plating/placing';
 import type { Stage } from '../../plating/stage';
 import { disc, evenSpots, pointIn, reachIn, scaled, type Zone } from '../../plating/zone';
 import type { Mesh } from '../../render/scene';
 import type { Sauce } from '../../sauces/sauce';
-import type { Piece } from '../../shapes/mesh';
+import { type Piece, tube, vertex } from '../../shapes/mesh';
 import { measure, move } from '../../shapes/transform';
 import type { Arrangement, Ingredients, Layout } from '../layout';
 import { shingle } from '../plated/fanned';
@@ -62,10 +62,27 @@ const platter =
     const { vessel, vesselMeshes, base, main, sauce } = served;
     const room = setSides(stage, served);
     if (base) heap(stage, [base], scaled(room, 0.8), 4);
+    const pan = sauce && vessel.fill;
+    // In a pan of sauce the meat stands on a hidden floor, so that only its foot is under.
+    if (pan)
+      add(
+        stage,
+        tube(
+          90,
+          1,
+          (angle, t) => {
+            const [x, y] = pointIn(pan.zone, angle, t * 0.9);
+            return vertex(x, y, pan.level - 5);
+          },
+          sauce.material,
+        ),
+      );
     const before = stage.pile.slice();
     const meat = lay(stage, main, room);
+    if (pan) fillWith(stage, sauce, pan.level, pan.zone);
     const crown = { ...topOf(meat), yaw: room.yaw };
-    if (sauce) spoonAcross(stage, sauce, main.crisp ? [] : meat, vesselMeshes, before, crown);
+    if (sauce)
+      spoonAcross(stage, sauce, main.crisp ? [] : meat, pan ? [] : vesselMeshes, before, crown);
     else if (!main.crisp) poolJuices(stage, vesselMeshes, before, [0xf0c070, 0xb86820]);
     // A few large pieces each get their own garnish, which would otherwise fall between them.
     const tops =

@@ -1,0 +1,57 @@
+import { LACQUER } from '../../materials/cooked';
+import { vegetable } from '../../materials/families';
+import { grain, ramp } from '../../materials/surface';
+import type { Random } from '../../math/random';
+import { abs, cos, GOLDEN_ANGLE, PI, sin, smoothstep, sqrt } from '../../math/scalar';
+import type { Material, Mesh } from '../../render/scene';
+import { pip } from '../../shapes/cuts';
+import { fleshy } from '../../shapes/flesh';
+import { tube, vertex } from '../../shapes/mesh';
+import { move, warp } from '../../shapes/transform';
+import { ham } from '../meat/sausages';
+import { meltedMozzarella, spreadWith } from '../poultry/topped';
+
+export const friedHam: Material = (surface) => {
+  ham(surface);
+  const caught = grain(surface, 16, 3) + 0.3 * surface.v + 0.5 * surface.w ** 5;
+  ramp(surface, LACQUER, 0.15 + 0.5 * caught, 0.42 + 0.45 * smoothstep(-0.4, 0.5, caught));
+};
+
+const gratinated = spreadWith(friedHam, meltedMozzarella, 0.72);
+const braisedEndive = vegetable([0xe8dcac, 0xe4d490, 0xd8c868], [0xb89840, 0xd0bc60], 0.97, 0.2);
+
+/** A slice of ham round a head of endive, whose leaf tips show at one end, under grilled cheese. */
+export function hamRoll(random: Random): Mesh[] {
+  const roughen = fleshy(random, 0.5);
+  const sleeve = tube(
+    110,
+    130,
+    (angle, t) => {
+      const x = (t - 0.5) * (104 + 5 * sin(angle * 2));
+      const [px, py, pz, up, ridge] = roughen(
+        x,
+        23 * cos(angle),
+        19 * sin(angle),
+        0,
+        cos(angle),
+        sin(angle),
+      );
+      return vertex(px, py, pz, up, ridge, abs(x) / 54);
+    },
+    gratinated,
+  );
+  const leaves = Array.from({ length: 14 }, (_, i) => {
+    const [turn, out] = [i * GOLDEN_ANGLE, sqrt(i / 14)];
+    const leaf = pip(random(56, 66), 5)(random, braisedEndive);
+    return move(
+      warp(leaf, (x, y, z) => [x, y * 0.7, z - (y * y) / 70]),
+      -46 + 7 * out,
+      11 * out * cos(turn),
+      11 * out * sin(turn),
+      PI,
+      0,
+      turn,
+    );
+  });
+  return [sleeve, ...leaves.flat()];
+}
