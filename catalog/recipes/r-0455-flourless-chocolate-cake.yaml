@@ -1,0 +1,33 @@
+id: r-0455
+title: Flourless Chocolate Cake
+summary: A low, truffle-dense cake to serve in slim wedges with raspberries.
+categories: [desserts]
+cuisine: french
+course: dessert
+meals: [snack]
+alsoCalled: [chocolate torte, fondant au chocolat]
+standsInFor: [chocolate cake]
+servings: 12
+serving: 1 wedge with a few raspberries
+minutes: { handsOn: 20, total: 235 }
+keeps: { fridgeDays: 6, freezes: true, advice: It is like fudge when cold and closer to mousse at room temperature. Wrap it against fridge smells. }
+pan: 20 cm (8 in) round tin
+ingredients:
+  - { food: chocolate-unsweetened, amount: 170, unit: g, prep: chopped }
+  - { food: butter-unsalted, amount: 170, unit: g }
+  - { food: coffee, amount: 80, unit: ml, prep: hot }
+  - { food: allulose, amount: 220, unit: g }
+  - { food: salt, amount: 0.25, unit: tsp }
+  - { food: egg, amount: 5, unit: each, prep: at room temperature }
+  - { food: cocoa, amount: 2, unit: tbsp }
+  - { food: raspberry, amount: 120, unit: g }
+steps:
+  - text: Heat the oven to 160°C (325°F). Grease the tin with a scrap of the butter and line the base.
+    uses: [butter-unsalted]
+  - text: Melt the chocolate and the rest of the butter in a bowl over barely simmering water. Dissolve half the allulose and the salt in the coffee and stir it in.
+    uses: [chocolate-unsweetened, allulose, salt, coffee]
+  - text: Whip the eggs with the remaining allulose for 4 minutes, until doubled. Fold into the chocolate in thirds, with half the cocoa.
+    uses: [egg, cocoa]
+  - text: Bake for 28 to 32 minutes, until the edge is firm and the centre is just set but soft.
+  - text: Cool for 1 hour and chill for 2 hours. Turn out, dust with the remaining cocoa and top with the raspberries.
+    uses: [raspberry]

@@ -1,0 +1,27 @@
+id: r-0462
+title: Lemon Posset
+summary: Boiled cream that sets to velvet with nothing but lemon juice.
+categories: [desserts]
+cuisine: british
+course: dessert
+meals: [snack]
+alsoCalled: [lemon pots, lemon cream]
+standsInFor: [lemon pudding, lemon curd]
+servings: 6
+serving: 1 small pot with raspberries
+minutes: { handsOn: 15, total: 270 }
+keeps: { fridgeDays: 4, freezes: false, advice: Cover when set and put the berries on just before serving. }
+ingredients:
+  - { food: heavy-cream, amount: 500, unit: ml }
+  - { food: allulose, amount: 110, unit: g }
+  - { food: lemon-zest, amount: 2, unit: tsp }
+  - { food: lemon-juice, amount: 80, unit: ml }
+  - { food: raspberry, amount: 18, unit: each }
+steps:
+  - text: Put the cream, allulose and lemon zest in a deep saucepan and bring to the boil, stirring.
+    uses: [heavy-cream, allulose, lemon-zest]
+  - text: Keep it bubbling steadily over medium heat for 8 to 10 minutes, until reduced by about a fifth. Stay close and lift the pan if it climbs.
+  - text: Take off the heat and stir in the lemon juice, which thickens it slightly at once. Cool for 15 minutes.
+    uses: [lemon-juice]
+  - text: Strain into one small pot per serving and chill for 4 hours, until a spoon leaves a clean hollow. Top with the raspberries.
+    uses: [raspberry]

@@ -1,0 +1,29 @@
+id: r-0466
+title: Chocolate Truffles
+summary: Bittersweet ganache with a drop of brandy, rolled by hand and dusted in cocoa.
+categories: [desserts, snacks]
+cuisine: french
+course: dessert
+meals: [snack]
+alsoCalled: [truffes au chocolat, ganache balls]
+standsInFor: [chocolate truffles, chocolates]
+servings: 10
+serving: 2 truffles
+minutes: { handsOn: 25, total: 205 }
+keeps: { fridgeDays: 10, freezes: true, advice: Keep chilled in their spare cocoa and let them warm up briefly before eating. }
+ingredients:
+  - { food: chocolate-unsweetened, amount: 110, unit: g, prep: very finely chopped }
+  - { food: heavy-cream, amount: 180, unit: ml }
+  - { food: allulose, amount: 85, unit: g }
+  - { food: salt, amount: 1, unit: pinch }
+  - { food: butter-unsalted, amount: 20, unit: g, prep: soft }
+  - { food: brandy, amount: 1, unit: tbsp }
+  - { food: cocoa, amount: 2, unit: tbsp }
+steps:
+  - text: Heat the cream, allulose and salt until dissolved and just short of a simmer. Pour over the chocolate and leave for 3 minutes.
+    uses: [heavy-cream, allulose, salt, chocolate-unsweetened]
+  - text: Stir from the centre outwards until glossy, then stir in the butter and brandy. If it turns oily, whisk in a few drops of warm water.
+    uses: [butter-unsalted, brandy]
+  - text: Cover and chill for 3 hours, until firm enough to scoop.
+  - text: Spoon out two lumps per serving, round them quickly with cold fingertips and shake in a bowl with the cocoa.
+    uses: [cocoa]
