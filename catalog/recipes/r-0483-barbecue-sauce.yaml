@@ -1,0 +1,33 @@
+id: r-0483
+title: Barbecue Sauce
+summary: A sticky, smoky Kansas City-style sauce for ribs, chicken and pulled pork.
+categories: [sauces]
+cuisine: american
+course: sauce
+meals: []
+alsoCalled: [BBQ sauce, sugar-free barbecue sauce]
+standsInFor: [barbecue sauce]
+servings: 14
+serving: 2 tablespoons
+minutes: { handsOn: 10, total: 30 }
+keeps: { fridgeDays: 10, freezes: true, advice: "Pour out what you need for basting, so that a used brush never goes into the jar." }
+ingredients:
+  - { food: allulose, amount: 80, unit: g }
+  - { food: tomato-paste, amount: 130, unit: g }
+  - { food: water, amount: 240, unit: ml }
+  - { food: vinegar-cider, amount: 80, unit: ml }
+  - { food: worcestershire, amount: 1, unit: tbsp }
+  - { food: mustard-yellow, amount: 1, unit: tbsp }
+  - { food: paprika-smoked, amount: 1, unit: tbsp }
+  - { food: onion-powder, amount: 1, unit: tsp }
+  - { food: garlic-powder, amount: 0.75, unit: tsp }
+  - { food: cayenne, amount: 0.25, unit: tsp }
+  - { food: salt, amount: 0.75, unit: tsp }
+steps:
+  - text: Melt the allulose in a saucepan over medium heat for about 4 minutes, until amber. This gives the depth that brown sugar would.
+    uses: [allulose]
+  - text: Take off the heat and add the water slowly, as it will hiss. Whisk in the tomato paste, vinegar, Worcestershire sauce and mustard.
+    uses: [water, tomato-paste, vinegar-cider, worcestershire, mustard-yellow]
+  - text: Add the paprika, onion powder, garlic powder, cayenne and salt. Simmer gently for 15 minutes, until dark and thick enough to cling to a brush.
+    uses: [paprika-smoked, onion-powder, garlic-powder, cayenne, salt]
+  - text: When grilling, put it on only near the end, because it burns quickly.

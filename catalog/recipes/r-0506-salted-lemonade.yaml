@@ -1,0 +1,28 @@
+id: r-0506
+title: Salted Lemonade
+summary: Sharp, cold lemonade with just enough salt to round it out.
+categories: [drinks]
+cuisine: american
+course: drink
+meals: [snack]
+alsoCalled: [keto lemonade, electrolyte drink, ketoade]
+standsInFor: [lemonade, sports drink]
+servings: 4
+serving: 1 tall glass, about 280 ml (1¼ cups) before ice
+minutes: { handsOn: 10, total: 15 }
+keeps: { fridgeDays: 4, freezes: true, advice: "Refrigerate without the ice or lemon slices, whose pith turns it bitter." }
+ingredients:
+  - { food: water, amount: 1000, unit: ml, prep: cold }
+  - { food: allulose, amount: 70, unit: g }
+  - { food: salt, amount: 0.5, unit: tsp }
+  - { food: lemon-zest, amount: 1, unit: tsp }
+  - { food: lemon-juice, amount: 130, unit: ml }
+  - { food: ice, amount: 300, unit: g }
+  - { food: lemon, amount: 4, unit: slice }
+steps:
+  - text: Heat a small cupful of the water with the allulose, salt and lemon zest until clear. Let it steep for 5 minutes.
+    uses: [water, allulose, salt, lemon-zest]
+  - text: Strain into a pitcher and stir in the lemon juice and remaining water.
+    uses: [lemon-juice]
+  - text: Pour over the ice and slip a lemon slice into each glass.
+    uses: [ice, lemon]
