@@ -206,6 +206,12 @@ describe('filters in words', () => {
     expect(titles('no-bake egg tart')).toEqual(['No-Bake Egg Tart']);
   });
 
+  it('takes "quick" as part of a name when no quick recipe matches', () => {
+    expect(titles('quick porridge')).toEqual(['Chia Pudding']);
+    expect(chips('quick porridge')).toEqual([]);
+    expect(titles('quick salmon')).toEqual([]);
+  });
+
   it('never lets an allergen through, however it is ruled out', () => {
     const names = fc.constantFrom<[string, Allergen]>(
       ['dairy', 'milk'],

@@ -77,6 +77,20 @@ function indexedSearch(book: Book): (needle: string, gathering: Gathering) => Se
     const wished = narrowedBy(wishes.flatMap(testsOfWish));
     const exact = rest === '' ? remainingHits(wished) : matchExactly(rest, wished);
     const { hits, correction } = matchForgivingly(rest, wished, exact.length > 0);
+
+    // In "quick pickled cucumber" the word belongs to the dish's name, however long the dish takes.
+    const isOnlyTimed = wishes.length === 1 && wishes[0]?.filters.maxMinutes !== undefined;
+    if (isOnlyTimed && asTyped.length + exact.length + hits.length === 0) {
+      const named = matchForgivingly(needle, gathering, true).hits;
+      if (named.length > 0)
+        return {
+          exact,
+          forgiving: named,
+          correction: null,
+          queryFilters: [],
+          remainingQuery: needle,
+        };
+    }
     return {
       exact: asTyped.length > 0 ? asTyped : exact,
       forgiving: asTyped.length > 0 ? exact.concat(hits) : hits,

@@ -49,7 +49,7 @@ const recipes = [
   aRecipe('Caesar Salad', [chicken, egg, oliveOil]),
   aRecipe('Cauliflower Mac and Cheese', [cauliflower, cheddar]),
   aRecipe('Cauliflower Mash', [cauliflower, garlic], { standsInFor: ['mashed potatoes'] }),
-  aRecipe('Chia Pudding', [chia], { categoryIds: ['breakfast'] }),
+  aRecipe('Chia Pudding', [chia], { categoryIds: ['breakfast'], alsoCalled: ['quick porridge'] }),
   aRecipe('Creamy Garlic Chicken', [chicken, garlic, cream]),
   aRecipe('Guacamole', [avocado, jalapeno], { cuisine: 'mexican', readyInMinutes: 10 }),
   aRecipe('Jalapeño Poppers', [jalapeno, cheddar]),
