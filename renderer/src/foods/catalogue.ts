@@ -1,5 +1,6 @@
 import { mergeTables } from '../tables';
 import { BREADS_FOODS } from './breads/table';
+import { COOKED_VEGETABLES } from './cooked-vegetables/table';
 import { DAIRY_FOODS } from './dairy/table';
 import { DIP_BOWLS } from './dip-bowl';
 import { DRINKS_FOODS } from './drinks/table';
@@ -16,6 +17,7 @@ import { SWEETS_FOODS } from './sweets/table';
 import { VEGETABLES_FOODS } from './vegetables/table';
 
 export const FOODS = mergeTables([
+  COOKED_VEGETABLES,
   PORK_FOODS,
   DIP_BOWLS,
   MEAT_FOODS,

@@ -1,4 +1,5 @@
 import { mergeTables } from '../tables';
+import { CONDIMENTS } from './condiments';
 import { CREAMY_SAUCES } from './creamy';
 import { DRESSINGS } from './dressings';
 import { DRINKS } from './drinks';
@@ -8,6 +9,7 @@ import { SOUPS } from './soups';
 import { SWEET_SAUCES } from './sweet';
 
 export const SAUCES = mergeTables([
+  CONDIMENTS,
   GLAZES_AND_PAN_SAUCES,
   CREAMY_SAUCES,
   SIMMERED_SAUCES,

@@ -4,6 +4,7 @@ import { chunk, shred } from '../../shapes/bits';
 import { cube, dollop, flake, patty } from '../../shapes/cuts';
 import { mergeTables, type Table } from '../../tables';
 import { cut, type Food, LIMP, MELTING, TUMBLED } from '../food';
+import { CHEESES_AND_TOFU } from './cheeses';
 
 const BASICS: Table<Food> = {
   'butter-pat': cut(
@@ -44,4 +45,4 @@ const BASICS: Table<Food> = {
   ),
 };
 
-export const DAIRY_FOODS: Table<Food> = mergeTables([BASICS]);
+export const DAIRY_FOODS: Table<Food> = mergeTables([CHEESES_AND_TOFU, BASICS]);

@@ -2,6 +2,7 @@ import { plain, vegetable } from '../../materials/families';
 import { pip } from '../../shapes/cuts';
 import { mergeTables, type Table } from '../../tables';
 import { cut, FLAT, type Food, SETTLED } from '../food';
+import { KERNELS } from './kernels';
 
 const BASICS: Table<Food> = {
   almond: cut(
@@ -21,4 +22,4 @@ const BASICS: Table<Food> = {
   ),
 };
 
-export const NUTS_FOODS: Table<Food> = mergeTables([BASICS]);
+export const NUTS_FOODS: Table<Food> = mergeTables([KERNELS, BASICS]);
