@@ -123,8 +123,11 @@ export function createForgivingMatcher(lexicon: Lexicon, recipeCount: number): F
     const words = wordsOf(needle);
     const joined = words.length > 1 ? joinCompounds(words, lexicon) : words;
     const found = match(joined, needle, gathering, hasExactHits);
-    // "Blue cheese steak" is not about a cheesesteak.
-    const isMisjoined = found.hits.length === 0 && joined.length < words.length;
-    return isMisjoined ? match(words, needle, gathering, hasExactHits) : found;
+    if (joined.length === words.length) return found;
+    // The words may also be meant apart: "blue cheese steak" is not about a cheesesteak.
+    const apart = match(words, needle, gathering, hasExactHits);
+    const listed = new Set(found.hits.map(({ recipe }) => recipe));
+    const hits = found.hits.concat(apart.hits.filter(({ recipe }) => !listed.has(recipe)));
+    return { hits, correction: listed.size > 0 ? found.correction : apart.correction };
   };
 }
