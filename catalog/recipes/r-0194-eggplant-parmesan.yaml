@@ -11,9 +11,9 @@ servings: 6
 serving: a sixth of the dish
 minutes: { handsOn: 25, total: 90 }
 keeps: { fridgeDays: 4, freezes: true, advice: It cuts more neatly the next day. Freeze in squares and reheat them in the oven under foil. }
-pan: 20 × 30 cm (8 × 12 in) baking dish
+pan: deep 20 cm (8 in) square baking dish
 ingredients:
-  - { food: eggplant, amount: 800, unit: g, prep: cut lengthwise into 1 cm (½ in) slices }
+  - { food: eggplant, amount: 800, unit: g, prep: cut lengthwise into 8 mm (⅓ in) slices }
   - { food: olive-oil, amount: 7, unit: tbsp }
   - { food: salt, amount: 0.75, unit: tsp }
   - { food: garlic, amount: 2, unit: clove, prep: sliced }

@@ -23,7 +23,7 @@ ingredients:
   - { food: garam-masala, amount: 1, unit: tsp }
   - { food: coriander, amount: 1, unit: tsp }
   - { food: salt, amount: 1, unit: tsp }
-  - { food: paneer, amount: 450, unit: g, prep: cut into 3 cm (1¼ in) cubes }
+  - { food: paneer, amount: 450, unit: g, prep: cut into 2.5 cm (1 in) cubes }
   - { food: bell-pepper-green, amount: 1, unit: each, prep: cut into squares }
   - { food: onion-red, amount: 70, unit: g, prep: cut into petals }
   - { food: ghee, amount: 1, unit: tbsp, prep: melted }

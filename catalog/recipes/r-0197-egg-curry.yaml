@@ -9,7 +9,7 @@ wantsSide: true
 alsoCalled: [mutta curry, anda curry, Kerala egg curry]
 servings: 4
 serving: 3 eggs with a quarter of the sauce
-minutes: { handsOn: 25, total: 30 }
+minutes: { handsOn: 30, total: 40 }
 keeps: { fridgeDays: 3, freezes: false, advice: "Halve the eggs before reheating, as whole ones can burst in a microwave." }
 pan: 28 cm (11 in) skillet
 ingredients:

@@ -9,7 +9,7 @@ wantsSide: true
 alsoCalled: [gaeng phet tao hu, vegan red curry]
 servings: 4
 serving: a quarter of the curry
-minutes: { handsOn: 25, total: 30 }
+minutes: { handsOn: 35, total: 40 }
 keeps: { fridgeDays: 3, freezes: false, advice: The tofu soaks up the sauce overnight; thin it with water and add fresh basil. }
 pan: wok or deep 30 cm (12 in) skillet
 ingredients:
@@ -34,7 +34,7 @@ ingredients:
 steps:
   - text: Blend the chiles, lemongrass, garlic, ginger, lime zest, paprika, coriander and cumin with a few spoonfuls of the coconut milk until smooth.
     uses: [chile-red, lemongrass, garlic, ginger-fresh, lime-zest, paprika, coriander, cumin, coconut-milk]
-  - text: Brown the tofu in the oil over medium-high heat for 8 minutes, and take it out.
+  - text: Brown the tofu in the oil over medium-high heat, in uncrowded batches of about 8 minutes, and take it out.
     uses: [tofu-extra-firm, coconut-oil]
   - text: Fry the paste over medium heat with the thick top of the coconut milk for 4 minutes, until beads of red oil appear.
     uses: [coconut-milk]

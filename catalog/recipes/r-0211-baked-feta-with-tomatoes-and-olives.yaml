@@ -1,6 +1,6 @@
 id: r-0211
 title: Baked Feta with Tomatoes and Olives
-summary: Slabs of feta baked soft among bursting tomatoes, olives and oregano.
+summary: A slab of feta baked soft among bursting tomatoes, olives and oregano.
 categories: [vegetarian]
 cuisine: greek
 course: main
@@ -12,7 +12,7 @@ servings: 2
 serving: half the dish
 minutes: { handsOn: 10, total: 30 }
 keeps: { fridgeDays: 3, freezes: false, advice: "Mash what is left into a spread for cucumber, or warm it again until soft." }
-pan: 20 cm (8 in) baking dish
+pan: 20 cm (8 in) broiler-safe baking dish
 ingredients:
   - { food: tomato-cherry, amount: 120, unit: g, prep: halved }
   - { food: bell-pepper-green, amount: 30, unit: g, prep: thinly sliced }

@@ -10,7 +10,7 @@ alsoCalled: [cauliflower falafel, chickpea-free falafel]
 standsInFor: [chickpea falafel]
 servings: 4
 serving: 4 falafel with sauce
-minutes: { handsOn: 35, total: 55 }
+minutes: { handsOn: 40, total: 70 }
 keeps: { fridgeDays: 4, freezes: true, advice: "Reheat in a hot oven, straight from the freezer if need be. Thin the chilled sauce with water." }
 pan: 28 cm (11 in) nonstick skillet
 ingredients:
@@ -38,6 +38,6 @@ steps:
   - text: Meanwhile, whisk the tahini with the lemon juice, water and remaining salt until smooth and pale.
     uses: [tahini, lemon-juice, water, salt]
     meanwhile: true
-  - text: Shape four plump patties per serving. Fry in the oil over medium heat for 3 to 4 minutes a side, until dark brown and firm.
+  - text: Shape four plump patties per serving. Fry in batches in the oil over medium heat for 3 to 4 minutes a side, until dark brown and firm.
     uses: [olive-oil]
   - text: Drain briefly and serve with the sauce.

@@ -23,7 +23,7 @@ ingredients:
   - { food: monterey-jack, amount: 240, unit: g, prep: cut into sticks }
   - { food: coconut-flour, amount: 1, unit: tbsp }
   - { food: egg, amount: 4, unit: each }
-  - { food: avocado-oil, amount: 250, unit: ml, prep: for frying, eaten: 0.2 }
+  - { food: avocado-oil, amount: 500, unit: ml, prep: for frying, eaten: 0.1 }
   - { food: cilantro, amount: 2, unit: tbsp, prep: leaves }
 steps:
   - text: Char the poblanos over a flame or under the broiler for 8 minutes, turning, until black all over. Cover for 10 minutes, then rub off the skins.

@@ -9,7 +9,7 @@ alsoCalled: [tortilla de calabacín, Spanish zucchini omelette]
 standsInFor: [potato tortilla, Spanish omelette]
 servings: 4
 serving: a quarter of the tortilla
-minutes: { handsOn: 30, total: 50 }
+minutes: { handsOn: 35, total: 60 }
 keeps: { fridgeDays: 3, freezes: false, advice: Let it lose its chill before eating; it is better at room temperature than reheated. }
 pan: 24 cm (9½ in) nonstick skillet
 ingredients:
@@ -20,7 +20,7 @@ ingredients:
   - { food: egg, amount: 10, unit: each }
   - { food: parsley-fresh, amount: 1, unit: tbsp, prep: chopped }
 steps:
-  - text: Cook the zucchini and onion with half the salt in the oil over medium heat for 20 minutes, turning often, until collapsed, golden and no longer watery.
+  - text: Cook the zucchini and onion with half the salt in the oil over medium heat for 25 minutes, turning often, until collapsed, golden and no longer watery.
     uses: [zucchini, onion, salt, olive-oil]
   - text: Beat the eggs with the remaining salt. Lift the vegetables into them with a slotted spoon, leaving the oil in the pan, and let them soak for 5 minutes.
     uses: [egg, salt]

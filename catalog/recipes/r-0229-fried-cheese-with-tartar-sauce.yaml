@@ -10,7 +10,7 @@ alsoCalled: [smažený sýr, smazak, Czech fried cheese]
 standsInFor: [breaded fried cheese]
 servings: 4
 serving: 1 slab with sauce
-minutes: { handsOn: 20, total: 30 }
+minutes: { handsOn: 20, total: 45 }
 keeps: { fridgeDays: 0, freezes: false, advice: "Fried cheese sets hard as it cools. Coated slabs can be frozen uncooked, and thawed in the fridge before frying." }
 pan: deep 25 cm (10 in) skillet
 ingredients:
@@ -29,7 +29,7 @@ steps:
     uses: [gouda, almond-flour, flax-meal, paprika]
   - text: Dip each slab in the egg and then the crumbs, and do both again. Check the edges and corners, since cheese will escape through any gap.
     uses: [egg]
-  - text: Put them in the freezer for 15 minutes.
+  - text: Put them in the freezer for 30 minutes.
   - text: Meanwhile, mix the mayonnaise, pickle, mustard and chives.
     uses: [mayonnaise, pickle-dill, mustard-yellow, chives]
     meanwhile: true

@@ -10,8 +10,8 @@ standsInFor: [French fries, chips]
 servings: 4
 serving: about 8 fries
 minutes: { handsOn: 15, total: 55 }
-keeps: { fridgeDays: 0, freezes: false, advice: "They soften within the half hour, so serve them straight from the rack." }
-pan: sheet pan with a wire rack
+keeps: { fridgeDays: 0, freezes: false, advice: "They soften within the half hour, so serve them straight from the oven." }
+pan: large sheet pan
 ingredients:
   - { food: zucchini, amount: 2, unit: each }
   - { food: salt, amount: 0.25, unit: tsp }
@@ -24,8 +24,8 @@ ingredients:
 steps:
   - text: Cut the zucchini into finger-size sticks, trimming away the seeds. Sprinkle with the salt, leave for 15 minutes and blot very dry.
     uses: [zucchini, salt]
-  - text: Heat the oven to 220°C (425°F) and brush the rack with the oil. Mix the Parmesan, Italian seasoning, garlic powder and paprika on a plate.
+  - text: Heat the oven to 220°C (425°F) and line the pan with parchment brushed with the oil. Mix the Parmesan, Italian seasoning, garlic powder and paprika on a plate.
     uses: [olive-oil, parmesan, italian-seasoning, garlic-powder, paprika]
-  - text: Dip the sticks in the egg, let the excess drip off and press them into the cheese. Space them on the rack.
+  - text: Dip the sticks in the egg, let the excess drip off and press them into the cheese. Space them well apart on the pan.
     uses: [egg]
-  - text: Bake for 18 to 20 minutes, until deep gold. Give them 2 minutes to harden before lifting them off.
+  - text: Bake for 18 to 20 minutes, turning once, until deep gold. Give them 2 minutes to harden before lifting them off.

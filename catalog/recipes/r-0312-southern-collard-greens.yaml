@@ -11,7 +11,7 @@ serving: about 180 ml (¾ cup) with broth
 minutes: { handsOn: 20, total: 85 }
 keeps: { fridgeDays: 4, freezes: true, advice: "Store them in their liquid, where they only get better." }
 ingredients:
-  - { food: collard-greens, amount: 700, unit: g }
+  - { food: collard-greens, amount: 700, unit: g, prep: weighed without the stems }
   - { food: bacon, amount: 5, unit: slice, prep: chopped }
   - { food: onion, amount: 40, unit: g, prep: chopped }
   - { food: garlic, amount: 1, unit: clove, prep: chopped }

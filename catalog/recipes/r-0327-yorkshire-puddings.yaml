@@ -21,7 +21,7 @@ ingredients:
   - { food: salt, amount: 0.25, unit: tsp }
   - { food: avocado-oil, amount: 2, unit: tbsp }
 steps:
-  - text: Blend the eggs, cream, water, almond flour, xanthan gum and salt to a smooth batter as thin as pouring cream. Rest it for 15 minutes.
+  - text: Blend the eggs, cream, water, almond flour, xanthan gum and salt to a smooth batter that just pours. Rest it for 15 minutes.
     uses: [egg, heavy-cream, water, almond-flour, xanthan, salt]
   - text: Meanwhile, heat the oven to 220°C (425°F). Share the oil among two muffin cups per serving and put the pan in for 8 minutes, until very hot.
     uses: [avocado-oil]

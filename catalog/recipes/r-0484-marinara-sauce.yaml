@@ -8,7 +8,7 @@ meals: []
 alsoCalled: [tomato sauce, pizza sauce, red sauce, pasta sauce]
 standsInFor: [jarred pasta sauce]
 servings: 6
-serving: 120 ml (½ cup)
+serving: about 100 ml (a generous ⅓ cup)
 minutes: { handsOn: 10, total: 35 }
 keeps: { fridgeDays: 5, freezes: true, advice: "Freeze it flat in bags, which thaw quickly in a bowl of water." }
 ingredients:

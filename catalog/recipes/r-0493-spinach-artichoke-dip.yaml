@@ -8,7 +8,7 @@ meals: [snack]
 alsoCalled: [hot spinach dip, artichoke dip]
 standsInFor: [spinach dip with bread]
 servings: 8
-serving: about 120 ml (½ cup) with endive
+serving: about 100 ml (a generous ⅓ cup) with endive
 minutes: { handsOn: 15, total: 45 }
 keeps: { fridgeDays: 4, freezes: false, advice: Assemble a day ahead if you like. Leftovers make a good stuffing for chicken breasts. }
 pan: 1 litre (1 quart) baking dish

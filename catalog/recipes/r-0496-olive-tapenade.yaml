@@ -15,7 +15,7 @@ ingredients:
   - { food: anchovy, amount: 4, unit: each }
   - { food: garlic, amount: 1, unit: clove, prep: small }
   - { food: thyme-fresh, amount: 1, unit: tsp, prep: leaves }
-  - { food: olive-black, amount: 200, unit: g, prep: Niçoise or Kalamata }
+  - { food: olive-black, amount: 200, unit: g, prep: "Niçoise or Kalamata taste best, but have more salt than is counted here" }
   - { food: lemon-juice, amount: 2, unit: tsp }
   - { food: olive-oil, amount: 4, unit: tbsp }
 steps:

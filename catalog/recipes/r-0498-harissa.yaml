@@ -10,7 +10,7 @@ standsInFor: [sweet chili sauce]
 servings: 16
 serving: 1 tablespoon
 minutes: { handsOn: 20, total: 50 }
-keeps: { fridgeDays: 7, freezes: true, advice: Keep it in the fridge and always use a clean spoon. Freeze what you will not finish in a week. }
+keeps: { fridgeDays: 4, freezes: true, advice: Keep it in the fridge and always use a clean spoon. Freeze the rest in spoonfuls. }
 ingredients:
   - { food: chile-ancho, amount: 3, unit: each }
   - { food: red-pepper-flakes, amount: 1, unit: tbsp }
