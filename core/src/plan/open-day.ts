@@ -51,7 +51,7 @@ export function openDay(
       return { ...meal, recipe, role: recipe ? roleOf(recipe, meal.slot) : meal.slot };
     });
   const batches = batchesOf(meals, recipes);
-  // Nothing was bought or cooked for leftovers of a day that has passed.
+  // What has been cooked already cannot be made any larger.
   const fridge = inTheFridge(
     batches.filter(({ cooked }) => cooked.date >= today),
     date,

@@ -1,14 +1,15 @@
+import { avoidedIn } from '../catalog/avoid';
 import { weekFrom, type PlainDate } from './dates';
-import { drawDay, type DrawnDay } from './draw-day';
+import { drawDay, type DrawnDay, type OpenDay } from './draw-day';
 import { batchesOf, mealsOf, type PlannedMeal } from './meals';
 import type { Planning } from './menu';
-import { openDay, pantryOf, type Pantry } from './open-day';
+import { openDay, pantryOf } from './open-day';
 import { dayCost } from './taste';
 
 export interface PlanRequest extends Planning {
   /** Like Math.random. */
   random: () => number;
-  /** Awaited between days, so that a screen can draw. */
+  /** Awaited every so often, so that a screen can draw. */
   pause?: () => Promise<void>;
 }
 
@@ -19,27 +20,30 @@ export type WeekPlan =
   | { stuckOn: PlainDate };
 
 /** A day is the best of this many that fit, drawn from at most so many tries. */
-const ENOUGH_FITS = 120;
+const ENOUGH_FITS = 100;
 const MOST_DRAWS = 4000;
+const DRAWS_BETWEEN_PAUSES = 32;
 
-/** Past and locked meals stay, and so does the cooking that a locked leftover comes from. */
-export function keptMeals({ meals, recipes, today }: Planning): PlannedMeal[] {
+/**
+ * Locked meals stay, and those outside the week. So does the cooking that a locked leftover comes
+ * from, and what is already in the fridge, unless the cook now avoids it.
+ */
+export function keptMeals({ meals, recipes, today, avoid, foods }: Planning): PlannedMeal[] {
   const week = weekFrom(today);
-  const sources = batchesOf(meals, recipes)
-    .filter((batch) => mealsOf(batch).some(({ locked }) => locked))
-    .map(({ cooked }) => cooked);
-  return meals.filter((meal) => meal.locked || !week.includes(meal.date) || sources.includes(meal));
+  const spokenFor = batchesOf(meals, recipes).flatMap((batch) => {
+    if (batch.cooked.date < today)
+      return avoidedIn(batch.recipe, avoid, foods).length > 0 ? [] : batch.leftovers;
+    return mealsOf(batch).some(({ locked }) => locked) ? [batch.cooked] : [];
+  });
+  return meals.filter(
+    (meal) => meal.locked || !week.includes(meal.date) || spokenFor.includes(meal),
+  );
 }
 
-function bestDay(
-  date: PlainDate,
-  meals: readonly PlannedMeal[],
-  pantry: Pantry,
-  request: PlanRequest,
-): DrawnDay | undefined {
-  const day = openDay(date, meals, pantry, request);
+async function bestDay(day: OpenDay, request: PlanRequest): Promise<DrawnDay | undefined> {
   let best: { day: DrawnDay; cost: number } | undefined;
   for (let draws = 0, found = 0; draws < MOST_DRAWS && found < ENOUGH_FITS; draws++) {
+    if (draws % DRAWS_BETWEEN_PAUSES === 0) await request.pause?.();
     const drawn = drawDay(day, request.targets, request.random);
     if (!drawn) continue;
     found += 1;
@@ -63,8 +67,7 @@ export async function planWeek(request: PlanRequest): Promise<WeekPlan> {
   const kept = keptMeals(request);
   const meals = [...kept];
   for (const date of weekFrom(request.today)) {
-    await request.pause?.();
-    const day = bestDay(date, meals, pantry, request);
+    const day = await bestDay(openDay(date, meals, pantry, request), request);
     if (!day) return { stuckOn: date };
     for (const { recipe, slot, portion, leftover } of day.servings) {
       meals.push({
