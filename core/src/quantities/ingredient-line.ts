@@ -24,6 +24,8 @@ export interface Scale {
   /** The servings wanted, divided by the recipe's own. */
   factor: number;
   system: UnitSystem;
+  /** Another name, to follow the food's in brackets. */
+  gloss?: string;
 }
 
 export interface IngredientLine {
@@ -128,7 +130,8 @@ export function ingredientLine(
   scale: Scale,
 ): IngredientLine {
   const [amount, bareName] = amountAndName(ingredient, food, scale);
-  const name = ingredient.prep ? `${bareName}, ${ingredient.prep}` : bareName;
+  const fullName = scale.gloss ? `${bareName} (${scale.gloss})` : bareName;
+  const name = ingredient.prep ? `${fullName}, ${ingredient.prep}` : fullName;
   const isPinched = amount === A_PINCH || amount.endsWith('pinches');
   return { amount, name, text: `${amount}${isPinched ? ' of' : ''} ${name}` };
 }

@@ -47,3 +47,25 @@ describe('scalingNote', () => {
     expect(scalingNote(aRecipe('Dip', [butter]), 8)).toBeNull();
   });
 });
+
+describe('British names', () => {
+  const zucchini = aFood('zucchini', { british: 'courgette' });
+  const cream = aFood('heavy cream', { british: 'double cream' });
+  const shrimp = aFood('peeled raw shrimp', { british: 'raw prawns' });
+  const recipe = aRecipe('Scampi', [zucchini, cream, shrimp], {
+    steps: ['Toss the zucchini and shrimp in the cream.'],
+  });
+  const namesIn = (system: 'metric' | 'us') =>
+    scaledIngredients(recipe, foodsById([zucchini, cream, shrimp]), { servings: 4, system }).map(
+      ({ name }) => name,
+    );
+
+  it('carry the word that the steps use, where it differs', () => {
+    expect(namesIn('metric')).toEqual([
+      'courgette (zucchini)',
+      'double cream',
+      'raw prawns (shrimp)',
+    ]);
+    expect(namesIn('us')).toEqual(['zucchini', 'heavy cream', 'peeled raw shrimp']);
+  });
+});

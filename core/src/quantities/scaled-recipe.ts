@@ -1,4 +1,5 @@
 import type { FoodsById, Recipe } from '../catalog/schema';
+import { americanGloss } from './food-name';
 import { ingredientLine, type IngredientLine } from './ingredient-line';
 import type { UnitSystem } from './units';
 
@@ -19,7 +20,7 @@ export interface ScaledIngredient extends IngredientLine {
 
 /** The ingredient list for these servings. The page, cook mode, email and print all show this one. */
 export function scaledIngredients(
-  recipe: Pick<Recipe, 'servings' | 'ingredients'>,
+  recipe: Pick<Recipe, 'servings' | 'ingredients' | 'steps'>,
   foods: FoodsById,
   { servings, system }: Portions,
 ): ScaledIngredient[] {
@@ -31,7 +32,9 @@ export function scaledIngredients(
       measures: {},
       form: 'weighed' as const,
     };
-    return { ...ingredientLine(ingredient, food, scale), position, group: ingredient.group };
+    const gloss = system === 'metric' ? americanGloss(food, recipe.steps) : undefined;
+    const line = ingredientLine(ingredient, food, { ...scale, gloss });
+    return { ...line, position, group: ingredient.group };
   });
 }
 

@@ -44,7 +44,9 @@ export function NutritionTable({ recipe: { nutrition, serving } }: { recipe: Rec
     'The shares of energy may not total 100, because published energy uses each food’s own factors.',
   ];
   if (nutrition.sweetenerG > 0)
-    footnotes.push('Erythritol and allulose are left out of carbs. Some trackers count them.');
+    footnotes.push(
+      'Erythritol and allulose are left out of carbs. Some trackers count them, and a lot at once can upset the stomach.',
+    );
   if (nutrition.incomplete.length > 0)
     footnotes.push('“At least” means that an ingredient’s source gives no figure.');
   return (

@@ -1,9 +1,10 @@
 import { usePathname } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePreference } from '../../data/queries/preferences';
+import { useServices } from '../../data/services';
 import { DisclaimerScreen } from '../disclaimer/disclaimer-screen';
-import { useSetting } from '../shared/use-setting';
+import { attempt } from '../shared/attempt';
 import { TimerBar } from '../timers/timer-bar';
 import { ScreenStack } from './navigators';
 import { ShakeToRandomise } from './shake-to-randomise';
@@ -26,10 +27,17 @@ function UnderTimers({ children }: { children: ReactNode }): ReactNode {
 
 /** The open app: the disclaimer until it is accepted, then the screen that was asked for. */
 export function OpenApp(): ReactNode {
-  const [acceptedAt, setAcceptedAt] = useSetting('disclaimerAcceptedAt');
+  const { preferences } = useServices();
+  const [isAccepted, setIsAccepted] = useState(preferences.get('disclaimerAcceptedAt') !== null);
   useBackgroundWork();
-  if (acceptedAt === null)
-    return <DisclaimerScreen onAccept={() => setAcceptedAt(new Date().toISOString())} />;
+
+  // It leaves once the answer is stored, so that closing the app at once does not ask again.
+  function accept(): void {
+    const storing = preferences.set('disclaimerAcceptedAt', new Date().toISOString());
+    attempt(storing.finally(() => setIsAccepted(true)));
+  }
+
+  if (!isAccepted) return <DisclaimerScreen onAccept={accept} />;
   return (
     <>
       <UnderTimers>
