@@ -6,6 +6,7 @@ import type { Sauce } from '../sauces/sauce';
 import type { Shape } from '../shapes/cuts';
 import { cutJoint, type Joint } from '../shapes/joint';
 import type { Piece } from '../shapes/mesh';
+import { type Round, wholeRound } from '../shapes/round';
 
 export interface Food extends Landing {
   shows: Shows;
@@ -22,6 +23,8 @@ export interface Food extends Landing {
   crisp?: boolean;
   /** Set for foods that the `fanned` layout can slice. */
   joint?: Joint;
+  /** Set for foods that the `cut-round` layout can cut. */
+  round?: Round;
   /** Set for containers, which a sauce fills instead of coating. */
   holding?: (sauce: Sauce) => Food['make'];
 }
@@ -60,3 +63,7 @@ export const sliced = (shows: Shows, joint: Joint, count: number, habit: Habit =
     count,
     { ...habit, joint },
   );
+
+/** A round bake, whole. The `cut-round` layout reads `count` as its number of slices. */
+export const wholeBake = (shows: Shows, round: Round, count: number, habit: Habit = CRISP): Food =>
+  modelled(shows, (random) => wholeRound(round, random(0, 99)), count, { ...habit, round });

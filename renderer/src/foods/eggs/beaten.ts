@@ -1,0 +1,113 @@
+import { crumb } from '../../materials/families';
+import { scorch } from '../../materials/seared';
+import { blackPepper, brighten, finish, grain, paint, ramp } from '../../materials/surface';
+import { fbm, findCell, noise } from '../../math/noise';
+import { abs, gauss, min, smoothstep } from '../../math/scalar';
+import type { Material } from '../../render/scene';
+import { chunk } from '../../shapes/bits';
+import type { Shape } from '../../shapes/cuts';
+import { oblong, type Round } from '../../shapes/round';
+import { warp } from '../../shapes/transform';
+
+const BEATEN = [0xf0dc94, 0xecca60, 0xe4b43c];
+
+/** Beaten egg, just set. `browning` is 0 for a pale French omelette and 0.7 for a street stall's. */
+export const setEgg =
+  (browning: number, wet = 0.7): Material =>
+  (surface) => {
+    const fine = grain(surface, 1.5, 2);
+    ramp(surface, BEATEN, 0.52 + 0.45 * grain(surface, 7, 3) - 0.2 * surface.v + 0.1 * fine);
+    const lace = 0.5 * grain(surface, 19, 2) + 0.36 * grain(surface, 4, 3) + 0.3 * surface.v;
+    if (browning) scorch(surface, browning * (0.55 + 0.45 * surface.u) - 0.5 + 0.7 * lace);
+    surface.bump = 0.09 * fine + 0.3 * grain(surface, 3.4, 2);
+    finish(surface, 0.38, wet, 0.6);
+  };
+
+/** A soft fold of scrambled egg. */
+export const curd: Shape = (random, material) => {
+  const seed = random(0, 99);
+  const lump = chunk(random, random(8, 15), random(6, 9), random(3, 4.5), 1, 3.6, material, 0.8);
+  return warp(lump, (x, y, z) => [
+    x + 2 * noise(y / 5, z / 5, seed),
+    y + 3 * noise(x / 8, z / 6, seed),
+    z + 3.5 * noise(x / 10 + seed, y / 7),
+  ]);
+};
+
+export const ROLLED_OMELETTE: Round = {
+  radius: 92,
+  height: 24,
+  shoulder: 62,
+  tuck: 8,
+  ragged: 0.6,
+  outline: oblong(0.4, 2.1, 0.06),
+  // The last fold lies along the near side.
+  relief: (x, y, _fromEdge, seed) =>
+    1.8 * noise(x / 11, y / 26, seed) +
+    3 * smoothstep(-2, 0.5, y + 13 - (x * x) / 900 + 4 * fbm(x / 16, seed, 1, 3)),
+  crust(surface) {
+    setEgg(0.2, 0.9)(surface);
+    blackPepper(surface, 0.12);
+  },
+};
+
+/** Colour, gap, size and density of something chopped and stirred in. */
+export type Fleck = [number, number, number, number];
+
+/** Chopped things set in a batter, seen on its top, its walls and its cut faces alike. */
+export const flecked =
+  (base: Material, flecks: Fleck[]): Material =>
+  (surface) => {
+    base(surface);
+    const isWall = abs(surface.up) < 0.5;
+    const rough = grain(surface, 2.5, 2);
+    const [a, b] = isWall ? [surface.y + surface.x * 0.6, surface.z * 1.3] : [surface.x, surface.y];
+    for (const [colour, gap, size, density] of flecks) {
+      const cell = findCell(
+        a / gap + 0.3 * grain(surface, gap * 0.7),
+        b / gap + surface.seed,
+        colour,
+      );
+      if (cell.id > density) continue;
+      const radius = size * (0.5 + (0.5 * cell.id) / density);
+      const cover = smoothstep(1.12, 0.82, (cell.distance * gap) / radius + 0.4 * rough);
+      paint(surface, colour, cover * (0.85 + 0.25 * grain(surface, 4)));
+      brighten(surface, 1 + 0.35 * cover * rough);
+      surface.bump += cover * min(0.6, size * 0.15);
+      surface.translucency *= 1 - 0.6 * cover;
+    }
+  };
+
+const SPINACH: Fleck[] = [
+  [0x35521c, 13, 6, 0.6],
+  [0x4c6c24, 5, 1.5, 0.35],
+];
+
+/** Eggs baked in a pan: puffed at the rim, uneven on top, and tender inside. */
+export const eggBake = (
+  radius: number,
+  height: number,
+  browning: number,
+  flecks: Fleck[],
+): Round => ({
+  radius,
+  height,
+  shoulder: 6,
+  tuck: 7,
+  ragged: 1,
+  relief: (x, y, fromEdge, seed) =>
+    3.5 * gauss((fromEdge - 7) / 9) + 2.2 * noise(x / 17 + seed, y / 17),
+  crust(surface) {
+    flecked(setEgg(browning), flecks)(surface);
+    const rim = smoothstep(15, 0, surface.w + 9 * grain(surface, 13, 3));
+    scorch(surface, 0.72 * rim - 0.35 + 0.15 * rim * grain(surface, 2.5, 2));
+    blackPepper(surface, 0.14);
+  },
+  inside: flecked((surface) => {
+    crumb([0xf0dc98, 0xe8c870, 0xd0a448], 4)(surface);
+    scorch(surface, 0.2 - surface.v * 0.3);
+    finish(surface, 0.45, 0.4, 0.6);
+  }, flecks),
+});
+
+export const SPINACH_FRITTATA = eggBake(112, 26, 0.55, SPINACH);
