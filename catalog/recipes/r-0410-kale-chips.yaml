@@ -13,8 +13,8 @@ minutes: { handsOn: 8, total: 30 }
 keeps: { fridgeDays: 2, freezes: false, advice: "Leave them on the counter in a paper bag, because the fridge makes them limp." }
 pan: 2 large baking sheets
 ingredients:
-  - { food: kale, amount: 200, unit: g, prep: "curly, weighed without stems" }
-  - { food: olive-oil, amount: 2, unit: tbsp }
+  - { food: kale, amount: 150, unit: g, prep: "curly, weighed without stems" }
+  - { food: olive-oil, amount: 1.5, unit: tbsp }
   - { food: nutritional-yeast, amount: 1, unit: tbsp }
   - { food: salt, amount: 0.25, unit: tsp }
 steps:

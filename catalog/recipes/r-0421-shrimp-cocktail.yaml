@@ -24,7 +24,7 @@ ingredients:
 steps:
   - text: Mix the tomato sauce, tomato paste, horseradish, hot sauce and allulose with a squeeze of the lemon, and put it in the fridge.
     uses: [tomato-sauce, tomato-paste, horseradish, hot-sauce, allulose, lemon]
-  - text: Boil a medium pan of water with the salt and bay leaves. Add the shrimp, cover and turn off the heat.
+  - text: Boil a large pan of water with the salt and bay leaves. Add the shrimp, cover and turn off the heat.
     uses: [salt, bay-leaf, shrimp]
   - text: Leave for 3 to 4 minutes, until pink, opaque throughout and curled into a loose C.
   - text: Drain and plunge into iced water for 5 minutes. Dry well and serve round the sauce, with the rest of the lemon in wedges.

@@ -9,7 +9,7 @@ alsoCalled: [kolokithokeftedes, courgette fritters]
 standsInFor: [potato pancakes, flour fritters]
 servings: 4
 serving: 3 fritters with yogurt
-minutes: { handsOn: 20, total: 30 }
+minutes: { handsOn: 20, total: 40 }
 keeps: { fridgeDays: 3, freezes: true, advice: Re-crisp in a dry pan over medium heat. }
 pan: large nonstick skillet
 ingredients:

@@ -21,7 +21,7 @@ ingredients:
   - { food: egg-yolk, amount: 5, unit: each }
   - { food: vanilla, amount: 1, unit: tbsp }
 steps:
-  - text: Mix the allulose, xanthan gum and salt in a saucepan, then whisk in the water and half the cream. Heat until it steams.
+  - text: If your machine has a bowl to freeze, do that the day before. Mix the allulose, xanthan gum and salt in a saucepan, then whisk in the water and half the cream. Heat until it steams.
     uses: [allulose, xanthan, salt, water, heavy-cream]
   - text: Trickle it onto the egg yolks, whisking all the time, and return everything to the pan.
     uses: [egg-yolk]

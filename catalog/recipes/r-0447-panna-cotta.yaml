@@ -13,7 +13,7 @@ minutes: { handsOn: 15, total: 270 }
 keeps: { fridgeDays: 4, freezes: false, advice: Leave them in their moulds until needed. They set a little firmer each day. }
 pan: 120 ml (4 oz) moulds or ramekins
 ingredients:
-  - { food: gelatin, amount: 2, unit: tsp }
+  - { food: gelatin, amount: 2.25, unit: tsp }
   - { food: water, amount: 150, unit: ml, prep: cold }
   - { food: heavy-cream, amount: 450, unit: ml }
   - { food: allulose, amount: 60, unit: g }

@@ -20,6 +20,7 @@ ingredients:
   - { food: psyllium, amount: 1, unit: tbsp, group: For the churros }
   - { food: xanthan, amount: 1, unit: tsp, group: For the churros }
   - { food: egg, amount: 2, unit: each, group: For the churros }
+  - { food: baking-powder, amount: 1, unit: tsp, group: For the churros }
   - { food: avocado-oil, amount: 500, unit: ml, prep: for frying, eaten: 0.1, group: For the churros }
   - { food: erythritol, amount: 50, unit: g, group: To finish }
   - { food: cinnamon, amount: 1.5, unit: tsp, group: To finish }
@@ -28,10 +29,10 @@ ingredients:
 steps:
   - text: Bring the water and butter to a simmer. Tip in the almond flour, coconut flour, psyllium and xanthan gum and beat over low heat for 2 minutes, until it forms a ball.
     uses: [water, butter, almond-flour, coconut-flour, psyllium, xanthan]
-  - text: Cool for 5 minutes, then beat in the eggs singly to get a stiff paste.
-    uses: [egg]
-  - text: Pipe three 10 cm (4 in) sticks per serving onto parchment and freeze for 25 minutes, so they can be picked up.
-  - text: Heat the oil to 175°C (350°F) in a pan no more than a third full. Fry a few at a time for 3 to 4 minutes, turning, until deep gold, and drain on paper.
+  - text: Cool for 5 minutes, then beat in the eggs singly, and lastly the baking powder, to get a stiff paste.
+    uses: [egg, baking-powder]
+  - text: Pipe three 10 cm (4 in) sticks per serving onto parchment and freeze for 25 minutes, so they can be picked up. Use the star tip, since smooth sticks can burst in the oil.
+  - text: Heat the oil to 175°C (350°F) in a pan no more than a third full. Brush off any frost, which would spit, and fry a few at a time for 3 to 4 minutes, turning, until deep gold, and drain on paper.
     uses: [avocado-oil]
   - text: Roll them while hot in the erythritol mixed with the cinnamon.
     uses: [erythritol, cinnamon]

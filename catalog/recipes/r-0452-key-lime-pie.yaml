@@ -18,7 +18,7 @@ ingredients:
   - { food: erythritol, amount: 30, unit: g, group: For the crust }
   - { food: cinnamon, amount: 0.25, unit: tsp, group: For the crust }
   - { food: heavy-cream, amount: 480, unit: ml, group: For the filling }
-  - { food: allulose, amount: 130, unit: g, group: For the filling }
+  - { food: allulose, amount: 180, unit: g, group: For the filling }
   - { food: egg-yolk, amount: 5, unit: each, group: For the filling }
   - { food: lime-juice, amount: 130, unit: ml, group: For the filling }
   - { food: lime-zest, amount: 1, unit: tbsp, group: For the filling }

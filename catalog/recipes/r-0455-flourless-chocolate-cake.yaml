@@ -28,6 +28,6 @@ steps:
     uses: [chocolate-unsweetened, allulose, salt, coffee]
   - text: Whip the eggs with the remaining allulose for 4 minutes, until doubled. Fold into the chocolate in thirds, with half the cocoa.
     uses: [egg, cocoa]
-  - text: Bake for 28 to 32 minutes, until the edge is firm and the centre is just set but soft.
+  - text: Scrape into the tin and bake for 28 to 32 minutes, until the edge is firm and the centre is just set but soft.
   - text: Cool for 1 hour and chill for 2 hours. Turn out, dust with the remaining cocoa and top with the raspberries.
     uses: [raspberry]

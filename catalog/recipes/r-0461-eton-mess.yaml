@@ -23,7 +23,7 @@ ingredients:
 steps:
   - text: Heat the oven to 100°C (210°F). Whisk the egg whites and cream of tartar to soft peaks, then add the erythritol by spoonfuls until stiff. Allulose would never dry crisp.
     uses: [egg-white, cream-of-tartar, erythritol-powdered]
-  - text: Spread in small blobs 1 cm (½ in) thick on parchment and bake for 1 hour 15 minutes, until dry to the touch.
+  - text: Spread in small blobs 1 cm (½ in) thick on parchment and bake for 1 hour 15 minutes, until dry to the touch and ivory. They will still feel soft.
   - text: Turn off the oven and leave them shut inside for 2 hours. They harden only when cold.
   - text: Crush half the strawberries with the allulose. Whip the cream and vanilla until it barely holds its shape.
     uses: [strawberry, allulose, heavy-cream, vanilla]

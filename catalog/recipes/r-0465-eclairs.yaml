@@ -28,9 +28,9 @@ ingredients:
 steps:
   - text: Heat the oven to 200°C (400°F). Boil the water with the butter, add the almond flour, coconut flour, psyllium and xanthan gum together, and stir on the heat for 2 minutes, until the paste leaves the pan.
     uses: [water, butter, almond-flour, coconut-flour, psyllium, xanthan]
-  - text: Cool for 5 minutes. Beat in the egg gradually with a mixer until smooth and pipeable, then the baking powder.
+  - text: Cool for 5 minutes. Beat in the egg gradually with a mixer until the paste is smooth but still holds a peak, leaving out the last spoonful if need be. Beat in the baking powder.
     uses: [egg, baking-powder]
-  - text: Pipe one plump 11 cm (4½ in) finger per serving on parchment. Bake for 15 minutes, then at 165°C (325°F) for 20 minutes, until brown and rigid.
+  - text: Pipe one plump 11 cm (4½ in) finger per serving on parchment. Bake for 15 minutes, then at 165°C (325°F) for 20 minutes, until brown and rigid. Keep the door shut, or they will sink.
   - text: Pierce the ends and leave in the cooling oven, door ajar, for 30 minutes. Split them and pull out any soft crumb, as they are less hollow than wheat choux.
   - text: Heat a fifth of the cream and melt the chocolate in it. Spread over the lids and chill for 15 minutes.
     uses: [heavy-cream, chocolate-dark]

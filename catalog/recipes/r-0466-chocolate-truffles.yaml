@@ -13,7 +13,7 @@ minutes: { handsOn: 25, total: 205 }
 keeps: { fridgeDays: 10, freezes: true, advice: Keep chilled in their spare cocoa and let them warm up briefly before eating. }
 ingredients:
   - { food: chocolate-unsweetened, amount: 110, unit: g, prep: very finely chopped }
-  - { food: heavy-cream, amount: 180, unit: ml }
+  - { food: heavy-cream, amount: 150, unit: ml }
   - { food: allulose, amount: 85, unit: g }
   - { food: salt, amount: 1, unit: pinch }
   - { food: butter-unsalted, amount: 20, unit: g, prep: soft }

@@ -9,7 +9,7 @@ alsoCalled: [pecan candy, New Orleans pralines]
 standsInFor: [pralines, fudge]
 servings: 12
 serving: 1 praline
-minutes: { handsOn: 20, total: 80 }
+minutes: { handsOn: 25, total: 85 }
 keeps: { fridgeDays: 10, freezes: true, advice: "Wrap singly in parchment and keep cold, as damp air makes them tacky." }
 ingredients:
   - { food: pecan, amount: 170, unit: g, prep: halves and pieces }
@@ -26,6 +26,6 @@ steps:
     uses: [butter, allulose]
   - text: Add the cream, standing back, and the erythritol, which is what makes them set. Boil gently for 5 to 7 minutes, stirring, until thick enough to show the bottom of the pan.
     uses: [heavy-cream, erythritol]
-  - text: Off the heat, add the pecans, vanilla and salt. Beat for about 4 minutes, until it dulls and the nuts stay suspended.
+  - text: Off the heat, add the pecans, vanilla and salt. Beat for 5 to 8 minutes, until it dulls and the nuts stay suspended. If the butter seeps out, beat in a few drops of hot water.
     uses: [vanilla, salt]
   - text: Drop one spoonful per serving on the paper, taking care as it is scalding hot. Chill for 1 hour.

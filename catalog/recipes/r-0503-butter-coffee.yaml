@@ -17,7 +17,7 @@ ingredients:
   - { food: coconut-oil, amount: 2, unit: tsp }
   - { food: cinnamon, amount: 1, unit: pinch }
 steps:
-  - text: Put the coffee, butter and coconut oil in a tall jug or a vented blender. Never blend hot liquid in a sealed cup.
+  - text: Put the coffee, butter and coconut oil in a vented blender, or in a tall jug if you have a stick blender. Never blend hot liquid in a sealed cup.
     uses: [coffee, butter-unsalted, coconut-oil]
   - text: Blend for 20 to 30 seconds, until pale and foamy. Stirring alone leaves an oil slick.
   - text: Pour into a warmed mug and dust with the cinnamon.
