@@ -50,6 +50,10 @@
       #root {
         display: flex;
       }
+      /* Dragging a row swipes it, and must not pick up its link. */
+      a {
+        -webkit-user-drag: none;
+      }
       /* Drawn inside the control, because lists and rounded cards clip anything outside it. */
       :focus-visible {
         outline: 2px solid var(--accent);

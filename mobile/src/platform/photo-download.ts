@@ -1,8 +1,8 @@
 export interface PhotoFiles {
   /** What an image component can show, or null when the photo is not stored. */
   uriOf(name: string): Promise<string | null>;
-  /** Stores the whole photo or nothing. */
-  download(url: string, name: string, signal?: AbortSignal): Promise<void>;
+  /** Stores the whole photo or nothing, and gives its size in bytes. */
+  download(url: string, name: string, signal?: AbortSignal): Promise<number>;
   list(): Promise<{ name: string; bytes: number }[]>;
   remove(names: readonly string[]): Promise<void>;
 }

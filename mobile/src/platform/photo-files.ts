@@ -31,6 +31,7 @@ export const photoFiles: PhotoFiles = {
     draft.write(bytes);
     photoFolder().create({ idempotent: true });
     draft.moveSync(fileOf(name), { overwrite: true });
+    return bytes.length;
   },
 
   list: () =>

@@ -32,6 +32,7 @@ export const photoFiles: PhotoFiles = {
     const key = new Request(keyOf(name), { headers: { [SIZE_HEADER]: String(bytes.length) } });
     const photo = new Response(bytes, { headers: { 'content-type': mediaType } });
     await (await photoCache()).put(key, photo);
+    return bytes.length;
   },
 
   async list() {
