@@ -17,15 +17,15 @@ export interface Need {
   recipeTitles: string[];
 }
 
-/** It comes out of the tap. */
-const NEVER_BOUGHT = 'water';
+/** They come out of the tap. */
+const NEVER_BOUGHT = ['water', 'ice'];
 
 /** The grams of each food to buy for one cooking. */
 function purchasesFor({ recipe, servings }: Cooking, foods: FoodsById): Map<Food, number> {
   const weights = new Map<Food, number>();
   for (const { foodId, amount, unit } of recipe.ingredients) {
     const food = foods.get(foodId);
-    if (!food || foodId === NEVER_BOUGHT) continue;
+    if (!food || NEVER_BOUGHT.includes(foodId)) continue;
     const grams = ((weightOf(amount ?? 0, unit, food) ?? 0) * servings) / recipe.servings;
     weights.set(food, (weights.get(food) ?? 0) + grams);
   }

@@ -17,7 +17,10 @@ export function purchaseOf(food: Food, grams: number): { amount: number; unit: U
   const each = food.buy && food.measures[food.buy];
   if (food.buy && each)
     return { amount: Math.max(1, Math.ceil(grams / each - SLACK)), unit: food.buy };
-  return { amount: grams < 50 ? grams : 5 * Math.ceil(grams / 5 - SLACK), unit: 'g' };
+  return {
+    amount: grams < 50 ? Math.max(1, Math.ceil(grams - SLACK)) : 5 * Math.ceil(grams / 5 - SLACK),
+    unit: 'g',
+  };
 }
 
 export function purchaseLine(food: Food, grams: number, system: UnitSystem): IngredientLine {

@@ -2,7 +2,13 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { thumbHashToAverageRGBA, thumbHashToDataURL } from 'thumbhash';
 import type { BitmapProps } from './bitmap-props';
 
-const COVER = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;
+const COVER = {
+  position: 'absolute',
+  inset: 0,
+  width: '100%',
+  height: '100%',
+  objectFit: 'cover',
+} as const;
 /** Most pictures arrive, and most flung rows pass, before a blur is worth decoding. */
 const BLUR_AFTER_MS = 200;
 

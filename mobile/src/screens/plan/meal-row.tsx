@@ -94,7 +94,7 @@ export function MealRow({ meal, batch, planning, onEdit }: Props): ReactNode {
           <Text
             variant="small"
             color="muted"
-          >{`${formatPortion(meal.portion)} · ${netCarbsG} g net · ${kcal} kcal`}</Text>
+          >{`${formatPortion(meal.portion)} · ${netCarbsG.toFixed(1)} g net · ${kcal} kcal`}</Text>
           {batch && (
             <Text variant={isLeftover ? 'label' : 'small'} color={isLeftover ? 'accent' : 'muted'}>
               {cookingLine(meal, batch, planning)}
