@@ -1,5 +1,6 @@
 import { mergeTables } from '../tables';
 import { BREADS_FOODS } from './breads/table';
+import { BREAKFAST_FOODS } from './breakfast/table';
 import { COOKED_VEGETABLES } from './cooked-vegetables/table';
 import { DAIRY_FOODS } from './dairy/table';
 import { DIP_BOWLS } from './dip-bowl';
@@ -11,12 +12,21 @@ import { MEAT_FOODS } from './meat/table';
 import { NUTS_FOODS } from './nuts/table';
 import { PORK_FOODS } from './pork/table';
 import { POULTRY_FOODS } from './poultry/table';
+import { SALAD_FOODS } from './salads/table';
 import { SEAFOOD_FOODS } from './seafood/table';
 import { SNACKS_FOODS } from './snacks/table';
+import { SPOONS } from './spoons';
 import { SWEETS_FOODS } from './sweets/table';
+import { LARDER } from './vegetables/larder';
 import { VEGETABLES_FOODS } from './vegetables/table';
+import { VEGETARIAN_FOODS } from './vegetarian/table';
 
 export const FOODS = mergeTables([
+  SALAD_FOODS,
+  BREAKFAST_FOODS,
+  VEGETARIAN_FOODS,
+  SPOONS,
+  LARDER,
   COOKED_VEGETABLES,
   PORK_FOODS,
   DIP_BOWLS,

@@ -1,14 +1,22 @@
 import { mergeTables } from '../tables';
+import { BREAKFAST_SAUCES } from './breakfast';
 import { CONDIMENTS } from './condiments';
 import { CREAMY_SAUCES } from './creamy';
 import { DRESSINGS } from './dressings';
 import { DRINKS } from './drinks';
 import { GLAZES_AND_PAN_SAUCES } from './glazes';
+import { PUDDINGS } from './puddings';
+import { PUREES } from './purees';
+import { SEAFOOD_SAUCES } from './seafood';
 import { SIMMERED_SAUCES } from './simmered';
 import { SOUPS } from './soups';
 import { SWEET_SAUCES } from './sweet';
 
 export const SAUCES = mergeTables([
+  PUDDINGS,
+  SEAFOOD_SAUCES,
+  BREAKFAST_SAUCES,
+  PUREES,
   CONDIMENTS,
   GLAZES_AND_PAN_SAUCES,
   CREAMY_SAUCES,

@@ -1,48 +1,57 @@
-import { crumb, ROAST } from '../../materials/families';
-import { finish, grain, paint, ramp, specks } from '../../materials/surface';
+import { MIXED_SEEDS, onTop, ovenCrust, type Seed, seedy } from '../../materials/dough';
+import { grain, ramp } from '../../materials/surface';
 import { fbm, noise } from '../../math/noise';
 import { abs, smoothstep } from '../../math/scalar';
 import type { Joint } from '../../shapes/joint';
+import { type Fleck, flecked } from '../eggs/beaten';
+import { crumbFace } from './buns';
 
-const almondCrumb = crumb([0xecd6a4, 0xdec088, 0xbc9458, 0x8c6434], 2.4);
+interface Loaf {
+  height: number;
+  /** How dark the crust is, 0..1. */
+  level: number;
+  /** Light to dark. The split along the top shows the first. */
+  crumb: number[];
+  flecks?: Fleck[];
+  /** Strewn along the top before baking. */
+  seeds?: Seed[];
+}
 
-export const ALMOND_LOAF: Joint = {
-  length: 165,
-  width: 96,
-  height: 72,
+/** A loaf from a tin, split along the top where it rose. */
+export const tinLoaf = ({ height, level, crumb, flecks = [], seeds = [] }: Loaf): Joint => ({
+  length: 190,
+  width: 100,
+  height,
   slice: 13,
   squareness: [9, 2.9],
   ends: 14,
   ragged: 0.6,
-  crust(surface) {
-    const fine = grain(surface, 1.1, 3);
-    const offSplit = abs(
-      surface.y + 7 * noise(surface.x / 30, 1) + 2.5 * fbm(surface.x / 6, surface.y / 6, 2, 2),
-    );
-    const split = smoothstep(8, 4.5, offSplit) * smoothstep(0.5, 0.9, surface.u);
-    ramp(
-      surface,
-      ROAST,
-      0.37 +
-        0.2 * smoothstep(0, 0.7, surface.u) +
-        0.1 * fbm(surface.x / 22, surface.y / 22, surface.z / 22, 2) +
-        0.07 * grain(surface, 4, 2) +
-        0.07 * fine +
-        0.07 * surface.v -
-        0.36 * split,
-    );
-    paint(surface, 0xa07c50, 0.33);
-    surface.bump = 0.13 * fine * (1 + split) + 0.2 * grain(surface, 3) - 1.6 * split;
-    finish(surface, 0.62, 0.08, 0.2);
-  },
-  inside(surface) {
-    almondCrumb(surface);
-    ramp(
-      surface,
-      ROAST,
-      0.55 - surface.v * 0.13,
-      smoothstep(4, 0.8, surface.v + 0.6 * grain(surface, 3, 2)),
-    );
-    specks(surface, 0xb88c50, 2.6, 0.35, 0.2, 0);
-  },
+  crust: seedy(
+    (surface) => {
+      const offSplit = abs(
+        surface.y + 7 * noise(surface.x / 30, 1) + 2.5 * fbm(surface.x / 6, surface.y / 6, 2, 2),
+      );
+      const split = smoothstep(8, 4.5, offSplit) * smoothstep(0.5, 0.9, surface.u);
+      surface.u = 0.4 + 0.6 * surface.u; // the tin browns the walls too
+      ovenCrust(level, 0.1)(surface);
+      ramp(surface, crumb, 0.25 + 0.5 * grain(surface, 2, 2), split * 0.85);
+      surface.bump += split * (0.3 * grain(surface, 1.5, 2) - 1.6);
+    },
+    seeds,
+    (surface) => smoothstep(34, 14, abs(surface.y)) * onTop(surface),
+  ),
+  inside: flecked(crumbFace(crumb, 2.4), flecks),
+});
+
+/** It does not rise, and is little but seeds. */
+export const SEED_LOAF: Joint = {
+  length: 190,
+  width: 100,
+  height: 56,
+  slice: 10,
+  squareness: [9, 6],
+  ends: 14,
+  ragged: 1,
+  crust: seedy(ovenCrust(0.66, 0.2), MIXED_SEEDS),
+  inside: seedy(crumbFace([0xb89860, 0xa07c48, 0x745430], 2), MIXED_SEEDS),
 };

@@ -1,8 +1,9 @@
+import { flatOn } from '../../materials/dough';
 import { crumb } from '../../materials/families';
 import { scorch } from '../../materials/seared';
 import { blackPepper, brighten, finish, grain, paint, ramp } from '../../materials/surface';
 import { fbm, findCell, noise } from '../../math/noise';
-import { abs, gauss, min, smoothstep } from '../../math/scalar';
+import { gauss, min, smoothstep } from '../../math/scalar';
 import type { Material } from '../../render/scene';
 import { chunk } from '../../shapes/bits';
 import type { Shape } from '../../shapes/cuts';
@@ -59,9 +60,8 @@ export const flecked =
   (base: Material, flecks: Fleck[]): Material =>
   (surface) => {
     base(surface);
-    const isWall = abs(surface.up) < 0.5;
     const rough = grain(surface, 2.5, 2);
-    const [a, b] = isWall ? [surface.y + surface.x * 0.6, surface.z * 1.3] : [surface.x, surface.y];
+    const [a, b] = flatOn(surface);
     for (const [colour, gap, size, density] of flecks) {
       const cell = findCell(
         a / gap + 0.3 * grain(surface, gap * 0.7),
@@ -83,6 +83,13 @@ const SPINACH: Fleck[] = [
   [0x4c6c24, 5, 1.5, 0.35],
 ];
 
+/** The cut face of baked egg. Reads v = millimetres under the crust. */
+export const eggCrumb: Material = (surface) => {
+  crumb([0xf0dc98, 0xe8c870, 0xd0a448], 4)(surface);
+  scorch(surface, 0.2 - surface.v * 0.3);
+  finish(surface, 0.45, 0.4, 0.6);
+};
+
 /** Eggs baked in a pan: puffed at the rim, uneven on top, and tender inside. */
 export const eggBake = (
   radius: number,
@@ -103,11 +110,7 @@ export const eggBake = (
     scorch(surface, 0.72 * rim - 0.35 + 0.15 * rim * grain(surface, 2.5, 2));
     blackPepper(surface, 0.14);
   },
-  inside: flecked((surface) => {
-    crumb([0xf0dc98, 0xe8c870, 0xd0a448], 4)(surface);
-    scorch(surface, 0.2 - surface.v * 0.3);
-    finish(surface, 0.45, 0.4, 0.6);
-  }, flecks),
+  inside: flecked(eggCrumb, flecks),
 });
 
 export const SPINACH_FRITTATA = eggBake(112, 26, 0.55, SPINACH);

@@ -1,7 +1,19 @@
 import { mergeTables, type Table } from '../../tables';
-import { cut, type Food, modelled, wholeBake } from '../food';
+import { squareOf } from '../breads/slabs';
+import { CRISP, cut, type Food, modelled, sliced, wholeBake } from '../food';
 import { curd, ROLLED_OMELETTE, setEgg, SPINACH_FRITTATA } from './beaten';
 import { eggHalf } from './boiled';
+import {
+  burritoHalf,
+  EGG_MEATLOAF,
+  EGG_MUFFIN,
+  MASALA_OMELETTE,
+  QUICHE_LORRAINE,
+  SAUSAGE_CASSEROLE,
+  softBoiledEgg,
+  STEAMED_EGG,
+  TAMAGOYAKI,
+} from './dishes';
 import { BAKED_EGG, FRIED_EGG, POACHED_EGG } from './whole';
 
 const BASICS: Table<Food> = {
@@ -12,6 +24,15 @@ const BASICS: Table<Food> = {
   'scrambled-egg': cut('egg', curd, setEgg(0, 1), 30, { tumble: 0.4, give: 0.35 }),
   omelette: wholeBake('egg', ROLLED_OMELETTE, 1),
   'spinach-frittata': wholeBake('egg spinach*', SPINACH_FRITTATA, 6),
+  'quiche-lorraine': wholeBake('egg bacon* gruyere', QUICHE_LORRAINE, 6),
+  'casserole-square': wholeBake('egg sausage* cheddar', squareOf(SAUSAGE_CASSEROLE, 78), 2),
+  'egg-muffin': wholeBake('egg ham spinach* bell-pepper-red cheddar', EGG_MUFFIN, 6),
+  'masala-omelette': wholeBake('egg onion* tomato cilantro', MASALA_OMELETTE, 1),
+  'steamed-egg': wholeBake('egg scallion', STEAMED_EGG, 1),
+  'egg-meatloaf': wholeBake('egg ground-pork mushroom* shirataki', EGG_MEATLOAF, 6),
+  tamagoyaki: sliced('egg', TAMAGOYAKI, 5, CRISP),
+  'burrito-half': modelled('egg chorizo* avocado monterey-jack', burritoHalf, 2, CRISP),
+  'soft-boiled-egg': modelled('egg', softBoiledEgg, 2, { tumble: 0, give: 0.02 }),
 };
 
 export const EGGS_FOODS: Table<Food> = mergeTables([BASICS]);

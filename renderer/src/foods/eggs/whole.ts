@@ -7,16 +7,16 @@ import { oblong, type Round, wavy } from '../../shapes/round';
 
 const YOLK_MM = 15.5;
 
-export const YOLK = [0xeeb42c, 0xe89c14, 0xdc8208];
+const YOLK = [0xeeb42c, 0xe89c14, 0xdc8208];
 
-const eggWhite: Material = (surface) => {
+export const eggWhite: Material = (surface) => {
   ramp(surface, [0xe6dfcc, 0xdfd3b4], 0.35 + 0.6 * grain(surface, 12, 3));
   surface.bump = 0.07 * grain(surface, 1.7, 2) + 0.3 * grain(surface, 5, 2);
   finish(surface, 0.3, 0.8, 0.55);
 };
 
 /** A runny yolk at the origin, veiled at its foot by the white that has set over it. */
-function addYolk(surface: Surface): void {
+export function addYolk(surface: Surface): void {
   const reach = hypot(surface.x, surface.y) / YOLK_MM + 0.04 * grain(surface, 7, 2);
   stain(surface, 0xf8d890, 0.55 * smoothstep(1.3, 0.95, reach));
   const cover = smoothstep(1.03, 0.9, reach);

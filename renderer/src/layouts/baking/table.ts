@@ -2,6 +2,8 @@ import type { Table } from '../../tables';
 import { defineLayout, type Layout } from '../layout';
 import { batch } from './batch';
 import { cutRound } from './cut-round';
+import { oneCutOpen } from './one-cut-open';
+import { overlapped } from './overlapped';
 import { stack } from './stack';
 
 export const BAKING_LAYOUTS: Table<Layout> = {
@@ -11,6 +13,18 @@ export const BAKING_LAYOUTS: Table<Layout> = {
     optional: ['mix'],
     vessels: ['flat', 'shallow'],
     arrange: cutRound,
+  }),
+  overlapped: defineLayout({
+    needs: ['main'],
+    optional: ['mix'],
+    vessels: ['flat', 'shallow'],
+    arrange: overlapped,
+  }),
+  'one-cut-open': defineLayout({
+    needs: ['main'],
+    optional: [],
+    vessels: ['flat'],
+    arrange: oneCutOpen,
   }),
   batch: defineLayout({
     needs: ['main'],

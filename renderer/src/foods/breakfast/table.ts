@@ -1,0 +1,94 @@
+import { cooked, fibrous, PAPRIKA_RUB } from '../../materials/cooked';
+import { ovenCrust, seedy } from '../../materials/dough';
+import { plain, PORK, vegetable } from '../../materials/families';
+import { seared } from '../../materials/seared';
+import { chunk } from '../../shapes/bits';
+import { ball, cube, patty } from '../../shapes/cuts';
+import { morsel } from '../../shapes/flesh';
+import type { Round } from '../../shapes/round';
+import { meshesOf, warp } from '../../shapes/transform';
+import type { Table } from '../../tables';
+import { CRISP, cut, type Food, modelled, SETTLED, wholeBake } from '../food';
+import { cherryTomato } from '../vegetables/tomato';
+import {
+  avocadoEgg,
+  breakfastSandwich,
+  eggBenedict,
+  hamRollUp,
+  huevoRanchero,
+  sausagePatty,
+} from './stacked';
+
+const toastedNuts = seedy(ovenCrust(0.55, 0.4, 0.2), [
+  [0xe0c898, 5, 0.5],
+  [0xd8b070, 11, 0.5],
+  [0x686430, 11, 0.25],
+]);
+
+const friedTomato: Food['make'] = (random) =>
+  meshesOf(warp(cherryTomato(random, true), (x, y, z) => [x * 2.1, y * 2.3, z * 1.5])).map(
+    (half) => ({
+      ...half,
+      material: seared(half.material, 0.5, 4),
+    }),
+  );
+
+const daikon = plain([0xe8e4d8, 0xdcd8c8], 0.3, 1, 0.9, 0.45);
+
+const GRATED_DAIKON: Round = {
+  radius: 21,
+  height: 19,
+  shoulder: 20,
+  ragged: 2,
+  crust: daikon,
+};
+
+const UPRIGHT = { tumble: 0, give: 0.02, crisp: true };
+
+export const BREAKFAST_FOODS: Table<Food> = {
+  'egg-benedict': modelled('egg ham butter almond-flour', eggBenedict, 2, UPRIGHT),
+  'breakfast-sandwich': modelled(
+    'egg mozzarella sausage* swiss-cheese',
+    breakfastSandwich,
+    1,
+    UPRIGHT,
+  ),
+  'huevo-ranchero': modelled('egg monterey-jack tomato* chile-serrano', huevoRanchero, 2, UPRIGHT),
+  'avocado-egg': modelled('avocado egg', avocadoEgg, 4, UPRIGHT),
+  'ham-roll-up': modelled('ham swiss-cheese pickle-dill', hamRollUp, 6, CRISP),
+  'sausage-patty': cut('ground-pork|sausage*', patty(70, 14, 1.5, 2.2), sausagePatty, 8, SETTLED),
+  'turkey-lump': cut(
+    'ground-turkey',
+    ball(25, 3),
+    cooked({ colours: PORK, level: 0.48, rub: [PAPRIKA_RUB] }),
+    26,
+  ),
+  'corned-beef-dice': cut(
+    'beef-corned*',
+    cube(14),
+    seared(fibrous([0xb86454, 0x943c30, 0x682418], 0.45), 0.55),
+    60,
+  ),
+  'radish-dice': cut(
+    'radish',
+    cube(13),
+    seared(vegetable([0xe8d4b8, 0xe4c4ac], [0xc86868, 0xd88c84], 0.8), 0.62),
+    90,
+  ),
+  'tofu-curd': cut(
+    'tofu* turmeric',
+    morsel(17),
+    seared(plain([0xecd078, 0xe0b848], 0.5, 0.5, 0.5, 0.3), 0.42),
+    130,
+    { tumble: 0.6, give: 0.25 },
+  ),
+  'granola-cluster': cut(
+    'pecan almond* pumpkin-seed coconut*',
+    (random, material) =>
+      chunk(random, random(8, 16), random(7, 11), random(4, 6), 0.7, 4, material, 0.8),
+    toastedNuts,
+    70,
+  ),
+  'fried-tomato': modelled('tomato', friedTomato, 1),
+  'grated-daikon': wholeBake('daikon', GRATED_DAIKON, 1),
+};
