@@ -1,14 +1,27 @@
 import { plain, seeded, vegetable } from '../../materials/families';
 import { seared } from '../../materials/seared';
+import { sin } from '../../math/scalar';
 import { baton, cube } from '../../shapes/cuts';
 import { block, mound, roundSlice, sliver } from '../../shapes/produce';
 import { mergeTables, type Table } from '../../tables';
 import { cut, type Food, LIMP, modelled, SETTLED } from '../food';
 import { brusselsSprout, cauliflower, cauliflowerFloret, charredBroccoli } from './brassicas';
+import { PIECES, TANGLED } from './habits';
 import { bokChoy, DARK_GREENS, wilted } from './leaves';
 import { buttonMushroom, mushroomHalf, shiitakeSlice } from './mushrooms';
 import { GOLDEN_ONION, onionWedge, RED_ONION, softOnion } from './onions';
-import { beanSprout, blisteredTomato, mash, okraSlice, roastedRadish } from './pieces';
+import {
+  beanSprout,
+  blisteredTomato,
+  mash,
+  okraSlice,
+  roastedRadish,
+  softGreenPepper,
+  softRedPepper,
+  softYellowPepper,
+} from './pieces';
+import { SIDE_DISHES } from './side-dishes';
+import { zucchiniFlesh } from './whole';
 
 const ONION = 'onion|onion-red|shallot';
 const CABBAGE = 'cabbage-green|cabbage-savoy|cabbage-napa|sauerkraut';
@@ -16,23 +29,7 @@ const SUMMER_SQUASH = 'zucchini|squash-yellow';
 const RED_PEPPER = 'bell-pepper-red|roasted-red-pepper';
 const GREEN_PEPPER = 'bell-pepper-green|chile-poblano';
 
-/** Strands and leaves, which mat together. */
-export const TANGLED = { tumble: 0.1, give: 0.3, drape: 6 };
-
-const PIECES = { tumble: 0.4, give: 0.12, settle: 0.4 };
-
-export const softRedPepper = seared(
-  vegetable([0xd85c2c, 0xc03414], [0x981a0c, 0xb82c10], 0.7),
-  0.3,
-);
-const softGreenPepper = seared(vegetable([0xa8b050, 0x7c9430], [0x3c5c14, 0x5c7c1e], 0.7), 0.32);
-const softYellowPepper = seared(vegetable([0xf0c850, 0xe8b028], [0xdc9c14, 0xecb420], 0.7), 0.3);
-
-export const softZucchini = seeded(
-  vegetable([0xe0d490, 0xdcd488, 0xb4bc54], [0x284814, 0x48681e], 0.95),
-  0xd0c070,
-  0xece0b0,
-);
+const softZucchini = seeded(zucchiniFlesh, 0xd0c070, 0xece0b0);
 
 const softCarrot = vegetable([0xe89c34, 0xd8701a, 0xdc6c18], [0xcc6014, 0xdc7820]);
 const PEPPER_STRIP = sliver(62, 8.5, 5, 1.3);
@@ -58,6 +55,13 @@ const COMMON: Table<Food> = {
   'red-onion-wedge': modelled('onion-red|shallot', onionWedge(RED_ONION), 5, SETTLED),
   'seared-red-pepper': cut(RED_PEPPER, PEPPER_STRIP, softRedPepper, 14, LIMP),
   'seared-green-pepper': cut(GREEN_PEPPER, PEPPER_STRIP, softGreenPepper, 14, LIMP),
+  'mixed-peppers': cut(
+    `${RED_PEPPER} ${GREEN_PEPPER}`,
+    PEPPER_STRIP,
+    (surface) => (sin(surface.seed) > 0 ? softRedPepper : softGreenPepper)(surface),
+    60,
+    LIMP,
+  ),
   'seared-yellow-pepper': cut('bell-pepper-yellow', PEPPER_STRIP, softYellowPepper, 14, LIMP),
   'red-pepper-chunk': cut(RED_PEPPER, PEPPER_CHUNK, softRedPepper, 10, PIECES),
   'green-pepper-chunk': cut(GREEN_PEPPER, PEPPER_CHUNK, softGreenPepper, 10, PIECES),
@@ -161,4 +165,4 @@ const COMMON: Table<Food> = {
   okra: modelled('okra', okraSlice, 16, PIECES),
 };
 
-export const COOKED_VEGETABLES: Table<Food> = mergeTables([COMMON]);
+export const COOKED_VEGETABLES: Table<Food> = mergeTables([COMMON, SIDE_DISHES]);

@@ -51,15 +51,15 @@ const forcemeat =
     ramp(
       surface,
       colours,
-      0.35 + 0.3 * grain(surface, 9, 2) + 0.2 * sin(surface.seed) + 0.45 * surface.v ** 4,
+      0.35 + 0.5 * grain(surface, 9, 2) + 0.2 * sin(surface.seed) + 0.45 * surface.v ** 4,
     );
     const marbling = grain(surface, fleck, 2);
-    paint(surface, fat, 0.75 * smoothstep(0.2, 0.45, marbling));
+    paint(surface, fat, 0.6 * smoothstep(0.2, 0.5, marbling));
     surface.bump = 0.18 * marbling;
     finish(surface, 0.4, 0.75, 0.35);
   };
 
-const searedFace = forcemeat([0xcc8860, 0xb4603a, 0x843818, 0x4c1c0c], 0xd89c68, 1.6);
+const searedFace = forcemeat([0xc48450, 0x9c5026, 0x703014, 0x401a0c], 0xc08044, 1.6);
 const smokedSkin = cooked({ colours: LACQUER, level: 0.6 });
 
 const sausageSlice: Shape = (random, material) =>

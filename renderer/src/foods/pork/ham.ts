@@ -1,6 +1,6 @@
 import { LACQUER } from '../../materials/cooked';
 import { vegetable } from '../../materials/families';
-import { grain, ramp } from '../../materials/surface';
+import { grain, ramp, stain } from '../../materials/surface';
 import type { Random } from '../../math/random';
 import { abs, cos, GOLDEN_ANGLE, PI, sin, smoothstep, sqrt } from '../../math/scalar';
 import type { Material, Mesh } from '../../render/scene';
@@ -13,8 +13,9 @@ import { meltedMozzarella, spreadWith } from '../poultry/topped';
 
 export const friedHam: Material = (surface) => {
   ham(surface);
-  const caught = grain(surface, 16, 3) + 0.3 * surface.v + 0.5 * surface.w ** 5;
-  ramp(surface, LACQUER, 0.15 + 0.5 * caught, 0.42 + 0.45 * smoothstep(-0.4, 0.5, caught));
+  const caught = grain(surface, 22, 4) + 0.3 * surface.v + 0.5 * surface.w ** 5;
+  stain(surface, 0xe0c0a0, 0.6);
+  ramp(surface, LACQUER, 0.25 + 0.4 * caught, 0.15 + 0.7 * smoothstep(-0.25, 0.45, caught));
 };
 
 const gratinated = spreadWith(friedHam, meltedMozzarella, 0.72);

@@ -1,11 +1,16 @@
 import { cooked, crumbed, fibrous, HERB_RUB, PAPRIKA_RUB, TANDOORI } from '../../materials/cooked';
-import { browned, PORK } from '../../materials/families';
-import { bacon } from '../../materials/ingredients';
+import { browned, plain, PORK } from '../../materials/families';
+import { finish, grain, ramp, specks } from '../../materials/surface';
+import { noise } from '../../math/noise';
+import { sin } from '../../math/scalar';
+import type { Material } from '../../render/scene';
+import { chunk } from '../../shapes/bits';
 import { ball } from '../../shapes/cuts';
 import { morsel, pulled, ribbon, slab } from '../../shapes/flesh';
+import { sliver } from '../../shapes/produce';
 import { mergeTables, type Table } from '../../tables';
-import { CRISP, cut, FLAT, type Food, modelled, SETTLED } from '../food';
-import { streaky } from '../meat/sausages';
+import { CRISP, cut, FLAT, type Food, LIMP, modelled, SETTLED } from '../food';
+import { friedBacon, streaky } from '../meat/sausages';
 import { skewer } from '../meat/skewer';
 import {
   bellyCube,
@@ -13,6 +18,7 @@ import {
   fatRimmed,
   ribChop,
   roastBelly,
+  roastShoulder,
   scotchEggHalf,
   spareRib,
 } from './cuts';
@@ -28,6 +34,24 @@ const crusty = cooked({ colours: PORK, level: 0.56, char: 0.45, wet: 0.7 });
 const paprikaStained = cooked({ colours: TANDOORI, level: 0.45, char: 0.75, rub: [HERB_RUB] });
 const round = (radius: number): number[] =>
   [1.1, 1, 0.95, 1.05, 1, 0.95].map((share) => share * radius);
+
+const lardon: Material = (surface) => {
+  surface.v = surface.x / 11;
+  friedBacon(surface);
+};
+
+/** Pale ribs of napa cabbage, with chilli paste in their grooves. */
+const kimchi: Material = (surface) => {
+  const rib = noise(surface.x / 25 + surface.seed, surface.y / 1.6);
+  ramp(
+    surface,
+    [0xe4c484, 0xd88c40, 0xbc4c1c, 0x8c280e],
+    0.45 + 0.45 * grain(surface, 8, 2) - 0.2 * rib + 0.2 * sin(surface.seed),
+  );
+  surface.bump = 0.3 * rib;
+  finish(surface, 0.32, 1, 0.7);
+  specks(surface, 0x8c1c0a, 2.4, 0.7, 0.5);
+};
 
 const CUTS: Table<Food> = {
   okonomiyaki: modelled('cabbage* egg bacon* worcestershire', okonomiyaki, 1, {
@@ -69,8 +93,8 @@ const CUTS: Table<Food> = {
   'pork-belly-cube': cut('pork-belly', bellyCube, roastBelly, 12, CRISP),
   'pork-belly-slice': cut(
     'pork-belly',
-    ribbon(50, 32, 0.7, 8),
-    streaky([0xbc8450, 0x884820, 0x48200c], [0xdcb878, 0xbc8038, 0x743c14]),
+    ribbon(56, 30, 0.35, 8),
+    streaky([0xc08c58, 0x904c22, 0x4c220c], [0xecd4a0, 0xd4a050, 0x8c4c18]),
     14,
     SETTLED,
   ),
@@ -99,16 +123,25 @@ const CUTS: Table<Food> = {
     SETTLED,
   ),
   'large-meatball': cut('ground-pork', ball(62, 1.7), browned(PORK, 0.55, 1), 5),
-  'ham-steak': cut(
-    'ham',
-    slab([74, 58, 50, 60, 68, 54, 46, 54], 12, 0.35),
-    fatRimmed(friedHam),
-    2,
-    FLAT,
-  ),
+  'ham-steak': cut('ham', slab([70, 54, 42, 52, 62, 46, 30, 46], 10, 0.3), friedHam, 3, FLAT),
   'ham-roll': modelled('ham endive gruyere', hamRoll, 5, CRISP),
   'scotch-egg': modelled('egg sausage*', scotchEggHalf, 6, CRISP),
-  lardons: cut('bacon*|pancetta', morsel(15, 8, 7), bacon, 30),
+  'whole-scotch-egg': cut('egg sausage*', ball(68, 0.8), crumbed(0.58), 1, CRISP),
+  pernil: modelled('pork-shoulder', roastShoulder, 1),
+  sauerkraut: cut(
+    'sauerkraut',
+    sliver(38, 3.2, 1.2, 2.6),
+    plain([0xc8a860, 0xe8d8a4], 0.35, 0.9, 0.8),
+    700,
+    { ...LIMP, give: 0.3 },
+  ),
+  kimchi: cut('kimchi', ribbon(34, 20, 2.4, 2.5), kimchi, 36, { ...SETTLED, give: 0.2 }),
+  lardons: cut(
+    'bacon*|pancetta',
+    (random, material) => chunk(random, random(6, 9), 3.6, 3.4, 0.35, 0.7, material),
+    lardon,
+    30,
+  ),
 };
 
 export const PORK_FOODS: Table<Food> = mergeTables([CUTS, PORK_JOINTS]);

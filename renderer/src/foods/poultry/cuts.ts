@@ -9,18 +9,18 @@ import {
   TANDOORI,
   TURMERIC,
 } from '../../materials/cooked';
-import { ROAST } from '../../materials/families';
+import { BEEF, ROAST } from '../../materials/families';
 import { PI, sin, TAU } from '../../math/scalar';
 import type { Material } from '../../render/scene';
 import type { Shape } from '../../shapes/cuts';
-import { morsel, pulled, slab } from '../../shapes/flesh';
+import { morsel, pulled, ribbon, slab } from '../../shapes/flesh';
 import { move, warp } from '../../shapes/transform';
 import type { Table } from '../../tables';
 import { CRISP, cut, FLAT, type Food, modelled, SETTLED } from '../food';
 import { link } from '../meat/sausages';
 import { skewer, type Threaded } from '../meat/skewer';
 import { flattenedBird, trussedBird } from './birds';
-import { breast, cutlet, drumstick, tender, wholeLeg, wing } from './pieces';
+import { breast, cutlet, drumstick, liver, tender, wholeLeg, wing } from './pieces';
 import { quesadillaWedge } from './quesadilla';
 
 export const BONELESS = 'chicken-breast|chicken-thigh*|chicken-cooked|turkey-breast|turkey-cooked';
@@ -68,7 +68,25 @@ const herbyMince = cooked({
 export const CHICKEN_CUTS: Table<Food> = {
   'chicken-breast': cut('chicken-breast', breast, seared, 3, FLAT),
   'chicken-cutlet': cut('chicken-breast|turkey-breast', cutlet(13), seared, 4, FLAT),
-  'chicken-strip': cut(BONELESS, morsel(58, 17, 11), charred, 9, SETTLED),
+  'chicken-strip': cut(
+    BONELESS,
+    (random, material) =>
+      warp(morsel(60, 21, 12)(random, material), (x, y, z) => [
+        x + y * 0.5,
+        y * (1 - (x / 46) ** 2),
+        z,
+      ]),
+    charred,
+    9,
+    SETTLED,
+  ),
+  'chicken-shaving': cut(
+    `${BONELESS} turmeric`,
+    ribbon(44, 15, 1.8, 4.5),
+    cooked({ colours: TURMERIC, level: 0.6, char: 0.6, rub: [PAPRIKA_RUB] }),
+    70,
+    SETTLED,
+  ),
   'chicken-piece': cut(BONELESS, morsel(30), seared, 16, SETTLED),
   'pulled-chicken': cut(
     `${BONELESS}|chicken-whole|chicken-leg`,
@@ -144,13 +162,8 @@ export const CHICKEN_CUTS: Table<Food> = {
   quesadilla: modelled(`${BONELESS} mozzarella* monterey-jack|cheddar`, quesadillaWedge, 4, CRISP),
   'chicken-liver': cut(
     'chicken-liver',
-    morsel(38, 25, 16),
-    cooked({
-      colours: [0xa07860, 0x885840, 0x6c3c24, 0x4c2614, 0x2c140a],
-      level: 0.5,
-      char: 0.3,
-      wet: 1.1,
-    }),
+    liver,
+    cooked({ colours: BEEF, level: 0.4, char: 0.5, wet: 1.1 }),
     14,
     SETTLED,
   ),

@@ -19,6 +19,8 @@ import { BONELESS } from './cuts';
 
 const whiteMeat = carvedFace(WHITE_MEAT);
 
+const darkMeat = carvedFace([0x7c4018, 0xb88450, 0xc8a070, 0xd0ac7c, 0xd4b084]);
+
 const boneless = (crust: Material, inside = whiteMeat): Joint => ({
   length: 150,
   width: 76,
@@ -32,8 +34,8 @@ const boneless = (crust: Material, inside = whiteMeat): Joint => ({
 });
 
 /** A thigh is flatter than a breast, darker inside, and cut into wider strips. */
-const thigh = (crust: Material): Joint => ({
-  ...boneless(crust, carvedFace([0x7c4018, 0xb88450, 0xc8a074, 0xcca880, 0xd0ac88])),
+const thigh = (crust: Material, inside = darkMeat): Joint => ({
+  ...boneless(crust, inside),
   length: 150,
   width: 88,
   height: 22,
@@ -112,7 +114,10 @@ export const POULTRY_JOINTS: Table<Food> = {
   ),
   'poached-chicken': sliced(
     THIGHS,
-    thigh(cooked({ colours: [0xe0c898, 0xdcbc78, 0xd0a458], level: 0.6, wet: 1.1 })),
+    thigh(
+      cooked({ colours: [0xe0c490, 0xdcb468, 0xcc9c48], level: 0.6, wet: 1.2 }),
+      carvedFace([0xd8b470, ...WHITE_MEAT.slice(2)]),
+    ),
     6,
   ),
   'cordon-bleu': sliced(
@@ -131,7 +136,7 @@ export const POULTRY_JOINTS: Table<Food> = {
     'chicken-breast spinach* cream-cheese',
     stuffed(
       cooked({ colours: ROAST, level: 0.62, char: 0.3, rub: [PAPRIKA_RUB] }),
-      molten([0xe8dcb8, 0xd8cc98], 0.6),
+      molten([0xe0d4a4, 0xc8c488], 0.62),
       18,
     ),
     4,

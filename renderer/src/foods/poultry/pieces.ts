@@ -90,6 +90,13 @@ export const wing: Shape = (random, material) =>
 export const breast: Shape = (random, material) =>
   slumped(sculpt(BREAST, 12, 1, fleshy(random, 0.75), material), 0.6, eitherHand(random));
 
+/** Two lobes that meet at one end. */
+export const liver: Shape = (random, material) => {
+  // prettier-ignore
+  const lobes = [[[-12, 0, 0, 11], [4, 5, 0, 11], [20, 6, -2, 4]], [[-12, -2, 0, 9], [2, -11, -1, 8], [12, -15, -2, 3]]];
+  return slumped(sculpt(lobes, 2, 0.9, fleshy(random, 0.5), material), 0.75, eitherHand(random));
+};
+
 export const tender: Shape = (random, material) => {
   const limb = [9, 14, 14.5, 12, 7].map((radius, i) => [
     (i - 2) * 22,

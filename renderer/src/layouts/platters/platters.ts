@@ -33,7 +33,9 @@ function setSides(stage: Stage, { vessel: { zone }, mix }: Served): Zone {
   if (mix.length === 0) return zone;
   const APART = 0.72;
   mix.forEach((food, i) => {
-    const bearing = PI / 2 + (i - (mix.length - 1) / 2) * APART * (mix.length === 2 ? 1.3 : 1);
+    // Off centre, since the main slants up to the right.
+    const bearing =
+      PI / 2 + 0.25 + (i - (mix.length - 1) / 2) * APART * (mix.length === 2 ? 1.3 : 1);
     const [x, y] = pointIn(zone, bearing, 0.66);
     // A generous helping is heaped; anything else is laid out as it would be alone.
     if (food.count > 24)
@@ -87,7 +89,13 @@ const platter =
     // A few large pieces each get their own garnish, which would otherwise fall between them.
     const tops =
       meat.length > 4 ? [crown, crown] : meat.flatMap((mesh) => [topOf(mesh), topOf(mesh)]);
-    return { crown, spread: [...tops, scaled(room, 0.85)], spaced: true, tilt: 38 };
+    return {
+      crown,
+      spread: [...tops, scaled(room, 0.85)],
+      spaced: true,
+      tilt: 38,
+      propsOnPlate: main.count === 1,
+    };
   };
 
 /** A band of sauce along the middle of the meat, and a pool of it all round. */
@@ -126,19 +134,18 @@ function spoonAcross(
 export const lined = platter((stage, food, zone) => {
   const { random } = stage;
   const [length, width, height] = sizeOf(random, food);
-  // Pieces longer than the platter is deep swing round to lie along it.
-  const slant = length > zone.ry * 2.5 ? 0.62 : length > zone.ry * 1.7 ? 0.95 : 1.25;
-  const gap = min(
-    (width * 0.94) / sin(slant),
-    (zone.rx * 2 - width - length * cos(slant) * 0.5) / max(1, food.count - 1),
-  );
-  const lean = gap * sin(slant) < width * 0.8 ? atan2(height * 0.6, gap) : 0;
+  // Pieces longer than the platter is deep swing round to lie along it, and the row swings the other way.
+  const isLong = length > zone.ry * 2.5;
+  const slant = isLong ? 0.55 : length > zone.ry * 1.7 ? 0.95 : 1.25;
+  const rowYaw = zone.yaw - (isLong ? 0.38 : 0);
+  const crossing = sin(zone.yaw + slant - rowYaw);
+  const fitting = (zone.rx * 2.15 - width - length * cos(slant) * 0.4) / max(1, food.count - 1);
+  const gap = min((width * 0.94) / crossing, max(31 / crossing, fitting));
+  const lean = gap * crossing < width * 0.8 ? atan2(height * 0.6, gap) : 0;
   return Array.from({ length: food.count }, (_, i) => {
     const along = ((food.count - 1) / 2 - i) * gap;
-    const [x, y] = [
-      zone.x + along * cos(zone.yaw),
-      zone.y + along * sin(zone.yaw) + (i % 2 ? 1 : -1) * random(3, 11),
-    ];
+    const stagger = (i % 2 ? 1 : -1) * random(2, 8) * sin(slant) ** 4;
+    const [x, y] = [zone.x + along * cos(rowYaw), zone.y + along * sin(rowYaw) + stagger];
     return drop(stage, food.make(random), x, y, zone.yaw + slant + random(-0.07, 0.07), {
       roll: i ? -lean : 0,
       give: 0.07,
@@ -211,7 +218,7 @@ export const carved = platter((stage, { joint, count }, zone) => {
 /** Everything turned together in the pan, with the main kept in sight. */
 export function stirFried(stage: Stage, { vessel, vesselMeshes, main, mix }: Served): Arrangement {
   const before = stage.pile.slice();
-  const zone = scaled(vessel.zone, 0.9);
+  const zone = scaled(vessel.zone, 0.94);
   const onTop = min(12, floor(main.count / 2));
   heap(stage, [{ ...main, count: main.count - onTop }, ...mix], zone, 4, 8);
   spaceOut(stage, [{ ...main, count: onTop, give: 0.3 }], scaled(zone, 0.92));

@@ -33,9 +33,9 @@ const usedTin: Material = (surface) => {
   finish(surface, 0.42, 0.25, 0);
 };
 
-const hammeredCopper: Material = (surface) => {
+const hammeredSteel: Material = (surface) => {
   const dent = findCell(surface.x / 7, surface.y / 7 + surface.z / 9).distance;
-  ramp(surface, [0x5c2e18, 0x9c5830, 0xc88858], 0.4 + 0.4 * dent + 0.3 * grain(surface, 30, 2));
+  ramp(surface, [0x24221f, 0x44403c, 0x78726a], 0.4 + 0.4 * dent + 0.3 * grain(surface, 30, 2));
   surface.bump = 0.6 * dent * dent;
   finish(surface, 0.3, 0.6, 0);
 };
@@ -103,5 +103,5 @@ export const SERVING_VESSELS: Table<VesselEntry> = {
     },
   },
   wok: roundPan(138, 50, castIron),
-  kadai: roundPan(104, 50, hammeredCopper),
+  kadai: roundPan(104, 50, hammeredSteel),
 };
