@@ -4,8 +4,14 @@ import { COMPOSED_LAYOUTS } from './composed/table';
 import { PLATED_LAYOUTS } from './plated/table';
 import { PLATTER_LAYOUTS } from './platters/table';
 import { SAUCED_LAYOUTS } from './sauced/table';
+import { SIDE_DISH_LAYOUTS } from './sides/table';
+import { SOUP_LAYOUTS } from './soups/table';
+import { SWEETS_LAYOUTS } from './sweets/table';
 
 export const LAYOUTS = mergeTables([
+  SOUP_LAYOUTS,
+  SWEETS_LAYOUTS,
+  SIDE_DISH_LAYOUTS,
   PLATTER_LAYOUTS,
   SAUCED_LAYOUTS,
   PLATED_LAYOUTS,

@@ -40,6 +40,10 @@ export interface Arrangement {
   tilt?: number;
   /** Scales the vessel's frame margin. */
   margin?: number;
+  /** Where copies of the finished serving stand, furthest last. The frame may crop them. */
+  seconds?: number[][];
+  /** Left out when the frame is fitted, such as a spoon whose handle may run out of the picture. */
+  unframed?: Mesh[];
 }
 
 export interface Layout<Needed extends LayoutField = LayoutField> {

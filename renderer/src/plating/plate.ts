@@ -16,7 +16,9 @@ import { pickLook } from './look';
 import { heightAt } from './pile';
 import { asGroup, spaceOut, sprinkle } from './placing';
 import { foodOf } from './portion';
+import { addSeconds } from './seconds';
 import type { Stage } from './stage';
+import { tuckIn } from './tucking';
 import { pointIn, scaled } from './zone';
 
 /** Bearings for props, in order of use. Negative is towards the camera. */
@@ -47,6 +49,7 @@ export function plateDish(stage: Stage, plating: Plating): Camera {
   };
   // The schema has checked that every field that this layout needs is set.
   const arrangement = layout.arrange(stage, ingredients as Required<Ingredients>);
+  for (const food of all(plating.tucked)) tuckIn(stage, food, vessel.zone);
   addToppings(stage, all(plating.topping), arrangement);
   if (plating.drizzle)
     drizzleOver(
@@ -61,7 +64,11 @@ export function plateDish(stage: Stage, plating: Plating): Camera {
   }
 
   // The cloth goes down after the food and before the props, which may land on it.
-  const subject = stage.meshes.slice(1 + vesselMeshes.length);
+  const subject = stage.meshes
+    .slice(1 + vesselMeshes.length)
+    .filter((mesh) => !arrangement.unframed?.includes(mesh));
+  if (vessel.boreAt) subject.push(...stage.glass);
+  addSeconds(stage, arrangement.seconds ?? []);
   const { side, cloth } = look;
   const [clothY, clothYaw] = [random(0, 40), PI / 2 + side * random(0.3, 0.6)];
   if (cloth)

@@ -1,5 +1,6 @@
 import { mergeTables } from '../tables';
 import { BREAKFAST_SAUCES } from './breakfast';
+import { BROTHS } from './broths';
 import { CONDIMENTS } from './condiments';
 import { CREAMY_SAUCES } from './creamy';
 import { DRESSINGS } from './dressings';
@@ -10,9 +11,14 @@ import { PUREES } from './purees';
 import { SEAFOOD_SAUCES } from './seafood';
 import { SIMMERED_SAUCES } from './simmered';
 import { SOUPS } from './soups';
+import { SPREADS } from './spreads';
+import { STEWS } from './stews';
 import { SWEET_SAUCES } from './sweet';
 
 export const SAUCES = mergeTables([
+  SPREADS,
+  STEWS,
+  BROTHS,
   PUDDINGS,
   SEAFOOD_SAUCES,
   BREAKFAST_SAUCES,

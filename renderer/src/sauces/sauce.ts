@@ -2,7 +2,7 @@ import { finish, grain, paint, ramp, specks, stain } from '../materials/surface'
 import { fbm, findCell, noise } from '../math/noise';
 import { clamp, gauss, smoothstep } from '../math/scalar';
 import type { Shows } from '../plating/shows';
-import type { Material, Surface } from '../render/scene';
+import type { Material, Surface, Tint } from '../render/scene';
 
 export interface Sauce {
   shows: Shows;
@@ -12,10 +12,14 @@ export interface Sauce {
   body: number;
   /** Height of the spiral that a spoon leaves in it, mm. */
   swirl?: number;
+  /** Millimetres that can be seen into it, in the `ladled` layout. */
+  clarity?: number;
   /** Colour of the film it leaves on food. */
   film: number;
   /** Burnt, browned and fresh colours where it meets a hot pan. */
   tideMark: number[];
+  /** Set for drinks that a glass lets one see into. */
+  tint?: Tint;
 }
 
 /** Streaks, as if stirred. */

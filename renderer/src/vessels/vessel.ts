@@ -22,6 +22,8 @@ export interface Vessel {
   tall?: boolean;
   /** How far out the cloth must lie flat, if further than `radius`. */
   footprint?: number;
+  /** Set for glasses: the inside radius at a height. */
+  boreAt?: (z: number) => number;
 }
 
 /** Adds the sauce's mark to the inside of a wall. */

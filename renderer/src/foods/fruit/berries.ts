@@ -66,6 +66,15 @@ export function raspberry(random: Random): Mesh[] {
   return parts;
 }
 
+/** Built like a raspberry, but longer and with no bloom. */
+export function blackberry(random: Random): Mesh[] {
+  const material = plain([0x3c1024, 0x1c0c18], 0.28, 0.8, 0.1, 0.01);
+  return warp(raspberry(random), (x, y, z) => [x, y, z * 1.25]).map((mesh) => ({
+    ...mesh,
+    material,
+  }));
+}
+
 export function blueberry(random: Random): Mesh {
   const r = random(5.2, 7.2);
   return solid(

@@ -3,9 +3,13 @@ import { chocolate } from '../../materials/ingredients';
 import { cube, shard, wedge } from '../../shapes/cuts';
 import { mergeTables, type Table } from '../../tables';
 import { cut, FLAT, type Food, modelled } from '../food';
+import { BISCUITS } from './biscuits';
 import { brownie } from './brownie';
+import { CAKES } from './cakes';
+import { CANDIES } from './candies';
 import { cheesecake } from './cheesecake';
 import { chipCookie } from './cookie';
+import { SPOONED_SWEETS } from './spooned';
 
 const BASICS: Table<Food> = {
   cheesecake: cut(
@@ -26,4 +30,10 @@ const BASICS: Table<Food> = {
   ),
 };
 
-export const SWEETS_FOODS: Table<Food> = mergeTables([BASICS]);
+export const SWEETS_FOODS: Table<Food> = mergeTables([
+  SPOONED_SWEETS,
+  CAKES,
+  BISCUITS,
+  CANDIES,
+  BASICS,
+]);

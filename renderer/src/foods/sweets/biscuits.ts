@@ -1,0 +1,284 @@
+import {
+  bakedDough,
+  CINNAMON,
+  cinnamonCoat,
+  crackAt,
+  dust,
+  ganache,
+  ICING_SUGAR,
+  whippedCream,
+} from '../../materials/confections';
+import { layer, vegetable } from '../../materials/families';
+import { finish, grain, paint, ramp, stain } from '../../materials/surface';
+import { fbm, noise } from '../../math/noise';
+import {
+  abs,
+  clamp,
+  cos,
+  gauss,
+  GOLDEN_ANGLE,
+  hypot,
+  max,
+  min,
+  sin,
+  smoothstep,
+  sqrt,
+  TAU,
+} from '../../math/scalar';
+import type { Material, Mesh, Surface } from '../../render/scene';
+import { strand } from '../../shapes/bits';
+import { bar } from '../../shapes/confections';
+import { pip, type Shape } from '../../shapes/cuts';
+import { solid, tube, vertex } from '../../shapes/mesh';
+import { turned } from '../../shapes/produce';
+import { type Round, wavy, wholeRound } from '../../shapes/round';
+import { move } from '../../shapes/transform';
+import type { Table } from '../../tables';
+import { CRISP, cut, type Food, modelled } from '../food';
+
+/** A cookie whose top has split. `top` paints it, given how far each point is into a crack. */
+const cracked =
+  (
+    round: Omit<Round, 'crust'>,
+    dome: number,
+    [size, width]: number[],
+    top: (surface: Surface, crack: number) => void,
+  ): Food['make'] =>
+  (random) => {
+    const seed = random(0, 99);
+    const split = (x: number, y: number, fromEdge: number): number =>
+      crackAt(x, y, size, width, seed) * smoothstep(0, 2.5, fromEdge);
+    return wholeRound(
+      {
+        outline: wavy(0.09),
+        ragged: 0.6,
+        step: 0.4,
+        tuck: 3,
+        ...round,
+        relief: (x, y, fromEdge) =>
+          dome * (1 - (1 - fromEdge / round.radius) ** 2) +
+          noise(x / 11, y / 11, seed) -
+          11 * width * split(x, y, fromEdge),
+        crust: (surface) => top(surface, split(surface.x, surface.y, surface.w)),
+      },
+      seed,
+    );
+  };
+
+const underSugar = (surface: Surface, crack: number): void => {
+  bakedDough(surface, 0.27 + 0.2 * smoothstep(7, 0, surface.z) - 0.04 * crack);
+  stain(surface, 0xffe8a8, 0.5 * crack);
+  dust(
+    surface,
+    ICING_SUGAR,
+    (1 - crack) * smoothstep(1, 8, surface.z) * (0.85 + 0.5 * grain(surface, 8, 2)),
+  );
+};
+
+const almondSkin = vegetable([0xb87838, 0x94541e], [0x7c4018, 0x9c5c28], 0, 0.3);
+
+const ghriba: Food['make'] = (random) => [
+  ...[cracked({ radius: 27, height: 12, shoulder: 11 }, 4, [16, 0.13], underSugar)(random)].flat(),
+  ...move(pip(21, 8)(random, almondSkin), 0, 0, 16, random(0, TAU)),
+];
+
+/** 1 under a tine of the fork, which was pressed along x and then along y. */
+const tinesAt = (x: number, y: number): number => {
+  const press = (across: number, along: number): number =>
+    smoothstep(-0.3, 0.7, -cos(across / 1.2)) *
+    smoothstep(16, 14, abs(across)) *
+    smoothstep(27, 18, abs(along));
+  return max(press(x, y), 0.8 * press(y, x));
+};
+
+const peanutCookie: Round = {
+  radius: 30,
+  height: 10,
+  shoulder: 6,
+  ragged: 1,
+  step: 0.4,
+  outline: wavy(0.09, 2),
+  relief: (x, y, fromEdge, seed) =>
+    1.5 * smoothstep(0, 12, fromEdge) - 2.2 * tinesAt(x, y) + 0.7 * noise(x / 8, y / 8, seed),
+  crust: (surface) =>
+    bakedDough(surface, 0.5 - 0.16 * tinesAt(surface.x, surface.y) + 0.1 * surface.v),
+};
+
+/** Two rows of fork pricks. */
+const prickAt = (x: number, y: number): number =>
+  gauss(hypot(((x + 110) % 11) - 5.5, abs(y) - 4.5) / 1.2) * smoothstep(31, 29, abs(x));
+
+const shortbread: Material = (surface) => {
+  const edge = max(
+    smoothstep(26, 37, abs(surface.x)),
+    smoothstep(8, 14, abs(surface.y)) * 0.6,
+    smoothstep(4, 0, surface.z),
+  );
+  bakedDough(surface, 0.08 + 0.2 * edge + 0.3 * prickAt(surface.x, surface.y));
+};
+
+const macaroon: Food['make'] = (random) => {
+  const HEIGHT = 32;
+  const toasted =
+    (tip: number): Material =>
+    (surface) => {
+      ramp(surface, [0xf2e6c8, 0xe8c888, 0xcc903c, 0x8c4c18], tip + 0.22 * grain(surface, 3));
+      finish(surface, 0.55, 0.25, 0.5);
+    };
+  const core = turned(
+    random,
+    [
+      [0, 26],
+      [6, 23],
+      [13, 13],
+      [19, 3],
+      [18, 0],
+    ],
+    toasted(0.3),
+  );
+  const shreds = Array.from({ length: 950 }, (_, i) => {
+    const down = sqrt(i / 950);
+    const [angle, r] = [i * GOLDEN_ANGLE, 21 * down ** 0.85 + random(-1, 1)];
+    const tip =
+      0.1 + random(0, 0.6) ** 2 + 0.55 * gauss(down / 0.4) + 0.45 * smoothstep(0.85, 1, down);
+    return move(
+      strand(random, random(3, 6), 0.6, 0.3, toasted(tip), 4),
+      r * cos(angle),
+      r * sin(angle),
+      1.5 + HEIGHT * (1 - down ** 1.5) * 0.92,
+      angle + random(-1.6, 1.6),
+      random(0.1, 0.9),
+    );
+  });
+  return [core, ...shreds.flat()];
+};
+
+const doughnut: Shape = (random, material) => {
+  const seed = random(0, 99);
+  return tube(
+    150,
+    70,
+    (angle, t) => {
+      const thick = 14 + 1.1 * noise(cos(angle) * 1.5 + seed, sin(angle) * 1.5, sin(t * TAU));
+      const r = 25 + thick * cos(t * TAU);
+      return vertex(r * cos(angle), r * sin(angle), thick * 0.92 * sin(t * TAU), sin(t * TAU));
+    },
+    material,
+  );
+};
+
+/** Piped through a star tip. Sets v = 1 on its ridges. */
+const churro: Shape = (random, material) => {
+  const [seed, bow] = [random(0, 99), random(-7, 7)];
+  return tube(
+    72,
+    90,
+    (angle, t) => {
+      const ridge = 1 - abs(sin(angle * 3.5 + t * 1.2 + seed));
+      const r =
+        (7 + 4 * ridge + 0.8 * noise(t * 9, angle, seed)) *
+        sqrt(smoothstep(0, 0.03, min(t, 1 - t)));
+      return vertex(
+        (t - 0.5) * 106,
+        r * cos(angle) + bow * (2 * t - 1) ** 2,
+        r * sin(angle),
+        sin(angle),
+        ridge,
+      );
+    },
+    material,
+  );
+};
+
+/** Narrows the last 18 mm of a finger to a round end. */
+const roundedAt = (x: number, half: number): number =>
+  sqrt(1 - 0.9 * clamp((abs(x) - half + 18) / 18) ** 2);
+
+/** Split, with a rope of cream between the halves and chocolate on the lid. */
+const eclair: Food['make'] = (random) => {
+  const seed = random(0, 99);
+  const half = (height: number, material: Material): Mesh =>
+    solid(
+      56,
+      18,
+      height,
+      0.98,
+      0.6,
+      (x, y, z, nx, ny, nz) => {
+        const ridge = fbm(x / 22 + seed, y / 3.5, z / 3.5, 2);
+        const out = 1.1 * ridge * smoothstep(0.75, 0.3, nz) + noise(x / 15, y / 15, seed);
+        return vertex(
+          x + nx * out,
+          (y + ny * out) * roundedAt(x, 56),
+          z + nz * out + 3 * (1 - (y / 18) ** 2) * max(0, nz),
+          nz,
+          ridge,
+        );
+      },
+      material,
+    );
+  const choux: Material = (surface) => bakedDough(surface, 0.4 + 0.25 * surface.v);
+  const lid = half(7, (surface) => {
+    choux(surface);
+    const glaze = surface.z - 2.6 + 2.2 * grain(surface, 9);
+    layer(surface, ganache, smoothstep(0, 0.4, glaze));
+    surface.bump += 0.6 * smoothstep(0, 1.5, glaze);
+  });
+  const cream = solid(
+    53,
+    16,
+    6.5,
+    0.95,
+    0.6,
+    (x, y, z, nx, ny, nz) => {
+      const frill = abs(sin(x / 2.8 + z / 3 + seed));
+      return vertex(x + nx * frill, (y + ny * 2.4 * frill) * roundedAt(x, 53), z, nz, 1 - frill);
+    },
+    whippedCream,
+  );
+  return [half(7.5, choux), ...move(cream, 0, 0, 10), ...move(lid, 0, 0, 19.5)];
+};
+
+export const BISCUITS: Table<Food> = {
+  amaretto: modelled(
+    'almond-flour erythritol-powdered',
+    cracked({ radius: 20, height: 19, shoulder: 16 }, 3, [13, 0.16], underSugar),
+    14,
+  ),
+  ghriba: modelled('almond-flour erythritol-powdered almond', ghriba, 9),
+  snickerdoodle: modelled(
+    'almond-flour cinnamon',
+    cracked({ radius: 32, height: 9, shoulder: 9 }, 4.5, [20, 0.12], (surface, crack) => {
+      cinnamonCoat(surface, 0.3);
+      dust(surface, CINNAMON, 0.35);
+      paint(surface, 0xecd4a0, crack * 0.85);
+    }),
+    9,
+  ),
+  'peanut-cookie': modelled(
+    'peanut-butter',
+    (random) => move(wholeRound(peanutCookie, random(0, 99)), 0, 0, 0, random(0, TAU)),
+    9,
+  ),
+  shortbread: cut(
+    'almond-flour butter',
+    bar(74, 26, 11, 0.35, (x, y) => -2 * prickAt(x, y)),
+    shortbread,
+    12,
+  ),
+  macaroon: modelled('coconut-shredded', macaroon, 9),
+  doughnut: cut(
+    'almond-flour cinnamon',
+    doughnut,
+    (surface) => cinnamonCoat(surface, 0.36 + 0.12 * abs(surface.u)),
+    6,
+  ),
+  churro: cut(
+    'almond-flour cinnamon',
+    churro,
+    (surface) => cinnamonCoat(surface, 0.25 + 0.3 * surface.v),
+    10,
+    CRISP,
+  ),
+  eclair: modelled('almond-flour heavy-cream chocolate*', eclair, 4),
+};

@@ -1,0 +1,198 @@
+import { aerated, bakedDough, crackAt, whippedCream } from '../../materials/confections';
+import { plain } from '../../materials/families';
+import { chocolate } from '../../materials/ingredients';
+import { finish, grain, paint, ramp, stain } from '../../materials/surface';
+import { noise } from '../../math/noise';
+import { atan2, cos, gauss, hypot, PI, sin, smoothstep, TAU } from '../../math/scalar';
+import type { Material } from '../../render/scene';
+import {
+  coffeeIce,
+  RHUBARB_RIPPLE,
+  rippled,
+  STRAWBERRY_RIPPLE,
+  zabaglione,
+} from '../../sauces/puddings';
+import { chunk, strand } from '../../shapes/bits';
+import { overDome, scoop } from '../../shapes/confections';
+import { ball, dollop, shard } from '../../shapes/cuts';
+import { sliver } from '../../shapes/produce';
+import { type Round, wholeRound } from '../../shapes/round';
+import { move } from '../../shapes/transform';
+import type { Table } from '../../tables';
+import { lathe } from '../../vessels/round';
+import { cut, FLAT, type Food, modelled, wholeBake } from '../food';
+
+const granitaFlake: Food['make'] = (random) =>
+  chunk(random, random(2.5, 6.5), random(1.5, 3.5), 0.9, 0.25, 0.5, coffeeIce, 1.6);
+
+const granita: Food['make'] = (random) => [
+  ...[dollop(68, 17)(random, coffeeIce)].flat(),
+  ...move(overDome(random, 34, 20, 620, granitaFlake), 0, 0, 3),
+  ...move(dollop(38, 13)(random, whippedCream), 0, 0, 22),
+];
+
+/** Three scoops in a bowl and one on top. */
+const scoops =
+  (material: Material): Food['make'] =>
+  (random) =>
+    [0, 1, 2, 3].flatMap((i) => {
+      const [out, z] = i < 3 ? [26, -7] : [2, 24];
+      return move(
+        scoop(50)(random, material),
+        out * cos((i * TAU) / 3),
+        out * sin((i * TAU) / 3),
+        z,
+        random(0, TAU),
+        random(-0.25, 0.25),
+        random(-0.25, 0.25),
+      );
+    });
+
+const meringue = aerated([0xf2e4c8, 0xe4cca0, 0xc8a874], 0.14, 0);
+
+const etonMess: Food['make'] = (random) => [
+  ...[dollop(76, 25)(random, rippled(STRAWBERRY_RIPPLE, 0.2))].flat(),
+  ...move(
+    overDome(random, 29, 13, 9, (r) => shard(19)(r, meringue), 0.8),
+    0,
+    0,
+    15,
+  ),
+];
+
+const mugCake: Round = {
+  radius: 39.5,
+  height: 13,
+  shoulder: 9,
+  ragged: 1.3,
+  step: 0.45,
+  relief: (x, y, fromEdge, seed) =>
+    8 * smoothstep(0, 24, fromEdge) +
+    2 * noise(x / 12, y / 12, seed) -
+    12 * gauss(hypot(x, y) / 16) -
+    1.5 * crackAt(x, y, 24, 0.09, seed),
+  crust(surface) {
+    const pores = smoothstep(0.15, 0.55, grain(surface, 1.5, 2));
+    ramp(surface, [0x643a24, 0x4c2818, 0x28120a], 0.3 + 0.5 * pores + 0.25 * grain(surface, 9, 2));
+    surface.bump = 0.15 * grain(surface, 0.8, 2) - 0.45 * pores;
+    finish(surface, 0.6, 0.25, 0.05);
+  },
+};
+
+/** The cream lies level in the hole that the spoon made. */
+const mugCakeWithCream: Food['make'] = (random) => [
+  wholeRound(mugCake, random(0, 99)),
+  lathe(
+    [
+      [0, 16.5],
+      [10, 16.5],
+      [18, 16],
+      [22, 12],
+    ],
+    plain([0xecdfc8, 0xe4d4b8], 0.3, 0.7, 0.7, 0),
+  ),
+];
+
+/** Something set in a mould and turned out: narrower at the top. */
+const turnedOut = (height: number, crust: Material): Round => ({
+  radius: 33,
+  height,
+  shoulder: 4,
+  tuck: 0,
+  waist: (down) => -9 * down ** 0.85,
+  crust,
+});
+
+const flan = turnedOut(34, (surface) => {
+  aerated([0xf2d890, 0xecc874, 0xd4a450], 0.04, 0.8)(surface);
+  const angle = atan2(surface.y, surface.x);
+  const run = 34 * smoothstep(0.15, 0.6, noise(cos(angle) * 5, sin(angle) * 5, surface.z / 60));
+  stain(surface, 0xe09c3c, 0.75 * smoothstep(20, 30, surface.z + run));
+  ramp(
+    surface,
+    [0xc87820, 0x9c4c10, 0x74300a],
+    0.5 + 0.4 * grain(surface, 16, 2) - 0.4 * smoothstep(8, 0, surface.w),
+    smoothstep(28, 32.5, surface.z + grain(surface, 8)),
+  );
+  surface.bump *= 0.4;
+  finish(surface, 0.28, 0.8, 0.75);
+});
+
+const pannaCotta = turnedOut(38, (surface) => {
+  ramp(surface, [0xf2e8d2, 0xecdec0], 0.5 + 0.4 * grain(surface, 18));
+  surface.bump = 0.1 * grain(surface, 9);
+  finish(surface, 0.3, 0.55, 0.8);
+});
+
+/** Lies on its side, flecked with pistachio and stained with saffron. */
+const kulfi: Food['make'] = (random) => {
+  const frozen = aerated([0xf0e0b0, 0xe8d49c, 0xccb878], 0.09);
+  // prettier-ignore
+  const profile = [[0, 0], [16, 0], [20, 1], [20, 6], [17, 30], [13.5, 60], [10.5, 82], [9, 88], [0, 89]];
+  const cone = lathe(
+    profile,
+    (surface) => {
+      frozen(surface);
+      paint(surface, 0x88983c, smoothstep(0.48, 0.58, grain(surface, 2.6)) * 0.8);
+      paint(surface, 0xe09428, smoothstep(0.4, 0.9, grain(surface, 5)) * 0.5);
+    },
+    2,
+  );
+  return move(cone, -44, 0, 0, 0, PI / 2 + 0.115);
+};
+
+export const SPOONED_SWEETS: Table<Food> = {
+  'whipped-cream': cut('heavy-cream|coconut-cream', dollop(44, 21), whippedCream, 1),
+  'chocolate-shavings': cut('chocolate*', sliver(13, 5, 0.7, 2.2), chocolate, 30),
+  'zabaglione-foam': cut('egg-yolk wine-white', dollop(76, 15), zabaglione, 1),
+  'rhubarb-fool': modelled(
+    'rhubarb heavy-cream',
+    (random) => [
+      ...[dollop(76, 18)(random, rippled(RHUBARB_RIPPLE, 0.4))].flat(),
+      ...move(
+        overDome(
+          random,
+          15,
+          6,
+          16,
+          (r) => shard(13)(r, plain([0xe4948c, 0xcc5c60, 0xb03c4c], 0.3, 1, 0.8, 0.2)),
+          0.4,
+        ),
+        0,
+        0,
+        15,
+      ),
+    ],
+    1,
+  ),
+  'eton-mess': modelled('egg-white strawberry heavy-cream', etonMess, 1),
+  granita: modelled('espresso coconut-cream', granita, 1),
+  'vanilla-scoops': modelled(
+    'heavy-cream vanilla',
+    scoops(aerated([0xf4e6bc, 0xecd8a4, 0xd4b87c], 0.06)),
+    1,
+  ),
+  'sorbet-scoops': modelled(
+    'raspberry',
+    scoops(aerated([0xc03c54, 0xa82844, 0x801830], 0.09, 0.5)),
+    1,
+  ),
+  'mug-cake': modelled('cocoa heavy-cream', mugCakeWithCream, 1),
+  flan: wholeBake('egg allulose', flan, 1),
+  'panna-cotta': wholeBake('heavy-cream gelatin', pannaCotta, 1),
+  kulfi: modelled('pistachio saffron', kulfi, 4),
+  'crumble-topping': cut(
+    'almond-flour butter',
+    (random, material) => ball(random(2.2, 3.7) ** 2, 2.2)(random, material),
+    (surface) =>
+      bakedDough(surface, 0.18 + 0.14 * surface.u + 0.2 * surface.v + 0.1 * sin(surface.seed)),
+    240,
+  ),
+  'toasted-coconut': cut(
+    'coconut-shredded',
+    (random, material) => strand(random, random(4, 9), 0.55, 0.5, material, 5),
+    plain([0xf4e8cc, 0xdcac64, 0x9c5c24], 0.6, 0.1, 0.4),
+    160,
+    FLAT,
+  ),
+};

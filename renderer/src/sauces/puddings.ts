@@ -1,0 +1,145 @@
+import {
+  aerated,
+  bakedDough,
+  dust,
+  ganache,
+  ICING_SUGAR,
+  whippedCream,
+} from '../materials/confections';
+import { finish, grain, paint, ramp, stain } from '../materials/surface';
+import { fbm } from '../math/noise';
+import { hypot, sin, smoothstep } from '../math/scalar';
+import type { Shows } from '../plating/shows';
+import type { Material } from '../render/scene';
+import type { Table } from '../tables';
+import { type Sauce, thickSauce } from './sauce';
+
+/** A smooth, set cream, with `top` painted over it. */
+function setCream(shows: Shows, colours: number[], top?: Material): Sauce {
+  const cream = thickSauce(shows, { colours, body: 0.12, pulp: 0.015 });
+  return {
+    ...cream,
+    material(surface) {
+      cream.material(surface);
+      finish(surface, 0.42, 0.35, 0.7);
+      top?.(surface);
+    },
+  };
+}
+
+/** Cream with crushed fruit folded through it; `share` (0..1) of it is fruit. */
+export const rippled =
+  (fruit: number[], share: number): Material =>
+  (surface) => {
+    surface.v = 0;
+    whippedCream(surface);
+    const bend = 9 * grain(surface, 21, 2);
+    const ribbon =
+      fbm(
+        (surface.x + bend) / 30 + 4,
+        (surface.y - bend) / 22,
+        (surface.z + bend + surface.x * 0.3) / 8,
+        3,
+      ) +
+      share -
+      0.4;
+    ramp(surface, fruit, ribbon * 2.2 + 0.2 * grain(surface, 2, 2), smoothstep(-0.1, 0.14, ribbon));
+    surface.wet += smoothstep(0.05, 0.2, ribbon) * 0.7;
+  };
+
+export const STRAWBERRY_RIPPLE = [0xf0b4ac, 0xd84840, 0xac181c];
+export const RHUBARB_RIPPLE = [0xf0c4bc, 0xe08884, 0xc4545c];
+
+const mousse = aerated([0x7c5038, 0x643c28, 0x382014], 0.17, 0.1);
+
+const made = (shows: Shows, colours: number[], material: Material): Sauce => ({
+  ...setCream(shows, colours),
+  material,
+  body: 0.8,
+});
+
+const torched: Material = (surface) => {
+  const scorch =
+    0.47 +
+    0.34 * grain(surface, 19, 3) +
+    0.1 * grain(surface, 3.5, 2) -
+    0.3 * smoothstep(33, 41, hypot(surface.x, surface.y));
+  ramp(surface, [0xf0d488, 0xe8b450, 0xd48c28, 0xac5c14, 0x70300c, 0x3c1808], scorch);
+  surface.bump = 0.12 * grain(surface, 2.2, 2) + 0.3 * scorch;
+  finish(surface, 0.28, 0.8, 0.4);
+};
+
+/** The batter browns at the wall and where it has puffed, and the berries bleed into it. */
+const puffedBatter: Material = (surface) => {
+  const { x, y, v } = surface;
+  bakedDough(
+    surface,
+    0.14 +
+      0.3 * smoothstep(-0.2, 0.6, grain(surface, 20, 3)) +
+      0.4 * smoothstep(78, 104, hypot(x, y)),
+  );
+  stain(surface, 0xffe8a0, 0.5);
+  paint(
+    surface,
+    0xb83c54,
+    smoothstep(0.2, 0.5, v + 0.15 * grain(surface, 5, 2)) * smoothstep(90, 84, hypot(x, y)) * 0.8,
+  );
+  surface.bump = 0.4 * surface.bump + 1.2 * grain(surface, 11);
+  dust(surface, ICING_SUGAR, 0.25 + 0.6 * grain(surface, 34, 2));
+};
+
+/** Frozen coffee: the paler a crystal, the more air there is behind it. */
+export const coffeeIce: Material = (surface) => {
+  ramp(
+    surface,
+    [0x3c1c0c, 0x643818, 0x905c30, 0xb88c5c],
+    0.45 + 0.15 * sin(surface.seed) + 0.3 * grain(surface, 2.4, 2),
+  );
+  paint(
+    surface,
+    0xe8d8c4,
+    0.55 * smoothstep(0.1, 0.6, grain(surface, 1.1, 2)) * smoothstep(0.1, 0.8, surface.up),
+  ); // frost
+  surface.bump = 0.12 * grain(surface, 1.6);
+  finish(surface, 0.25, 1.3, 0.7);
+};
+
+export const zabaglione = aerated([0xf4e0a0, 0xeed080, 0xdcb458], 0.07, 0.35);
+
+export const PUDDINGS: Table<Sauce> = {
+  'chocolate-mousse': {
+    ...made('chocolate* heavy-cream', [0x7c4c30, 0x663a24], mousse),
+    body: 2,
+    swirl: 1.1,
+  },
+  'chocolate-pudding': thickSauce('cocoa', {
+    colours: [0x54301c, 0x402214, 0x2c160c],
+    body: 1.2,
+    swirl: 1.5,
+    pulp: 0.02,
+  }),
+  'chocolate-sauce': made('chocolate*', [0x4c2614, 0x341a0e], ganache),
+  'creme-brulee': setCream('egg-yolk allulose', [0xf0d488, 0xd48c28], torched),
+  'lemon-posset': setCream('lemon-juice heavy-cream', [0xf6e8b0, 0xf2e09c, 0xead084]),
+  'coconut-custard': setCream('coconut-milk egg', [0xe0c8a0, 0xd8b888, 0xc4a06c]),
+  'strawberry-ripple': made(
+    'strawberry heavy-cream',
+    STRAWBERRY_RIPPLE,
+    rippled(STRAWBERRY_RIPPLE, 0.42),
+  ),
+  'rhubarb-fool': made('rhubarb heavy-cream', RHUBARB_RIPPLE, rippled(RHUBARB_RIPPLE, 0.5)),
+  'coffee-granita': made('espresso', [0x8c5428, 0x5c3014], coffeeIce),
+  zabaglione: made('egg-yolk wine-white', [0xf4e0a0, 0xeed080], zabaglione),
+  clafoutis: made('egg heavy-cream raspberry', [0xe0b060, 0xc88840], puffedBatter),
+  'flan-caramel': thickSauce('allulose', {
+    colours: [0xd48c2c, 0xb86818, 0x8c420c],
+    body: 0.1,
+    pulp: 0,
+  }),
+  'three-milks': setCream('coconut-milk almond-milk heavy-cream', [0xf4ecd8, 0xf0e4c8]),
+  'stewed-blackberries': thickSauce('blackberry', {
+    colours: [0x7c1838, 0x500c28, 0x2c0818],
+    body: 1.2,
+    pulp: 0.25,
+  }),
+};
