@@ -1,6 +1,7 @@
+import { fbm } from '../math/noise';
 import { abs, max, sin, smoothstep } from '../math/scalar';
 import type { Material, Surface } from '../render/scene';
-import { ROAST } from './families';
+import { blisterAt, ROAST } from './families';
 import { finish, grain, ramp, stain } from './surface';
 
 /** Pale gold to black: what a hot pan does to anything that is not meat. */
@@ -44,3 +45,11 @@ export const friedCurd =
     surface.bump = 0.13 * fine + 0.2 * grain(surface, 3);
     finish(surface, 0.46, 0.55, 0.5 - 0.4 * browning);
   };
+
+/** Blistered and browned from above. The pattern lies in the scene, so it runs on from piece to piece. */
+export function broil(surface: Surface, heat: number): void {
+  const { worldX: x, worldY: y } = surface;
+  const blister = blisterAt(x, y);
+  scorch(surface, heat - 0.3 + 0.5 * fbm(x / 22, y / 22, 3, 4) + 0.4 * blister);
+  surface.bump += 0.5 * blister;
+}

@@ -124,14 +124,14 @@ export const CONDIMENTS: Table<Sauce> = {
     ],
   }),
   vinaigrette: thickSauce('olive-oil vinegar*|lemon-juice', {
-    colours: [0xdcb848, 0xc89c34, 0xac7828],
+    colours: [0xccb050, 0xb8943c, 0x9c6830],
     body: 0.25,
     pulp: 0.02,
     oil: 0xd0b428,
     bits: [[0x48501a, 3, 0.9, 0.55], [0x9c2c10, 7, 0.9, 0.3], [0xecdca8, 5.5, 0.9, 0.3], PEPPER],
   }),
   gravy: thickSauce('broth*', {
-    colours: [0xa87038, 0x8c5426, 0x643618],
+    colours: [0x966838, 0x7a4e28, 0x583418],
     body: 0.6,
     swirl: 0.3,
     pulp: 0.02,

@@ -1,6 +1,18 @@
 import { fbm, noise } from '../math/noise';
 import type { Random } from '../math/random';
-import { abs, clamp, cos, gauss, hypot, max, min, sin, smoothstep, spline } from '../math/scalar';
+import {
+  abs,
+  atan2,
+  clamp,
+  cos,
+  gauss,
+  hypot,
+  max,
+  min,
+  sin,
+  smoothstep,
+  spline,
+} from '../math/scalar';
 import type { Material, Mesh } from '../render/scene';
 import { chunk } from './bits';
 import type { Shape } from './cuts';
@@ -85,6 +97,13 @@ export const roundSlice =
     );
   };
 
+/** 0 on the sharp crests that a circling spoon leaves, 1 in the troughs. `pitch` is a third of their spacing. */
+export function furrowAt(x: number, y: number, pitch: number, seed: number): number {
+  const r = hypot(x, y);
+  const wander = 3 * noise(x / (5 * pitch) + seed, y / (5 * pitch));
+  return abs(sin(atan2(y, x) + r / pitch + wander)) ** 0.75 * smoothstep(0, 2 * pitch, r);
+}
+
 /** A soft heap with the swoops that a spoon leaves. Sets v = how deep a point lies in a furrow. */
 export const mound =
   (diameter: number, height: number): Shape =>
@@ -97,8 +116,7 @@ export const mound =
         const r =
           ((t * diameter) / 2) * (1 + 0.16 * noise(cos(angle) * 1.6 + seed, sin(angle) * 1.6));
         const [x, y] = [r * cos(angle), r * sin(angle)];
-        const swoop = abs(sin(angle + r / 6.5 + 3 * noise(x / 34 + seed, y / 34)));
-        const furrow = swoop ** 0.75 * smoothstep(0, 0.25, t);
+        const furrow = furrowAt(x, y, 6.5, seed);
         const relief =
           3.5 * noise(x / 18, y / 18, seed) + 0.9 * fbm(x / 5, y / 5, seed, 2) - 6 * furrow;
         const z = (height + relief) * (1 - t ** 2.6) ** 0.6 - height * 0.22 * gauss(t * 4.5);

@@ -1,5 +1,5 @@
 import { scorch, seared } from '../../materials/seared';
-import { finish, grain, paint, ramp, stain } from '../../materials/surface';
+import { finish, grain, paint, ramp } from '../../materials/surface';
 import { fbm, noise } from '../../math/noise';
 import type { Random } from '../../math/random';
 import {
@@ -14,7 +14,7 @@ import {
   smoothstep,
   sqrt,
 } from '../../math/scalar';
-import type { Material, Mesh, Surface } from '../../render/scene';
+import type { Material, Mesh } from '../../render/scene';
 import { halved } from '../../shapes/bits';
 import type { Shape } from '../../shapes/cuts';
 import { type Deform, solid, vertex } from '../../shapes/mesh';
@@ -22,7 +22,7 @@ import { move } from '../../shapes/transform';
 import { broccoliFloret } from '../vegetables/stalks';
 
 /** Curds upon curds: each is a dome, with a crease between it and the next. */
-export const curdsAt = (x: number, y: number, z: number): number =>
+const curdsAt = (x: number, y: number, z: number): number =>
   1.5 * abs(noise(x / 5, y / 5, z / 5)) + 0.7 * abs(noise(x / 1.9, y / 1.9, z / 1.9)) - 0.5;
 
 /** Reads u = top-ness and v = the height of its curds, whose tips brown first. */
@@ -72,11 +72,11 @@ export const cauliflowerFloret: Shape = (random, material) => {
   return [stalk, ...lobes];
 };
 
-/** 0..1 through each of the leaves that a cut shows packed round a core at -x. `r` is the head's radius. */
-function leafLayer(surface: Surface, r: number, leaves: number): number {
-  const wander = 0.07 * grain(surface, r * 0.3, 2) + 0.03 * grain(surface, r * 0.1);
-  const fromCore = hypot(surface.x / r + 0.3 * (1 - surface.v), surface.y / r) + wander;
-  return abs(sin(fromCore * leaves * PI));
+/** 1 on a leaf and 0 between two, where a cut shows them packed round a core at -x. Lengths are in radii. */
+export function leafAt(x: number, y: number, reach: number, leaves: number, seed: number): number {
+  const wander = 0.1 * fbm(x * 3.3 + seed, y * 3.3, 0, 2) + 0.03 * noise(x * 10, y * 10, seed);
+  const fromCore = hypot(x + 0.3 * (1 - reach), y) + wander;
+  return smoothstep(0, 0.6, abs(sin(fromCore * leaves * PI)));
 }
 
 /** The cut face of a sprout or a cabbage. Reads v = 0..1 outwards. */
@@ -84,7 +84,7 @@ export const cutHead =
   (r: number, leaves: number, roast: number): Material =>
   (surface) => {
     const core = smoothstep(0.04, -0.04, abs(surface.y) / r - 0.05 + (0.22 * surface.x) / r);
-    const leaf = max(core, smoothstep(0, 0.6, leafLayer(surface, r, leaves)));
+    const leaf = max(core, leafAt(surface.x / r, surface.y / r, surface.v, leaves, r));
     ramp(surface, [0xe8dca0, 0xd8d07c, 0xa8b44c, 0x648428], surface.v ** 2 * (1 - core));
     paint(surface, 0x4c4414, (1 - leaf) * 0.6);
     surface.bump = (r / leaves) * 0.2 * leaf + 0.08 * grain(surface, 1.3, 2);
@@ -141,7 +141,7 @@ export const charredBroccoli = (random: Random): Mesh[] =>
       mesh.material(surface);
       // Every bud is a mesh of its own, so the patches must be laid out in the scene.
       const patch = fbm(surface.worldX / 15, surface.worldY / 15, surface.worldZ / 15, 2);
-      stain(surface, 0xe0e0b0, 0.5);
+      paint(surface, 0x8ca038, 0.22);
       paint(surface, 0x5c4414, smoothstep(0, 0.35, patch) * 0.7);
       paint(surface, 0x28180a, smoothstep(0.25, 0.55, patch) * 0.85);
     },

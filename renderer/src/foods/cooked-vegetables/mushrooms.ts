@@ -1,7 +1,8 @@
+import { seared } from '../../materials/seared';
 import { finish, grain, ramp } from '../../materials/surface';
 import { noise } from '../../math/noise';
 import type { Random } from '../../math/random';
-import { abs, atan2, gauss, hypot, min, PI, sin, smoothstep } from '../../math/scalar';
+import { abs, atan2, gauss, hypot, max, min, PI, sin, smoothstep } from '../../math/scalar';
 import type { Material, Mesh } from '../../render/scene';
 import type { Piece } from '../../shapes/mesh';
 import { sliver, turned } from '../../shapes/produce';
@@ -65,3 +66,11 @@ export const shiitakeSlice = (random: Random): Piece =>
     surface.bump = 0.18 * grain(surface, 2.5, 2) + 2 * frill;
     finish(surface, 0.34, 1, 0.3);
   });
+
+/** A thick slice, left in the pan until it browned. */
+export const searedMushroom = (random: Random): Mesh[] =>
+  warp(mushroomHalf(random), (x, y, z) => [
+    x,
+    y,
+    max(z, z * 0.05 - 3.5) + 2 * noise(x / 9, y / 9),
+  ]).map((mesh) => ({ ...mesh, material: seared(mesh.material, 0.62, 8) }));

@@ -1,4 +1,4 @@
-import { plain } from '../../materials/families';
+import { plain, vegetable } from '../../materials/families';
 import { scorch, seared } from '../../materials/seared';
 import { finish, grain, paint, ramp } from '../../materials/surface';
 import { noise } from '../../math/noise';
@@ -99,3 +99,16 @@ export function okraSlice(random: Random): Mesh[] {
   });
   return move(ridged, 0, 0, 0, 0, random() < 0.45 ? PI / 2 : 0);
 }
+
+export const softRedPepper = seared(
+  vegetable([0xd85c2c, 0xc03414], [0x981a0c, 0xb82c10], 0.7),
+  0.3,
+);
+export const softGreenPepper = seared(
+  vegetable([0xa8b050, 0x7c9430], [0x3c5c14, 0x5c7c1e], 0.7),
+  0.32,
+);
+export const softYellowPepper = seared(
+  vegetable([0xf0c850, 0xe8b028], [0xdc9c14, 0xecb420], 0.7),
+  0.3,
+);

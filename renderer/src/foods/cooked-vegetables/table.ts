@@ -8,7 +8,7 @@ import { cut, type Food, LIMP, modelled, SETTLED } from '../food';
 import { brusselsSprout, cauliflower, cauliflowerFloret, charredBroccoli } from './brassicas';
 import { PIECES, TANGLED } from './habits';
 import { bokChoy, DARK_GREENS, wilted } from './leaves';
-import { buttonMushroom, mushroomHalf, shiitakeSlice } from './mushrooms';
+import { buttonMushroom, mushroomHalf, searedMushroom, shiitakeSlice } from './mushrooms';
 import { GOLDEN_ONION, onionWedge, RED_ONION, softOnion } from './onions';
 import {
   beanSprout,
@@ -67,6 +67,7 @@ const COMMON: Table<Food> = {
   'green-pepper-chunk': cut(GREEN_PEPPER, PEPPER_CHUNK, softGreenPepper, 10, PIECES),
   'button-mushroom': modelled('mushroom*', buttonMushroom, 10, { tumble: 1.1, give: 0.1 }),
   'mushroom-half': modelled('mushroom*', mushroomHalf, 14, PIECES),
+  'seared-mushroom': modelled('mushroom*', searedMushroom, 20, PIECES),
   shiitake: modelled('mushroom*', shiitakeSlice, 16, LIMP),
   'cabbage-ribbon': cut(
     CABBAGE,
@@ -156,7 +157,7 @@ const COMMON: Table<Food> = {
   ),
   'spaghetti-squash': cut(
     'squash-spaghetti',
-    sliver(64, 2.2, 2, 2, 1.4),
+    sliver(70, 2.2, 2, 3.8, 1.4),
     softOnion([0xf0dc8c, 0xe8c45c, 0xdcac40]),
     520,
     TANGLED,

@@ -1,0 +1,200 @@
+import { crumbed, TURMERIC } from '../../materials/cooked';
+import { plain, ROAST } from '../../materials/families';
+import { scorch, seared } from '../../materials/seared';
+import { finish, grain, ramp } from '../../materials/surface';
+import { fbm, noise } from '../../math/noise';
+import type { Random } from '../../math/random';
+import { abs, clamp, gauss, hypot, lerp, max, PI, smoothstep, sqrt } from '../../math/scalar';
+import type { Material, Mesh } from '../../render/scene';
+import { chunk, halved, strand } from '../../shapes/bits';
+import { ball, patty } from '../../shapes/cuts';
+import { sheet, solid, vertex } from '../../shapes/mesh';
+import { move } from '../../shapes/transform';
+import type { Table } from '../../tables';
+import { softGreenPepper } from '../cooked-vegetables/pieces';
+import { CRISP, cut, type Food, modelled, SETTLED } from '../food';
+
+/** Herbs showing green wherever the crust is thin. */
+const herbCrust =
+  (level: number, showing: number, size: number): Material =>
+  (surface) => {
+    crumbed(level)(surface);
+    const thin = showing + 0.9 * grain(surface, size, 2) - 0.3 * surface.v - 0.2 * abs(surface.u);
+    ramp(
+      surface,
+      [0x34501a, 0x5c7c26, 0x94a040],
+      0.5 + grain(surface, 1.6, 2),
+      0.9 * smoothstep(0, 0.2, thin),
+    );
+  };
+
+/** Broken open on its moist, green inside. */
+const falafelHalf = (random: Random): Mesh =>
+  halved(
+    random,
+    22,
+    19,
+    17,
+    0,
+    (x, y) => 2 * fbm(x / 5, y / 5, 0, 3),
+    (surface) => {
+      if (surface.u < 0.5 || surface.v + 0.12 * grain(surface, 4, 2) > 0.86)
+        return crumbed(0.68)(surface);
+      ramp(surface, [0x48681c, 0x84983c, 0xc0bc6c], 0.5 + 0.9 * grain(surface, 1.8, 2));
+      surface.bump = 0.4 * grain(surface, 1.6, 2);
+      finish(surface, 0.7, 0.15, 0.4);
+    },
+  );
+
+const gnudo: Material = (surface) => {
+  ramp(surface, [0x385818, 0x6c8834, 0xb0b468, 0xdcd498], 0.55 + 0.75 * grain(surface, 3.6, 3));
+  surface.bump = 0.25 * grain(surface, 2, 2);
+  finish(surface, 0.38, 0.8, 0.5);
+  scorch(surface, -0.4 + 0.6 * grain(surface, 14, 2) + 0.25 * surface.up);
+};
+
+const poblano = seared(plain([0x2c4814, 0x4c681c], 0.35, 0.9, 0.3), 0.25);
+
+/** A poblano in puffed egg batter, with its shoulder and stalk bare. */
+function chileRelleno(random: Random): Mesh[] {
+  const batter: Material = (surface) => {
+    const slit = slitAt(surface.x, surface.y) * smoothstep(0, 0.4, surface.u);
+    if (slit > 0.72) return molten(surface);
+    if (slit > 0.38) return poblano(surface);
+    ramp(
+      surface,
+      ROAST,
+      0.2 + 0.26 * surface.u + 0.22 * grain(surface, 18, 3) + 0.1 * grain(surface, 2, 2),
+    );
+    surface.bump = 0.3 * grain(surface, 2.4, 2);
+    finish(surface, 0.6, 0.25, 0.4);
+  };
+  const seed = random(0, 99);
+  const slitAt = (x: number, y: number): number =>
+    gauss(hypot((x + 6) / 42, (y - x * x * 0.002) / 13) + 0.25 * noise(x / 9, y / 9, seed));
+  const body = solid(
+    62,
+    31,
+    20,
+    1,
+    0.7,
+    (x, y, z, nx, ny, nz) => {
+      const taper = 1 - (0.42 * x) / 62;
+      const across = y * taper + x * x * 0.002;
+      const slit = slitAt(x, across) * smoothstep(0, 0.4, nz);
+      const out =
+        4 * abs(noise(x / 17 + seed, y / 17, z / 17)) -
+        4 * smoothstep(0.3, 0.45, slit) +
+        2.5 * smoothstep(0.7, 1, slit);
+      return vertex(x + nx * out, across + ny * out, z * sqrt(taper) + nz * out, nz);
+    },
+    batter,
+  );
+  const shoulder = move(chunk(random, 11, 18, 12, 1, 2.5, softGreenPepper), -56, 7, 5);
+  const stalk = move(
+    strand(random, 34, 3, 0.8, plain([0x4c5420, 0x747434], 0.5, 0.4, 0.2)),
+    -77,
+    7,
+    10,
+    0,
+    0.3,
+  );
+  return [body, ...shoulder, ...stalk];
+}
+
+const molten = plain([0xf4dc90, 0xf0cc70], 0.3, 0.9, 0.85, 0.02);
+
+/** A crumbed slab cut across and pulled apart, with the cheese running out between the halves. */
+function friedCheese(random: Random): Mesh[] {
+  const seed = random(0, 99);
+  const halves = [0, PI].flatMap((turn) => {
+    const half = solid(
+      24,
+      39,
+      10.5,
+      0.55,
+      0.7,
+      (x, y, z, nx, ny, nz) => {
+        const ridge = fbm(x / 4 + seed, y / 4, z / 4 + turn, 3);
+        const out = 1.1 * ridge + 1.5 * noise(x / 20, y / 20, seed);
+        return vertex(
+          max(x + nx * out, -17),
+          y + ny * out,
+          z + nz * out,
+          nz,
+          ridge,
+          x < -17 ? 0 : 1,
+        );
+      },
+      (surface) =>
+        (surface.w < 0.5 && abs(surface.z) < 7.5 && abs(surface.y) < 35 ? molten : crumbed(0.47))(
+          surface,
+        ),
+    );
+    return move(move(half, 31, 0, 0), 0, 0, 0, turn ? turn - 0.24 : 0.24);
+  });
+  const flow = sheet(
+    70,
+    110,
+    (u, v) => {
+      const across = 2 * u - 1;
+      const y = lerp(-60, 33, v) + 14 * across ** 2 * (1 - v);
+      const x =
+        across * (9 + 21 * (1 - v)) * (1 + 0.3 * noise(y / 14, seed, across)) + 12 * (1 - v) ** 2;
+      const held = smoothstep(-42, -22, y) * (5 + 9 * across ** 2 + 2 * noise(x / 14, y / 8, seed));
+      const lip = sqrt(clamp(v / 0.06)) * lerp(sqrt(1 - across ** 4), 1, smoothstep(-36, -26, y));
+      return vertex(x, y, -11 + lip * (5 + held));
+    },
+    molten,
+  );
+  return [...halves, flow];
+}
+
+/** Boiled, slit, and fried in turmeric until it blisters. */
+function blisteredEgg(random: Random): Mesh {
+  const seed = random(0, 99);
+  return solid(
+    27,
+    20.5,
+    20.5,
+    1,
+    0.9,
+    (x, y, z, _nx, _ny, nz) => vertex(x, y * (1 - x / 190), z * (1 - x / 190), nz),
+    (surface) => {
+      const slit =
+        gauss((abs(surface.y + noise(surface.x / 12, seed)) - 6) / 0.7) *
+        smoothstep(18, 10, abs(surface.x));
+      const blister = smoothstep(-0.1, 0.5, grain(surface, 13, 2)) * surface.up;
+      ramp(surface, TURMERIC, 0.14 + blister * (0.42 + 0.5 * grain(surface, 2, 2)) + 0.4 * slit);
+      surface.bump = 0.35 * blister * grain(surface, 2, 2) - 0.7 * slit;
+      finish(surface, 0.35, 0.8, 0.5);
+    },
+  );
+}
+
+export const FRIED_AND_BAKED: Table<Food> = {
+  falafel: cut(
+    'hemp-hearts parsley-fresh',
+    patty(46, 22, 3, 1.8),
+    herbCrust(0.6, -0.06, 3),
+    10,
+    CRISP,
+  ),
+  'falafel-half': modelled('hemp-hearts parsley-fresh', falafelHalf, 2, SETTLED),
+  'broccoli-fritter': cut(
+    'broccoli cheddar egg',
+    patty(74, 14, 2, 4),
+    herbCrust(0.38, 0.13, 9),
+    7,
+    CRISP,
+  ),
+  gnudi: cut('ricotta spinach*', ball(37, 0.9), gnudo, 10, SETTLED),
+  'chile-relleno': modelled('chile-poblano egg', chileRelleno, 2, SETTLED),
+  'fried-cheese': modelled(
+    'gouda almond-flour',
+    (random) => move(friedCheese(random), 0, 0, 0, 0.45),
+    1,
+    CRISP,
+  ),
+  'blistered-egg': modelled('egg turmeric', blisteredEgg, 6, SETTLED),
+};
