@@ -33,6 +33,8 @@ const fields = z.strictObject({
   side: portion.optional(),
   main: portion.optional(),
   mix: portions.optional(),
+  /** Set in the bare places of the vessel, close beside the food. */
+  tucked: portions.optional(),
   /** Placed with care on the highest part. */
   topping: portions.optional(),
   /** Zigzagged over the toppings. */
@@ -87,8 +89,8 @@ interface Thing {
 
 /** Every food and sauce in the picture, and the layout if it draws food of its own. */
 export function thingsDrawn(plating: Plating): Thing[] {
-  const { base, side, main, mix, topping, garnish, props, sauce, drizzle } = plating;
-  const served = [base, side, main, mix, topping, garnish, props]
+  const { base, side, main, mix, tucked, topping, garnish, props, sauce, drizzle } = plating;
+  const served = [base, side, main, mix, tucked, topping, garnish, props]
     .flatMap((field) => field ?? [])
     .map(readPortion);
   const sauces = [sauce, drizzle, ...served.map(({ coat }) => coat?.name)].flatMap(

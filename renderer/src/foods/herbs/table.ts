@@ -2,6 +2,7 @@ import { plain } from '../../materials/families';
 import { flake } from '../../shapes/cuts';
 import { mergeTables, type Table } from '../../tables';
 import { cut, FLAT, type Food, LIMP, modelled } from '../food';
+import { GARNISHES } from './garnishes';
 import { basilLeaf, dillSprig, herb, mintLeaf, snippedChive } from './leaves';
 
 const BASICS: Table<Food> = {
@@ -33,4 +34,4 @@ const BASICS: Table<Food> = {
   dill: modelled('dill-fresh', dillSprig, 1, LIMP),
 };
 
-export const HERBS_FOODS: Table<Food> = mergeTables([BASICS]);
+export const HERBS_FOODS: Table<Food> = mergeTables([GARNISHES, BASICS]);

@@ -1,16 +1,21 @@
-import { ROAST } from '../../materials/families';
+import { crumbed } from '../../materials/cooked';
+import { plain, ROAST } from '../../materials/families';
 import { blackPepper, finish, grain, ramp, specks, stain } from '../../materials/surface';
 import { noise } from '../../math/noise';
 import type { Random } from '../../math/random';
 import { cos, gauss, lerp, min, PI, sin, smoothstep, sqrt, TAU } from '../../math/scalar';
 import type { Material, Mesh } from '../../render/scene';
-import { solid, tube, vertex } from '../../shapes/mesh';
-import { move } from '../../shapes/transform';
+import { strand } from '../../shapes/bits';
+import { type Piece, solid, tube, vertex } from '../../shapes/mesh';
+import { studded } from '../../shapes/studded';
+import { move, warp } from '../../shapes/transform';
+import type { Table } from '../../tables';
+import { type Food, modelled } from '../food';
 
 const SEGMENTS = 6.5;
 
 /** Reads u = 0 at the head to 1 at the tail, v = 1 along the back and -1 inside the curl. */
-const flesh: Material = (surface) => {
+const poached: Material = (surface) => {
   const within = (surface.u * SEGMENTS) % 1;
   const band = gauss((within - 0.8) / 0.24);
   const pigment =
@@ -21,12 +26,16 @@ const flesh: Material = (surface) => {
     0.13 * grain(surface, 3, 3) -
     0.22 * gauss(within / 0.12);
   ramp(surface, [0xfae8d4, 0xf8ceae, 0xf6a674, 0xf0803e, 0xde5624], pigment);
-  const sear = smoothstep(-0.25, 0.6, grain(surface, 11, 3)) * smoothstep(0.5, 1, surface.up);
-  ramp(surface, ROAST, 0.3 + 0.36 * sear, sear * 0.8);
-  stain(surface, 0xf8dc98, 0.4);
   surface.bump =
     0.06 * noise(surface.u * 22, surface.v * 9, surface.seed) + 0.14 * grain(surface, 2.6, 2);
   finish(surface, 0.35, 0.9, 0.7);
+};
+
+const seared: Material = (surface) => {
+  poached(surface);
+  const sear = smoothstep(-0.25, 0.6, grain(surface, 11, 3)) * smoothstep(0.5, 1, surface.up);
+  ramp(surface, ROAST, 0.3 + 0.36 * sear, sear * 0.8);
+  stain(surface, 0xf8dc98, 0.4);
   blackPepper(surface, 0.14);
   specks(surface, 0xa8300e, 3, 0.5, 0.16);
 };
@@ -38,7 +47,7 @@ const shell: Material = (surface) => {
 };
 
 /** Peeled, tail on, lying on its side in a C. */
-export function shrimp(random: Random): Mesh[] {
+function shrimp(random: Random, flesh: Material): Mesh[] {
   const [curl, size, seed] = [random(3.7, 4.4), random(0.95, 1.1), random(0, 99)];
   const spine = (t: number): number => size * (12.5 + 3.5 * t + 1.5 * noise(t * 2, seed));
   const body = tube(
@@ -89,3 +98,34 @@ export function shrimp(random: Random): Mesh[] {
   });
   return [body, ...fins];
 }
+
+const resized = (piece: Piece, scale: number): Piece =>
+  warp(piece, (x, y, z) => [x * scale, y * scale, z * scale]);
+
+const toastedCoconut = plain([0xb06c24, 0xdca858, 0xf0dcb0], 0.55, 0.3, 0.4);
+
+function coconutShrimp(random: Random): Piece {
+  const [body, ...tail] = shrimp(random, crumbed(0.46));
+  const coat = studded(random, body, 260, () =>
+    strand(random, random(4, 8), 0.65, random(-0.5, 0.5), toastedCoconut, 4),
+  );
+  return resized([...coat, ...tail], 1.35);
+}
+
+const CURLED = { tumble: 0.2, give: 0.07, settle: 0.35 };
+
+export const SHRIMP: Table<Food> = {
+  shrimp: modelled('shrimp*', (random) => shrimp(random, seared), 8, CURLED),
+  'jumbo-shrimp': modelled(
+    'shrimp*',
+    (random) => resized(shrimp(random, seared), 1.22),
+    10,
+    CURLED,
+  ),
+  'poached-shrimp': modelled('shrimp*', (random) => shrimp(random, poached), 10, CURLED),
+  'small-shrimp': modelled('shrimp*', (random) => resized(shrimp(random, poached)[0], 0.55), 40),
+  'coconut-shrimp': modelled('shrimp* coconut-shredded', coconutShrimp, 8, {
+    ...CURLED,
+    crisp: true,
+  }),
+};
