@@ -81,6 +81,19 @@ broth-chicken:
   allergens: [celery]
   kind: poultry
 
+broth-chicken-low-sodium:
+  name: low-sodium chicken broth
+  british: reduced-salt chicken stock
+  mentions: [broth, stock, chicken broth, chicken stock]
+  source: sr:06183
+  sourceDescription: Soup, chicken broth, less/reduced sodium, ready to serve
+  per100g: { kcal: 7, fatG: 0, proteinG: 1.36, carbsG: 0.38, fibreG: 0, sodiumMg: 231, potassiumMg: 85, magnesiumMg: 1 }
+  refusePct: 0
+  measures: { cup: 240 }
+  form: poured
+  allergens: [celery]
+  kind: poultry
+
 broth-vegetable:
   name: vegetable broth
   british: vegetable stock
