@@ -29,9 +29,9 @@ steps:
   - text: Mince a few of the pickle slices and stir them into the mayonnaise and mustard.
     uses: [pickle-dill, mayonnaise, mustard-yellow]
     meanwhile: true
-  - text: Pat the beef lightly into one patty per serving, 1.5 cm (½ in) thick, with a thumbprint in the centre. Season the outsides with the salt and pepper.
+  - text: Pat the beef lightly into one patty per serving, 2 cm (¾ in) thick, with a thumbprint in the centre. Season the outsides with the salt and pepper.
     uses: [ground-beef-drained, salt, black-pepper]
-  - text: Sear over medium-high heat for 4 minutes. Flip, cook for 3 minutes, then add the cheddar and cover for 1 minute, until it melts and the meat is 71°C (160°F).
+  - text: Sear over medium-high heat for 4 minutes. Flip, cook for 4 minutes, then add the cheddar and cover for 1 minute, until it melts and the meat is 71°C (160°F).
     uses: [cheddar]
   - text: Lift the patties out of their fat and let them drain briefly. Stack each in lettuce with the sauce, tomato, bacon and remaining pickles.
     uses: [lettuce-iceberg, tomato]

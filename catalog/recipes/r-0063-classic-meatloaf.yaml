@@ -10,7 +10,7 @@ alsoCalled: [meat loaf, glazed meatloaf]
 standsInFor: [meatloaf with breadcrumbs and ketchup]
 servings: 6
 serving: 2 slices
-minutes: { handsOn: 20, total: 90 }
+minutes: { handsOn: 20, total: 100 }
 keeps: { fridgeDays: 4, freezes: true, advice: Cold slices fry beautifully. Freeze them with parchment in between. }
 pan: rimmed sheet pan
 ingredients:
@@ -38,4 +38,4 @@ steps:
     uses: [ground-beef-lean]
   - text: Mix the tomato paste, allulose, vinegar and mustard and brush half over the loaf. Bake for 35 minutes.
     uses: [tomato-paste, allulose, vinegar-cider, mustard-yellow]
-  - text: Add the remaining glaze and bake for 15 to 20 minutes, to 71°C (160°F) at the core. Wait 10 minutes before slicing, or it will crumble.
+  - text: Add the remaining glaze and bake for 20 to 30 minutes, to 71°C (160°F) at the core. Wait 10 minutes before slicing, or it will crumble.

@@ -13,7 +13,7 @@ minutes: { handsOn: 40, total: 110 }
 keeps: { fridgeDays: 4, freezes: true, advice: "It slices even more neatly cold. Thawed portions shed a little liquid, so reheat them uncovered." }
 pan: 20 × 28 cm (8 × 11 in) baking dish
 ingredients:
-  - { food: zucchini, amount: 650, unit: g, prep: sliced lengthwise 5 mm (¼ in) thick }
+  - { food: zucchini, amount: 650, unit: g, prep: sliced lengthwise 3 mm (⅛ in) thick }
   - { food: salt, amount: 1.25, unit: tsp }
   - { food: olive-oil, amount: 1, unit: tbsp }
   - { food: ground-beef-drained, amount: 700, unit: g }
@@ -27,7 +27,7 @@ ingredients:
   - { food: mozzarella, amount: 220, unit: g, prep: shredded }
   - { food: basil-fresh, amount: 6, unit: g }
 steps:
-  - text: Heat the oven to 200°C (400°F). Lay the zucchini on lined trays, brush with the oil and sprinkle with a third of the salt. Roast for 20 minutes, then press dry between towels.
+  - text: Heat the oven to 200°C (400°F). Lay the zucchini on lined trays, brush with the oil and sprinkle with a third of the salt. Roast for 15 minutes, then press dry between towels.
     uses: [zucchini, olive-oil, salt]
   - text: Meanwhile, brown the beef over medium-high heat for 8 minutes and drain off the fat. Add the garlic, Italian seasoning, tomatoes, tomato paste and remaining salt and simmer for 15 minutes, until no liquid pools.
     uses: [ground-beef-drained, garlic, italian-seasoning, tomato-canned, tomato-paste]

@@ -22,6 +22,7 @@ ingredients:
   - { food: brandy, amount: 3, unit: tbsp }
   - { food: broth-beef, amount: 120, unit: ml }
   - { food: heavy-cream, amount: 80, unit: ml }
+  - { food: parsley-fresh, amount: 2, unit: tsp, prep: chopped }
 steps:
   - text: Sprinkle the steaks with the salt. Spread the pepper on a plate and press both faces firmly into it.
     uses: [beef-tenderloin, salt, black-pepper]
@@ -33,4 +34,5 @@ steps:
     uses: [brandy]
   - text: Add the broth and reduce by half, about 3 minutes. Add the cream and bubble for 2 minutes, until a spoon leaves a path.
     uses: [broth-beef, heavy-cream]
-  - text: Stir in the resting juices and pour over the steaks.
+  - text: Stir in the resting juices, pour over the steaks and add the parsley.
+    uses: [parsley-fresh]

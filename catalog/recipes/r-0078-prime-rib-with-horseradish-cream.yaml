@@ -9,7 +9,7 @@ wantsSide: true
 alsoCalled: [roast rib of beef, ribeye roast, roast beef]
 servings: 8
 serving: 1 thick slice with 2 tablespoons of cream
-minutes: { handsOn: 20, total: 700 }
+minutes: { handsOn: 20, total: 730 }
 keeps: { fridgeDays: 4, freezes: false, advice: "Carve the remainder thinly and serve it cold, with whatever horseradish cream is left." }
 pan: roasting pan with a rack
 ingredients:
@@ -25,7 +25,7 @@ ingredients:
 steps:
   - text: The night before, rub the beef with the salt, pepper, rosemary and mustard powder. Leave it bare on a rack in the fridge for 8 hours or more.
     uses: [beef-ribeye, salt, black-pepper, rosemary-fresh, mustard-powder]
-  - text: "Roast fat side up at 120°C (250°F) for 2 hours to 2 hours 30 minutes. Go by a thermometer: take it out at 52°C (125°F) for medium-rare, or 63°C (145°F) to meet food safety advice."
+  - text: "Roast fat side up at 120°C (250°F) for 2 hours 30 minutes to 3 hours. Go by a thermometer: take it out at 52°C (125°F) for medium-rare, or 63°C (145°F) to meet food safety advice."
   - text: Tent with foil and rest for 30 minutes, while the oven climbs to 260°C (500°F).
   - text: Whip the heavy cream to soft peaks and fold in the sour cream, horseradish and chives. Keep it cold.
     uses: [heavy-cream, sour-cream, horseradish, chives]

@@ -9,7 +9,7 @@ alsoCalled: [New England boiled dinner, salt beef and cabbage]
 standsInFor: [corned beef with potatoes]
 servings: 6
 serving: a sixth of the beef and vegetables
-minutes: { handsOn: 15, total: 225 }
+minutes: { handsOn: 15, total: 245 }
 keeps: { fridgeDays: 4, freezes: false, advice: "Keep the beef in a little of its cooking liquid. Chopped with the vegetables, it fries into a good hash." }
 pan: 7 litre (7 quart) pot
 ingredients:

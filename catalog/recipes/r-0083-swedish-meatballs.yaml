@@ -32,7 +32,7 @@ ingredients:
 steps:
   - text: Soak the pork rinds in a quarter of the cream for 5 minutes. Beat in the egg, onion, allspice, white pepper and salt.
     uses: [pork-rinds, heavy-cream, egg, onion, allspice, white-pepper, salt]
-  - text: Work in the beef and pork until smooth. With wet palms, roll balls 3 cm (1¼ in) across, seven per serving.
+  - text: Work in the beef and pork until smooth. With wet palms, roll balls 3.5 cm (1½ in) across, seven per serving.
     uses: [ground-beef-lean, ground-pork]
   - text: Fry in the butter over medium heat, in two batches, for 6 minutes each, shaking the pan to keep them round. Lift out.
     uses: [butter]

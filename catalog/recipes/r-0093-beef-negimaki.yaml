@@ -9,7 +9,7 @@ wantsSide: true
 alsoCalled: [beef and scallion rolls, negi maki]
 servings: 4
 serving: 2 rolls, cut into pieces
-minutes: { handsOn: 30, total: 30 }
+minutes: { handsOn: 40, total: 40 }
 keeps: { fridgeDays: 3, freezes: false, advice: They are a lunch-box favourite and need no reheating. }
 pan: 30 cm (12 in) skillet
 ingredients:

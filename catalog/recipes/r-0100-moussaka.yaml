@@ -13,7 +13,7 @@ minutes: { handsOn: 40, total: 120 }
 keeps: { fridgeDays: 4, freezes: true, advice: Best eaten warm rather than hot. Freeze baked squares and reheat them in the oven. }
 pan: 20 × 28 cm (8 × 11 in) baking dish
 ingredients:
-  - { food: eggplant, amount: 600, unit: g, prep: sliced 1 cm (½ in) thick }
+  - { food: eggplant, amount: 600, unit: g, prep: sliced 6 mm (¼ in) thick }
   - { food: olive-oil, amount: 3, unit: tbsp }
   - { food: salt, amount: 1.25, unit: tsp }
   - { food: ground-lamb, amount: 700, unit: g }
@@ -28,7 +28,7 @@ ingredients:
   - { food: pecorino, amount: 60, unit: g, prep: finely grated, group: For the topping }
   - { food: nutmeg, amount: 1, unit: pinch, group: For the topping }
 steps:
-  - text: Heat the oven to 220°C (425°F). Brush the eggplant with the oil, sprinkle with a third of the salt and roast on trays for 25 minutes, turning once, until golden and floppy.
+  - text: Heat the oven to 220°C (425°F). Brush the eggplant with the oil, sprinkle with a third of the salt and roast on trays for 20 minutes, turning once, until golden and floppy.
     uses: [eggplant, olive-oil, salt]
   - text: Meanwhile, brown the lamb with the onion over medium-high heat for 8 minutes. Add the garlic, cinnamon, oregano, tomatoes and remaining salt and simmer for 15 minutes, until quite dry.
     uses: [ground-lamb, onion, garlic, cinnamon, oregano-dried, tomato-canned]

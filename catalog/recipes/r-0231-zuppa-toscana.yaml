@@ -17,19 +17,19 @@ ingredients:
   - { food: onion, amount: 50, unit: g, prep: diced }
   - { food: garlic, amount: 2, unit: clove, prep: minced }
   - { food: red-pepper-flakes, amount: 0.25, unit: tsp }
-  - { food: broth-chicken, amount: 1000, unit: ml, prep: low-sodium }
+  - { food: broth-chicken-low-sodium, amount: 1000, unit: ml }
   - { food: cauliflower, amount: 300, unit: g, prep: in small florets }
   - { food: kale, amount: 120, unit: g, prep: stemmed and torn }
   - { food: heavy-cream, amount: 180, unit: ml }
   - { food: parmesan, amount: 20, unit: g, prep: grated }
 steps:
-  - text: Crisp the bacon in a large pot over medium heat for 6 minutes, then drain it on paper towels.
+  - text: Crisp the bacon in a large pot over medium heat for 6 minutes, then drain it on paper towels and pour off its fat.
     uses: [bacon-drained]
-  - text: Brown the sausage in the same pot for 7 minutes, breaking it into small pieces with no pink left. Spoon off any pooled fat.
+  - text: Brown the sausage in the same pot for 7 minutes, breaking it into small pieces with no pink left. Its fat stays in, to flavour the broth.
     uses: [sausage-italian]
   - text: Add the onion, garlic and red pepper flakes and stir for 3 minutes.
     uses: [onion, garlic, red-pepper-flakes]
   - text: Pour in the broth, scrape the base clean and add the cauliflower. Simmer for 8 minutes, until just tender.
-    uses: [broth-chicken, cauliflower]
+    uses: [broth-chicken-low-sodium, cauliflower]
   - text: Stir in the kale and cream and simmer gently for 5 minutes, until the leaves soften. Ladle out and top with the bacon and Parmesan.
     uses: [kale, heavy-cream, parmesan]

@@ -8,7 +8,7 @@ meals: [lunch, dinner]
 alsoCalled: [chicken vegetable soup, chicken no-noodle soup]
 standsInFor: [chicken noodle soup]
 servings: 4
-serving: about 500 ml (2 cups)
+serving: about 600 ml (2½ cups)
 minutes: { handsOn: 20, total: 70 }
 keeps: { fridgeDays: 4, freezes: true, advice: It sets to a jelly in the fridge and melts again in the pan. Add the dill fresh. }
 ingredients:
@@ -18,7 +18,7 @@ ingredients:
   - { food: onion, amount: 70, unit: g, prep: diced }
   - { food: carrot, amount: 1, unit: each, prep: sliced }
   - { food: celery, amount: 3, unit: stalk, prep: sliced }
-  - { food: broth-chicken, amount: 750, unit: ml, prep: low-sodium }
+  - { food: broth-chicken-low-sodium, amount: 750, unit: ml }
   - { food: water, amount: 750, unit: ml }
   - { food: bay-leaf, amount: 2, unit: each }
   - { food: cabbage-green, amount: 200, unit: g, prep: cut into long ribbons }
@@ -30,7 +30,7 @@ steps:
   - text: Soften the onion, carrot and celery in the fat over medium heat for 5 minutes.
     uses: [onion, carrot, celery]
   - text: Return the chicken with the broth, water, bay leaves and remaining salt. Simmer gently, partly covered, for 35 minutes, until the meat pulls from the bone and is at least 74°C (165°F).
-    uses: [broth-chicken, water, bay-leaf]
+    uses: [broth-chicken-low-sodium, water, bay-leaf]
   - text: Take out the chicken and bay leaves and simmer the cabbage in the pot for 6 minutes. While it cooks, shred the meat, discarding the bones and chopping in as much skin as you like.
     uses: [cabbage-green]
   - text: Put the meat back, let it heat through and stir in the dill and pepper.

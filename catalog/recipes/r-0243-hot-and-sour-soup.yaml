@@ -15,7 +15,7 @@ ingredients:
   - { food: soy-sauce, amount: 1.5, unit: tbsp }
   - { food: xanthan, amount: 0.5, unit: tsp }
   - { food: sesame-oil, amount: 1, unit: tbsp }
-  - { food: broth-chicken, amount: 1100, unit: ml, prep: low-sodium }
+  - { food: broth-chicken-low-sodium, amount: 1100, unit: ml }
   - { food: mushroom-shiitake, amount: 100, unit: g, prep: thinly sliced }
   - { food: bamboo-shoots, amount: 100, unit: g, prep: cut into strips }
   - { food: ginger-fresh, amount: 2, unit: tsp, prep: finely shredded }
@@ -28,7 +28,7 @@ steps:
   - text: Toss the pork with a third of the soy sauce. Stir the xanthan gum into the sesame oil in a cup.
     uses: [pork-loin, soy-sauce, xanthan, sesame-oil]
   - text: Bring the broth to a boil with the mushrooms, bamboo shoots and ginger, and simmer for 5 minutes.
-    uses: [broth-chicken, mushroom-shiitake, bamboo-shoots, ginger-fresh]
+    uses: [broth-chicken-low-sodium, mushroom-shiitake, bamboo-shoots, ginger-fresh]
   - text: Whisk in the oil mixture, then add the pork, separating the strands, with the tofu and remaining soy sauce. Simmer for 3 minutes, until the pork is cooked through, 63°C (145°F).
     uses: [tofu-firm]
   - text: Drizzle in the eggs, wait for them to rise and stir gently.

@@ -16,6 +16,7 @@ ingredients:
   - { food: tofu-silken, amount: 170, unit: g, prep: in small cubes }
   - { food: miso, amount: 40, unit: g }
   - { food: tamari, amount: 1, unit: tsp }
+  - { food: salt, amount: 0.25, unit: tsp }
   - { food: nori, amount: 1, unit: sheet, prep: torn }
   - { food: scallion, amount: 0.5, unit: each, prep: very thinly sliced }
 steps:
@@ -23,7 +24,7 @@ steps:
     uses: [mushroom-shiitake, water]
   - text: Slide in the tofu and let it warm for 2 minutes.
     uses: [tofu-silken]
-  - text: Take off the heat. Loosen the miso with a ladleful of the stock, then stir it back in with the tamari.
-    uses: [miso, tamari]
+  - text: Take off the heat. Loosen the miso with a ladleful of the stock, then stir it back in with the tamari and salt.
+    uses: [miso, tamari, salt]
   - text: Divide the nori and scallion among the bowls and ladle the soup over them.
     uses: [nori, scallion]

@@ -22,7 +22,7 @@ ingredients:
   - { food: ginger-fresh, amount: 1, unit: tsp, prep: grated }
   - { food: gochugaru, amount: 1, unit: tsp }
   - { food: soy-sauce, amount: 1, unit: tbsp }
-  - { food: broth-chicken, amount: 650, unit: ml, prep: unsalted if possible }
+  - { food: broth-chicken-low-sodium, amount: 650, unit: ml }
   - { food: tahini, amount: 1.5, unit: tbsp }
   - { food: vinegar-rice, amount: 1, unit: tsp }
   - { food: scallion, amount: 1, unit: each, prep: sliced }
@@ -34,6 +34,6 @@ steps:
   - text: In the same pan, fry the pork in the sesame oil over medium-high heat for 6 minutes, until brown and crumbly. Add the garlic, ginger, gochugaru and half the soy sauce, stir for 1 minute and scoop out.
     uses: [ground-pork, sesame-oil, garlic, ginger-fresh, gochugaru, soy-sauce]
   - text: Simmer the broth in the pan for 5 minutes. Mix the tahini, vinegar and remaining soy sauce, thin with a little hot broth and whisk it in off the heat.
-    uses: [broth-chicken, tahini, vinegar-rice]
+    uses: [broth-chicken-low-sodium, tahini, vinegar-rice]
   - text: Pour over the noodles and arrange the pork, bok choy, eggs and scallion on top.
     uses: [scallion]

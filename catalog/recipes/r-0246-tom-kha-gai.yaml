@@ -11,7 +11,7 @@ serving: about 400 ml (1⅔ cups)
 minutes: { handsOn: 15, total: 30 }
 keeps: { fridgeDays: 3, freezes: false, advice: "Take out the lemongrass before storing, and reheat below a boil to keep it smooth." }
 ingredients:
-  - { food: broth-chicken, amount: 500, unit: ml, prep: low-sodium }
+  - { food: broth-chicken-low-sodium, amount: 500, unit: ml }
   - { food: lemongrass, amount: 2, unit: stalk, prep: bruised and cut into lengths, eaten: 0.1 }
   - { food: ginger-fresh, amount: 30, unit: g, prep: sliced, eaten: 0.1 }
   - { food: lime-zest, amount: 1, unit: each, prep: pared in strips, eaten: 0.2 }
@@ -24,7 +24,7 @@ ingredients:
   - { food: cilantro, amount: 10, unit: g }
 steps:
   - text: Simmer the broth with the lemongrass, ginger and lime zest, covered, for 8 minutes. Use galangal in place of the ginger if you can find it.
-    uses: [broth-chicken, lemongrass, ginger-fresh, lime-zest]
+    uses: [broth-chicken-low-sodium, lemongrass, ginger-fresh, lime-zest]
   - text: Add the coconut milk and return to a gentle simmer.
     uses: [coconut-milk]
   - text: Add the chicken, mushrooms and chile. Poach for 8 minutes, until the chicken reaches 74°C (165°F).

@@ -11,7 +11,7 @@ serving: about 350 ml (1½ cups)
 minutes: { handsOn: 15, total: 25 }
 keeps: { fridgeDays: 1, freezes: false, advice: Lift out the shrimp before reheating and drop them back in at the end. }
 ingredients:
-  - { food: broth-chicken, amount: 500, unit: ml, prep: low-sodium }
+  - { food: broth-chicken-low-sodium, amount: 500, unit: ml }
   - { food: water, amount: 600, unit: ml }
   - { food: lemongrass, amount: 3, unit: stalk, prep: smashed, eaten: 0.1 }
   - { food: ginger-fresh, amount: 25, unit: g, prep: "sliced, or use galangal", eaten: 0.1 }
@@ -25,7 +25,7 @@ ingredients:
   - { food: cilantro, amount: 8, unit: g, prep: torn }
 steps:
   - text: Boil the broth and water with the lemongrass, ginger, lime zest and half the chiles for 10 minutes. Scoop out the aromatics.
-    uses: [broth-chicken, water, lemongrass, ginger-fresh, lime-zest, chile-red]
+    uses: [broth-chicken-low-sodium, water, lemongrass, ginger-fresh, lime-zest, chile-red]
   - text: Add the mushrooms and tomatoes and simmer for 3 minutes.
     uses: [mushroom-oyster, tomato-cherry]
   - text: Drop in the shrimp and cook for 2 minutes, until pink, opaque and loosely curled.

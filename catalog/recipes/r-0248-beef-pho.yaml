@@ -9,7 +9,7 @@ alsoCalled: [phở bò, pho bo, Vietnamese beef noodle soup]
 standsInFor: [pho, rice noodles]
 servings: 4
 serving: 1 large bowl
-minutes: { handsOn: 30, total: 220 }
+minutes: { handsOn: 30, total: 250 }
 keeps: { fridgeDays: 4, freezes: true, advice: Freeze the broth and meat only. Sprouts and herbs must be fresh. }
 ingredients:
   - { food: beef-bones, amount: 1000, unit: g, eaten: 0.15 }

@@ -8,11 +8,11 @@ meals: [lunch, dinner]
 alsoCalled: [Greek lemon chicken soup, egg and lemon soup]
 standsInFor: [chicken and rice soup]
 servings: 4
-serving: about 420 ml (1¾ cups)
+serving: about 480 ml (2 cups)
 minutes: { handsOn: 15, total: 30 }
 keeps: { fridgeDays: 2, freezes: false, advice: "Reheat over low heat, stirring all the time, or the eggs will curdle." }
 ingredients:
-  - { food: broth-chicken, amount: 1100, unit: ml, prep: low-sodium }
+  - { food: broth-chicken-low-sodium, amount: 1100, unit: ml }
   - { food: salt, amount: 0.25, unit: tsp }
   - { food: chicken-thigh-boneless, amount: 650, unit: g }
   - { food: cauliflower, amount: 100, unit: g, prep: grated to the size of rice }
@@ -23,11 +23,11 @@ ingredients:
   - { food: black-pepper, amount: 0.25, unit: tsp }
 steps:
   - text: Bring the broth and salt to a simmer and poach the chicken in it for 14 minutes, to 74°C (165°F). Lift it out and shred it.
-    uses: [broth-chicken, salt, chicken-thigh-boneless]
+    uses: [broth-chicken-low-sodium, salt, chicken-thigh-boneless]
   - text: Simmer the cauliflower in the broth for 3 minutes, then return the meat and turn the heat to low.
     uses: [cauliflower]
   - text: Whisk the eggs until pale and foamy, then whisk in the lemon juice. Still whisking, slowly add two ladles of hot broth.
     uses: [egg, lemon-juice]
   - text: Pour this into the pot and stir for 3 minutes, until it coats the spoon and reaches 71°C (160°F). Do not let it bubble.
-  - text: Pour a thread of the olive oil over each bowl and add the dill and pepper.
+  - text: Pour the olive oil generously over the bowls and add the dill and pepper.
     uses: [olive-oil, dill-fresh, black-pepper]

@@ -24,15 +24,15 @@ ingredients:
   - { food: carrot, amount: 50, unit: g, prep: finely diced }
   - { food: celery, amount: 2, unit: stalk, prep: finely diced }
   - { food: olive-oil, amount: 2, unit: tbsp }
-  - { food: broth-chicken, amount: 1000, unit: ml, prep: low-sodium }
+  - { food: broth-chicken-low-sodium, amount: 1000, unit: ml }
   - { food: water, amount: 300, unit: ml }
   - { food: escarole, amount: 250, unit: g, prep: chopped }
 steps:
-  - text: Mix the beef, pork, egg, garlic, parsley, salt, pepper and two-thirds of the Parmesan. Roll with wet hands into 2 cm (¾ in) balls.
+  - text: Mix the beef, pork, egg, garlic, parsley, salt, pepper and two-thirds of the Parmesan. Roll with wet hands into 2.5 cm (1 in) balls.
     uses: [ground-beef-lean, ground-pork, egg, garlic, parsley-fresh, salt, black-pepper, parmesan]
   - text: Cook the onion, carrot and celery in the oil in a large pot over medium heat for 6 minutes, until softened.
     uses: [onion, carrot, celery, olive-oil]
   - text: Add the broth and water and bring to a simmer. Drop in the meatballs and poach for 7 minutes, until they float and read 71°C (160°F).
-    uses: [broth-chicken, water]
+    uses: [broth-chicken-low-sodium, water]
   - text: Stir in the escarole and simmer for 6 minutes, until its ribs are tender. Serve with the remaining Parmesan.
     uses: [escarole]

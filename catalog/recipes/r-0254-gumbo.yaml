@@ -9,7 +9,7 @@ alsoCalled: [chicken and sausage gumbo, okra gumbo]
 
 servings: 6
 serving: about 400 ml (1⅔ cups)
-minutes: { handsOn: 35, total: 85 }
+minutes: { handsOn: 35, total: 95 }
 keeps: { fridgeDays: 3, freezes: true, advice: "If you plan to freeze it, hold back the shrimp and add them when you reheat." }
 pan: 5 litre (5 quart) Dutch oven
 ingredients:
@@ -25,7 +25,7 @@ ingredients:
   - { food: paprika-smoked, amount: 2, unit: tsp }
   - { food: thyme-dried, amount: 1, unit: tsp }
   - { food: cayenne, amount: 0.25, unit: tsp }
-  - { food: broth-chicken, amount: 1100, unit: ml, prep: low-sodium }
+  - { food: broth-chicken-low-sodium, amount: 1100, unit: ml }
   - { food: bay-leaf, amount: 2, unit: each }
   - { food: shrimp, amount: 250, unit: g }
   - { food: scallion, amount: 2, unit: each, prep: sliced }
@@ -37,6 +37,6 @@ steps:
   - text: Add the onion, bell pepper and celery and cook for 6 minutes. Stir in the garlic, paprika, thyme and cayenne.
     uses: [onion, bell-pepper-green, celery, garlic, paprika-smoked, thyme-dried, cayenne]
   - text: Pour in the broth, scrape up the dark crust and return the meats with the bay leaves. Simmer for 40 minutes, until the chicken is well past 74°C (165°F) and breaks into pieces under a spoon.
-    uses: [broth-chicken, bay-leaf]
+    uses: [broth-chicken-low-sodium, bay-leaf]
   - text: Add the shrimp and cook for 3 minutes, until pink. Discard the bay leaves and serve with the scallions.
     uses: [shrimp, scallion]

@@ -14,7 +14,7 @@ keeps: { fridgeDays: 3, freezes: false, advice: It grows sourer overnight. Keep 
 ingredients:
   - { food: cauliflower, amount: 280, unit: g, prep: in small florets }
   - { food: carrot, amount: 40, unit: g, prep: grated }
-  - { food: broth-vegetable, amount: 500, unit: ml, prep: low-sodium }
+  - { food: broth-vegetable, amount: 500, unit: ml }
   - { food: water, amount: 350, unit: ml }
   - { food: bay-leaf, amount: 1, unit: each }
   - { food: allspice, amount: 1, unit: pinch }

@@ -28,7 +28,7 @@ steps:
     uses: [onion, scallion, garlic, coconut-oil]
   - text: Add the okra, thyme, coconut milk, water and salt and bring to a simmer. Stir in the spinach as room appears.
     uses: [okra, thyme-fresh, coconut-milk, water, salt, spinach]
-  - text: Set one chile on top, whole, and slice the rest. Cover and simmer for 25 minutes, until the okra is collapsing.
+  - text: Set half the chiles on top, whole, and slice the rest. Cover and simmer for 25 minutes, until the okra is collapsing.
     uses: [chile-red]
-  - text: Remove the whole chile. Pulse the soup briefly with a stick blender so that it keeps some texture, add the lime juice and garnish with the sliced chile.
+  - text: Remove the whole chiles. Pulse the soup briefly with a stick blender so that it keeps some texture, add the lime juice and garnish with the sliced chile.
     uses: [lime-juice]
