@@ -1,20 +1,18 @@
-import { layer } from '../materials/families';
-import { butter } from '../materials/ingredients';
-import { finish, grain } from '../materials/surface';
+import { blackPepper, finish } from '../materials/surface';
 import { noise } from '../math/noise';
-import { abs, hypot, smoothstep } from '../math/scalar';
+import { abs } from '../math/scalar';
 import type { Table } from '../tables';
 import { type Sauce, thickSauce } from './sauce';
 
-const liverPate = thickSauce('chicken-liver butter*', {
-  colours: [0xb88c70, 0xa07458, 0x805840],
-  body: 0.2,
+const pate = thickSauce('chicken-liver', {
+  colours: [0xc8a480, 0xb48c68, 0x987050],
+  body: 1.8,
   pulp: 0.05,
 });
 
 export const SPREADS: Table<Sauce> = {
   guacamole: thickSauce('avocado', {
-    colours: [0xc4cc70, 0xa0b450, 0x789438],
+    colours: [0xbcc070, 0x9cac54, 0x748c3c],
     body: 2.4,
     swirl: 0.5,
     pulp: 0.32,
@@ -23,16 +21,18 @@ export const SPREADS: Table<Sauce> = {
       [0xece8c8, 8, 1.3, 0.3],
     ],
   }),
-  // Under its butter, but for one side where a knife has been in.
   'liver-pate': {
-    ...liverPate,
+    ...pate,
     material(surface) {
-      liverPate.material(surface);
-      const sealed = hypot(surface.x - 24, surface.y + 20) - 33 + 7 * grain(surface, 14, 2);
-      surface.bump += 1.6 * abs(noise(surface.x / 22, (surface.y + surface.x * 0.6) / 6));
-      finish(surface, 0.55, 0.25, 0.3);
-      layer(surface, butter, smoothstep(0, 0.5, sealed));
-      surface.bump += 2 * smoothstep(-1, 1, sealed);
+      pate.material(surface);
+      surface.bump += 0.9 * abs(noise(surface.x / 24 + surface.seed, surface.y / 4)); // knife marks
+      finish(surface, 0.62, 0.12, 0.3);
+      blackPepper(surface, 0.2);
     },
   },
+  'thick-yogurt': thickSauce('yogurt-greek', {
+    colours: [0xf2ecdc, 0xece4d0, 0xe0d4bc],
+    body: 1.8,
+    pulp: 0.02,
+  }),
 };

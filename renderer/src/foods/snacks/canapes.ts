@@ -1,10 +1,11 @@
 import { aerated, dust, whippedCream } from '../../materials/confections';
 import { fibrous } from '../../materials/cooked';
-import { plain, seeded, vegetable } from '../../materials/families';
+import { plain, seeded } from '../../materials/families';
 import { finish, grain, paint, ramp, stain } from '../../materials/surface';
 import { noise } from '../../math/noise';
 import { abs, cos, PI, sin, smoothstep, TAU } from '../../math/scalar';
 import type { Material } from '../../render/scene';
+import { SPREADS } from '../../sauces/spreads';
 import { chunk, fleck } from '../../shapes/bits';
 import { overDome, piped } from '../../shapes/confections';
 import { dollop, shard } from '../../shapes/cuts';
@@ -15,13 +16,14 @@ import type { Table } from '../../tables';
 import { eggHalf } from '../eggs/boiled';
 import { CRISP, cut, FLAT, type Food, modelled } from '../food';
 import { dillSprig, herb } from '../herbs/leaves';
+import { rawCucumber } from '../salads/trimmings';
 import { curedSalmon } from '../seafood/prepared';
 
 const deviledEgg: Food['make'] = (random) => {
   const yolk = piped(
-    29,
-    17,
-    1.5,
+    32,
+    18,
+    1.7,
   )(random, (surface) => {
     aerated([0xf0d470, 0xe8c458, 0xd4a840], 0.05, 0.35)(surface);
     dust(surface, 0xb03c14, smoothstep(0.3, 0.9, surface.up) * (0.3 + 0.4 * grain(surface, 8)));
@@ -42,10 +44,7 @@ const soyEgg: Food['make'] = (random) => {
 };
 
 const salmonBite: Food['make'] = (random) => {
-  const cucumber = roundSlice(40, 10)(
-    random,
-    seeded(vegetable([0xd8e0b0, 0xc8dc98, 0x9cc058], [0x1e4a14, 0x386c1e]), 0xc0d090, 0xe8ecc8),
-  );
+  const cucumber = roundSlice(40, 10)(random, seeded(rawCucumber, 0xc0d090, 0xe8ecc8));
   const seed = random(0, 99);
   const curl = sheet(
     130,
@@ -103,7 +102,7 @@ const stuffedCelery: Food['make'] = (random) => {
       finish(surface, 0.38, 0.6, 0.8);
     },
   );
-  return [stalk, ...move(chunk(random, 34, 8, 7, 1, 2, pimentoCheese, 0.5), 0, 0, 10)];
+  return [stalk, ...move(chunk(random, 37, 9.5, 7.5, 0.8, 1.8, pimentoCheese, 0.5), 0, 0, 10)];
 };
 
 /** A soft cone with tuna bulging from its mouth. */
@@ -125,13 +124,13 @@ const stuffedPiquillo: Food['make'] = (random) => {
     },
     (surface) => {
       ramp(surface, [0xcc3c18, 0xb02410, 0x8c180c], 0.45 + 0.45 * grain(surface, 12, 2));
-      paint(surface, 0x2c140c, 0.8 * smoothstep(0.52, 0.66, grain(surface, 3.5, 2)));
+      paint(surface, 0x2c140c, 0.6 * smoothstep(0.55, 0.9, grain(surface, 7, 3)));
       surface.bump =
         0.3 * noise(surface.x / 12, surface.y / 2.5, surface.seed) + 0.06 * grain(surface, 1.4);
       finish(surface, 0.3, 1, 0.6);
     },
   );
-  const tuna = fibrous([0xe0c4a4, 0xcca480, 0xb08460], 0.4);
+  const tuna = fibrous([0xdcbc94, 0xc49c70, 0xa47850], 0.4);
   const flakes = overDome(random, 16, 13, 60, (r) =>
     r() < 0.14 ? fleck(r, 2.2, herb) : shard(9)(r, tuna),
   );
@@ -139,7 +138,32 @@ const stuffedPiquillo: Food['make'] = (random) => {
   return [pepper, ...warp(move(filling, -27, 0, 0, 0, -PI / 2), (x, y, z) => [x, y, z * 0.7])];
 };
 
+const pateOnEndive: Food['make'] = (random) => {
+  const leaf = solid(
+    46,
+    17,
+    1.2,
+    1,
+    0.6,
+    (x, y, z) => {
+      const across = y * (1 - (0.25 * x) / 46);
+      return vertex(x, across, z + across * across * 0.04 + x * x * 0.003, 0, y / 17);
+    },
+    (surface) => {
+      const tender = smoothstep(-35, 46, surface.x) * 0.7 + 0.5 * surface.v ** 2;
+      ramp(surface, [0xece8d0, 0xe8e4b0, 0xd8d878, 0xb8c850], tender);
+      surface.bump = 0.15 * noise(surface.x / 30, surface.v * 9, surface.seed);
+      finish(surface, 0.4, 0.4, 0.8);
+    },
+  );
+  return [
+    leaf,
+    ...move(chunk(random, 23, 11, 7.5, 1, 1.3, SPREADS['liver-pate'].material, 0.5), -7, 0, 7),
+  ];
+};
+
 export const CANAPES: Table<Food> = {
+  'pate-on-endive': modelled('chicken-liver endive', pateOnEndive, 6, CRISP),
   'deviled-egg': modelled('egg mayonnaise paprika', deviledEgg, 10, CRISP),
   'soy-egg': modelled('egg tamari|soy-sauce', soyEgg, 8, CRISP),
   'salmon-bite': modelled('cucumber cream-cheese salmon-smoked dill-fresh', salmonBite, 12, CRISP),

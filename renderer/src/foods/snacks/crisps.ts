@@ -1,26 +1,27 @@
-import { cooked, crumbed, fibrous, HERB_RUB, JERK, PAPRIKA_RUB } from '../../materials/cooked';
-import { layer, plain, ROAST } from '../../materials/families';
+import { dust } from '../../materials/confections';
+import { fibrous } from '../../materials/cooked';
+import { layer, plain } from '../../materials/families';
 import { finish, grain, paint, ramp, specks } from '../../materials/surface';
 import { fbm, findCell, noise } from '../../math/noise';
 import { cos, hypot, sin, smoothstep } from '../../math/scalar';
 import type { Material } from '../../render/scene';
 import { chunk } from '../../shapes/bits';
-import { patty, type Shape } from '../../shapes/cuts';
+import { pip, type Shape } from '../../shapes/cuts';
 import { ribbon } from '../../shapes/flesh';
 import { sheet, tube, vertex, type Vertex } from '../../shapes/mesh';
 import { move, warp } from '../../shapes/transform';
 import type { Table } from '../../tables';
-import { CRISP, cut, type Food, modelled } from '../food';
+import { CRISP, cut, type Food, modelled, SETTLED } from '../food';
 
 /** Lace: the bubbles in the cheese have burst and left holes. */
 const cheeseCrisp: Food['make'] = (random) => {
   const seed = random(0, 99);
   const holeAt = (x: number, y: number): number => {
     const { distance, id } = findCell(x / 3.6 + seed, y / 3.6);
-    return 0.42 * id * (0.5 + hypot(x, y) / 42) - distance;
+    return 0.4 * id * (0.25 + hypot(x, y) / 42) - distance;
   };
   const outAt = (x: number, y: number): number =>
-    hypot(x, y) / (31 + 5 * fbm(x / 12 + seed, y / 12, 1, 3));
+    hypot(x, y) / (35 + 3 * fbm(x / 12 + seed, y / 12, 1, 3));
   const at = (u: number, v: number): Vertex => {
     const [x, y] = [(u - 0.5) * 76, (v - 0.5) * 76];
     return vertex(
@@ -77,7 +78,7 @@ const driedKale: Material = (surface) => {
   const vein = smoothstep(0.09, 0, findCell(surface.x / 9 + surface.seed, surface.y / 6).border);
   ramp(
     surface,
-    [0x2c481c, 0x446424, 0x687c30],
+    [0x344c1c, 0x506c28, 0x788838],
     0.4 + 0.35 * grain(surface, 9, 2) + 0.2 * sin(surface.seed) + 0.3 * vein,
   );
   paint(surface, 0x786028, 0.6 * smoothstep(0.75, 1.1, surface.w + 0.4 * grain(surface, 12)));
@@ -90,10 +91,10 @@ const crispPepperoni: Material = (surface) => {
   const fat = smoothstep(0.15, 0.45, grain(surface, 1.9, 2));
   ramp(
     surface,
-    [0xb8482c, 0x98301c, 0x5c1c10],
+    [0xa8482c, 0x84301c, 0x4c1c10],
     0.25 + 0.6 * surface.w ** 6 + 0.2 * grain(surface, 8) + 0.12 * sin(surface.seed),
   );
-  paint(surface, 0xdc8848, fat * 0.65);
+  paint(surface, 0xc87840, fat * 0.5);
   surface.bump = -0.25 * fat;
   finish(surface, 0.36, 0.7, 0.35);
 };
@@ -151,31 +152,11 @@ const cheesyRind: Food['make'] = (random) => {
   return warp(rind, (x, y, z) => [x, y, z + curl * x * x - 0.015 * y * y]);
 };
 
-const moltenJack = plain([0xf4dc98, 0xecc468], 0.32, 0.7, 0.8, 0.015);
+const moltenJack = plain([0xf4d488, 0xecb454], 0.32, 0.7, 0.8, 0.015);
 
-const friedPickle: Material = (surface) => {
-  crumbed(0.42)(surface);
-  layer(
-    surface,
-    plain([0x6c7428, 0x94943c], 0.35, 0.7, 0.5),
-    0.85 * smoothstep(0.22, 0.4, grain(surface, 7, 3)),
-  );
-};
-
-const zucchiniFritter: Material = (surface) => {
-  const bend = 7 * grain(surface, 13);
-  const shreds = noise(
-    (surface.x + bend) / 9 + surface.seed,
-    (surface.y + bend * 1.6) / 1.7,
-    surface.z / 2,
-  );
-  ramp(surface, [0xe8d898, 0xc8c870, 0x74983c, 0x38601c], 0.35 + 0.95 * shreds);
-  const fried =
-    smoothstep(0.1, 0.9, surface.u) * (0.55 + 0.7 * grain(surface, 12, 3) + 0.35 * surface.v) -
-    0.7 * smoothstep(0.2, 0.5, shreds);
-  ramp(surface, ROAST, 0.2 + 0.55 * fried, smoothstep(0, 0.45, fried));
-  surface.bump = 0.5 * shreds + 0.12 * grain(surface, 1.3, 2);
-  finish(surface, 0.45, 0.55, 0.35);
+const spicedSeed: Material = (surface) => {
+  plain([0x687030, 0x948440, 0xb48c48], 0.4, 0.4, 0.2)(surface);
+  dust(surface, 0x943814, 0.35 + 0.6 * grain(surface, 6));
 };
 
 const BRITTLE = { tumble: 0.35, give: 0.1, crisp: true };
@@ -188,25 +169,10 @@ export const CRISP_SNACKS: Table<Food> = {
     give: 0.03,
   }),
   jerky: cut('beef-top-round', ribbon(108, 22, 1.3, 3.4), jerky, 16, CRISP),
+  'spiced-pumpkin-seed': cut('pumpkin-seed chili-powder', pip(12, 3.2), spicedSeed, 520, SETTLED),
   'seaweed-stack': modelled('nori', seaweedStack, 4, CRISP),
   'cheesy-rind': modelled('pork-rinds monterey-jack|cheddar', cheesyRind, 44, {
     ...BRITTLE,
     give: 0.2,
   }),
-  'mozzarella-stick': cut(
-    'mozzarella* almond-flour',
-    (random, material) => chunk(random, 39, 10.5, 9.5, 0.85, 0.9, material),
-    crumbed(0.45, [HERB_RUB]),
-    10,
-    CRISP,
-  ),
-  'fried-pickle': cut('pickle-dill pork-rinds', patty(38, 8, 0.5, 2), friedPickle, 22, CRISP),
-  'zucchini-fritter': cut('zucchini egg', patty(66, 11, 2, 4.5), zucchiniFritter, 7, CRISP),
-  'sardine-kefta': cut(
-    'sardine-fresh',
-    patty(42, 20, 3, 1.8),
-    cooked({ colours: JERK, level: 0.55, wet: 0.55, rub: [HERB_RUB, PAPRIKA_RUB] }),
-    14,
-    CRISP,
-  ),
 };

@@ -2,6 +2,14 @@ import { mergeTables, type Table } from '../../tables';
 import type { Food } from '../food';
 import { CANAPES } from './canapes';
 import { CRISP_SNACKS } from './crisps';
+import { FRIED_SNACKS } from './fried';
+import { SAVOURY_PASTRIES } from './pastries';
 import { WRAPPED_SNACKS } from './wrapped';
 
-export const SNACKS_FOODS: Table<Food> = mergeTables([CANAPES, CRISP_SNACKS, WRAPPED_SNACKS]);
+export const SNACKS_FOODS: Table<Food> = mergeTables([
+  SAVOURY_PASTRIES,
+  FRIED_SNACKS,
+  CANAPES,
+  CRISP_SNACKS,
+  WRAPPED_SNACKS,
+]);

@@ -4,37 +4,32 @@ import {
   cinnamonCoat,
   crackAt,
   dust,
-  ganache,
   ICING_SUGAR,
-  whippedCream,
 } from '../../materials/confections';
-import { layer, vegetable } from '../../materials/families';
+import { vegetable } from '../../materials/families';
 import { finish, grain, paint, ramp, stain } from '../../materials/surface';
-import { fbm, noise } from '../../math/noise';
+import { noise } from '../../math/noise';
 import {
   abs,
-  clamp,
   cos,
   gauss,
   GOLDEN_ANGLE,
   hypot,
   max,
-  min,
   sin,
   smoothstep,
   sqrt,
   TAU,
 } from '../../math/scalar';
-import type { Material, Mesh, Surface } from '../../render/scene';
+import type { Material, Surface } from '../../render/scene';
 import { strand } from '../../shapes/bits';
 import { bar } from '../../shapes/confections';
-import { pip, type Shape } from '../../shapes/cuts';
-import { solid, tube, vertex } from '../../shapes/mesh';
+import { pip } from '../../shapes/cuts';
 import { turned } from '../../shapes/produce';
 import { type Round, wavy, wholeRound } from '../../shapes/round';
 import { move } from '../../shapes/transform';
 import type { Table } from '../../tables';
-import { CRISP, cut, type Food, modelled } from '../food';
+import { cut, type Food, modelled } from '../food';
 
 /** A cookie whose top has split. `top` paints it, given how far each point is into a crack. */
 const cracked =
@@ -153,92 +148,6 @@ const macaroon: Food['make'] = (random) => {
   return [core, ...shreds.flat()];
 };
 
-const doughnut: Shape = (random, material) => {
-  const seed = random(0, 99);
-  return tube(
-    150,
-    70,
-    (angle, t) => {
-      const thick = 14 + 1.1 * noise(cos(angle) * 1.5 + seed, sin(angle) * 1.5, sin(t * TAU));
-      const r = 25 + thick * cos(t * TAU);
-      return vertex(r * cos(angle), r * sin(angle), thick * 0.92 * sin(t * TAU), sin(t * TAU));
-    },
-    material,
-  );
-};
-
-/** Piped through a star tip. Sets v = 1 on its ridges. */
-const churro: Shape = (random, material) => {
-  const [seed, bow] = [random(0, 99), random(-7, 7)];
-  return tube(
-    72,
-    90,
-    (angle, t) => {
-      const ridge = 1 - abs(sin(angle * 3.5 + t * 1.2 + seed));
-      const r =
-        (7 + 4 * ridge + 0.8 * noise(t * 9, angle, seed)) *
-        sqrt(smoothstep(0, 0.03, min(t, 1 - t)));
-      return vertex(
-        (t - 0.5) * 106,
-        r * cos(angle) + bow * (2 * t - 1) ** 2,
-        r * sin(angle),
-        sin(angle),
-        ridge,
-      );
-    },
-    material,
-  );
-};
-
-/** Narrows the last 18 mm of a finger to a round end. */
-const roundedAt = (x: number, half: number): number =>
-  sqrt(1 - 0.9 * clamp((abs(x) - half + 18) / 18) ** 2);
-
-/** Split, with a rope of cream between the halves and chocolate on the lid. */
-const eclair: Food['make'] = (random) => {
-  const seed = random(0, 99);
-  const half = (height: number, material: Material): Mesh =>
-    solid(
-      56,
-      18,
-      height,
-      0.98,
-      0.6,
-      (x, y, z, nx, ny, nz) => {
-        const ridge = fbm(x / 22 + seed, y / 3.5, z / 3.5, 2);
-        const out = 1.1 * ridge * smoothstep(0.75, 0.3, nz) + noise(x / 15, y / 15, seed);
-        return vertex(
-          x + nx * out,
-          (y + ny * out) * roundedAt(x, 56),
-          z + nz * out + 3 * (1 - (y / 18) ** 2) * max(0, nz),
-          nz,
-          ridge,
-        );
-      },
-      material,
-    );
-  const choux: Material = (surface) => bakedDough(surface, 0.4 + 0.25 * surface.v);
-  const lid = half(7, (surface) => {
-    choux(surface);
-    const glaze = surface.z - 2.6 + 2.2 * grain(surface, 9);
-    layer(surface, ganache, smoothstep(0, 0.4, glaze));
-    surface.bump += 0.6 * smoothstep(0, 1.5, glaze);
-  });
-  const cream = solid(
-    53,
-    16,
-    6.5,
-    0.95,
-    0.6,
-    (x, y, z, nx, ny, nz) => {
-      const frill = abs(sin(x / 2.8 + z / 3 + seed));
-      return vertex(x + nx * frill, (y + ny * 2.4 * frill) * roundedAt(x, 53), z, nz, 1 - frill);
-    },
-    whippedCream,
-  );
-  return [half(7.5, choux), ...move(cream, 0, 0, 10), ...move(lid, 0, 0, 19.5)];
-};
-
 export const BISCUITS: Table<Food> = {
   amaretto: modelled(
     'almond-flour erythritol-powdered',
@@ -267,18 +176,4 @@ export const BISCUITS: Table<Food> = {
     12,
   ),
   macaroon: modelled('coconut-shredded', macaroon, 9),
-  doughnut: cut(
-    'almond-flour cinnamon',
-    doughnut,
-    (surface) => cinnamonCoat(surface, 0.36 + 0.12 * abs(surface.u)),
-    6,
-  ),
-  churro: cut(
-    'almond-flour cinnamon',
-    churro,
-    (surface) => cinnamonCoat(surface, 0.25 + 0.3 * surface.v),
-    10,
-    CRISP,
-  ),
-  eclair: modelled('almond-flour heavy-cream chocolate*', eclair, 4),
 };

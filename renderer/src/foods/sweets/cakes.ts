@@ -12,12 +12,12 @@ import {
 } from '../../materials/confections';
 import { crumb, layer, plain, ROAST } from '../../materials/families';
 import { finish, grain, paint, ramp, specks, stain } from '../../materials/surface';
-import { fbm, noise } from '../../math/noise';
-import { abs, atan2, gauss, min, sin, smoothstep } from '../../math/scalar';
+import { noise } from '../../math/noise';
+import { abs, gauss, sin, smoothstep } from '../../math/scalar';
 import type { Material } from '../../render/scene';
 import { bar, piped } from '../../shapes/confections';
 import type { Joint } from '../../shapes/joint';
-import { type Round, sectorOf, wavy, wholeRound } from '../../shapes/round';
+import { type Round, wavy, wholeRound } from '../../shapes/round';
 import { move } from '../../shapes/transform';
 import type { Table } from '../../tables';
 import { cut, type Food, modelled, sliced, wholeBake } from '../food';
@@ -81,56 +81,6 @@ const flourlessCake: Round = {
   },
   inside: sliceable([0x482416, 0x2c140c], 0.6, 0.05),
 };
-
-/** One slice of a pie, tip to the left, with a spoonful of cream `along` mm from the tip. */
-function pieSlice(
-  filling: Material,
-  browning: number,
-  flutes: number,
-  along: number,
-): Food['make'] {
-  const RADIUS = 108;
-  const pastry = crumbCrust(browning);
-  const pie: Round = {
-    radius: RADIUS,
-    height: 31,
-    shoulder: 4,
-    ragged: 0.5,
-    step: 0.45,
-    waist: (down) => 15 * down,
-    relief: (x, y, fromEdge, seed) =>
-      smoothstep(12, 7, fromEdge) *
-      (5 + flutes * sin(atan2(y, x) * 38) + 1.6 * fbm(x / 4, y / 4, seed, 2)),
-    crust(surface) {
-      filling(surface);
-      layer(
-        surface,
-        pastry,
-        surface.u < 0.5 ? 1 : smoothstep(11.5, 10.5, surface.w + grain(surface, 4)),
-      );
-    },
-    inside(surface) {
-      filling(surface);
-      const fromWall = surface.w - 11 - (31 - surface.z) * 0.42;
-      layer(
-        surface,
-        pastry,
-        smoothstep(0.5, -0.5, min(fromWall, surface.z - 7) + 1.2 * grain(surface, 5, 2)),
-      );
-    },
-  };
-  return (random) =>
-    move(
-      [
-        ...sectorOf(pie, -0.34, 0.34, random(0, 99)),
-        ...move(piped(40, 23, 1.5)(random, whippedCream), along, 0, 30),
-      ],
-      0,
-      0,
-      0,
-      -0.2,
-    );
-}
 
 const softCream = (x: number, y: number, seed: number): number =>
   2.6 * abs(noise(x / 22 + seed, y / 11 + noise(x / 17, seed)));
@@ -221,16 +171,6 @@ export const CAKES: Table<Food> = {
   ),
   'basque-cheesecake': wholeBake('cream-cheese allulose', basqueCheesecake, 8),
   'flourless-cake': wholeBake('chocolate* cocoa', flourlessCake, 9),
-  'lime-pie': modelled(
-    'lime-juice almond-flour heavy-cream',
-    pieSlice(sliceable([0xf4e4a8, 0xecd890], 0.3), 0.42, 0, 76),
-    1,
-  ),
-  'pumpkin-pie': modelled(
-    'pumpkin-puree almond-flour heavy-cream',
-    pieSlice(sliceable([0xc88038, 0xa86428], 0.4, 0.4), 0.3, 2.2, 64),
-    1,
-  ),
   tiramisu: cut('mascarpone espresso cocoa', bar(66, 62, 47, 0.9, softCream), tiramisu, 1),
   'tres-leches': cut(
     'almond-flour heavy-cream cinnamon',

@@ -110,7 +110,7 @@ const praline: Food['make'] = (random) => [
     },
     random(0, 99),
   ),
-  ...warp(glazedPecans(random, evenSpots(random, disc(24), 4), 10, fudge, 0.95), (x, y, z) => [
+  ...warp(glazedPecans(random, evenSpots(random, disc(29), 6), 10, fudge, 0.95), (x, y, z) => [
     x * 0.85,
     y * 0.85,
     z - hypot(x, y) * 0.1,

@@ -3,7 +3,7 @@ import { plain } from '../../materials/families';
 import { chocolate } from '../../materials/ingredients';
 import { finish, grain, paint, ramp, stain } from '../../materials/surface';
 import { noise } from '../../math/noise';
-import { atan2, cos, gauss, hypot, PI, sin, smoothstep, TAU } from '../../math/scalar';
+import { atan2, cos, gauss, hypot, sin, smoothstep, TAU } from '../../math/scalar';
 import type { Material } from '../../render/scene';
 import {
   coffeeIce,
@@ -14,13 +14,14 @@ import {
 } from '../../sauces/puddings';
 import { chunk, strand } from '../../shapes/bits';
 import { overDome, scoop } from '../../shapes/confections';
-import { ball, dollop, shard } from '../../shapes/cuts';
+import { dollop, shard } from '../../shapes/cuts';
 import { sliver } from '../../shapes/produce';
 import { type Round, wholeRound } from '../../shapes/round';
-import { move } from '../../shapes/transform';
+import { move, warp } from '../../shapes/transform';
 import type { Table } from '../../tables';
 import { lathe } from '../../vessels/round';
 import { cut, FLAT, type Food, modelled, wholeBake } from '../food';
+import { strawberryHalf } from '../fruit/berries';
 
 const granitaFlake: Food['make'] = (random) =>
   chunk(random, random(2.5, 6.5), random(1.5, 3.5), 0.9, 0.25, 0.5, coffeeIce, 1.6);
@@ -58,6 +59,19 @@ const etonMess: Food['make'] = (random) => [
     0,
     15,
   ),
+  ...move(
+    overDome(
+      random,
+      21,
+      9,
+      3,
+      (r) => warp(strawberryHalf(r), (x, y, z) => [x * 0.75, y * 0.75, z * 0.75]),
+      0.5,
+    ),
+    0,
+    0,
+    23,
+  ),
 ];
 
 const mugCake: Round = {
@@ -89,7 +103,7 @@ const mugCakeWithCream: Food['make'] = (random) => [
       [18, 16],
       [22, 12],
     ],
-    plain([0xecdfc8, 0xe4d4b8], 0.3, 0.7, 0.7, 0),
+    plain([0xdcccb0, 0xd0bc9c], 0.3, 0.7, 0.7, 0),
   ),
 ];
 
@@ -124,21 +138,20 @@ const pannaCotta = turnedOut(38, (surface) => {
   finish(surface, 0.3, 0.55, 0.8);
 });
 
-/** Lies on its side, flecked with pistachio and stained with saffron. */
-const kulfi: Food['make'] = (random) => {
-  const frozen = aerated([0xf0e0b0, 0xe8d49c, 0xccb878], 0.09);
+/** A blunt cone, flecked with pistachio and stained with saffron. */
+const kulfi: Food['make'] = () => {
+  const frozen = aerated([0xf0e0b0, 0xe8d49c, 0xccb878], 0.06, 0.5);
   // prettier-ignore
-  const profile = [[0, 0], [16, 0], [20, 1], [20, 6], [17, 30], [13.5, 60], [10.5, 82], [9, 88], [0, 89]];
-  const cone = lathe(
+  const profile = [[0, 0], [20, 0], [24, 1], [24, 6], [21, 26], [17, 52], [15, 66], [13, 70], [7, 70.5], [0, 70.5]];
+  return lathe(
     profile,
     (surface) => {
       frozen(surface);
-      paint(surface, 0x88983c, smoothstep(0.48, 0.58, grain(surface, 2.6)) * 0.8);
+      paint(surface, 0x88983c, smoothstep(0.52, 0.62, grain(surface, 2.2)) * 0.7);
       paint(surface, 0xe09428, smoothstep(0.4, 0.9, grain(surface, 5)) * 0.5);
     },
     2,
   );
-  return move(cone, -44, 0, 0, 0, PI / 2 + 0.115);
 };
 
 export const SPOONED_SWEETS: Table<Food> = {
@@ -183,9 +196,19 @@ export const SPOONED_SWEETS: Table<Food> = {
   kulfi: modelled('pistachio saffron', kulfi, 4),
   'crumble-topping': cut(
     'almond-flour butter',
-    (random, material) => ball(random(2.2, 3.7) ** 2, 2.2)(random, material),
+    (random, material) =>
+      chunk(
+        random,
+        random(1.5, 2.9) ** 2,
+        random(2.5, 5.5),
+        random(1.5, 2.8),
+        0.9,
+        1.5,
+        material,
+        0.9,
+      ),
     (surface) =>
-      bakedDough(surface, 0.18 + 0.14 * surface.u + 0.2 * surface.v + 0.1 * sin(surface.seed)),
+      bakedDough(surface, 0.24 + 0.1 * surface.u + 0.2 * surface.v + 0.1 * sin(surface.seed)),
     240,
   ),
   'toasted-coconut': cut(

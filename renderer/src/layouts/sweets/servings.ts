@@ -92,6 +92,23 @@ export function iced(stage: Stage, ingredients: Ingredients<'sauce'>): Arrangeme
   return arrangement;
 }
 
+/** A glass of sauce with the main hooked over its rim, tails out. */
+export function hooked(
+  stage: Stage,
+  { vessel, sauce, main }: Ingredients<'sauce' | 'main'>,
+): Arrangement {
+  const { random } = stage;
+  const { level, zone } = fillOf(vessel);
+  fillWith(stage, sauce, level, zone);
+  for (let i = 0; i < main.count; i++) {
+    const upright = move(main.make(random), 0, 0, 0, 0, 0, PI / 2);
+    const { centre, high } = measure(upright);
+    move(upright, vessel.radius + 4 - centre[0], 0, level + 31 - high[2]);
+    add(stage, move(upright, 0, 0, 0, ((i + 0.1) * TAU) / main.count + random(-0.06, 0.06)));
+  }
+  return { crown: scaled(vessel.zone, 0.3), spread: [scaled(vessel.zone, 0.5)], margin: 0.9 };
+}
+
 /** One helping in the middle of its plate, in a pool of the sauce. */
 export function helping(
   stage: Stage,
@@ -119,6 +136,6 @@ export function helping(
       surface.bump += 0.8 * smoothstep(-0.3, 2.5, depth);
     });
   }
-  const crown = disc(min(size[0], size[1]) * 0.26, 0, 8);
+  const crown = disc(min(size[0], size[1]) * 0.22, 2, 4);
   return { crown, spread: [crown], propsOnPlate: true, tilt: 55, margin: 1.08 };
 }

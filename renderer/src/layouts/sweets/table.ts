@@ -1,7 +1,7 @@
 import type { Table } from '../../tables';
 import { defineLayout, type Layout } from '../layout';
 import { inRows, tower } from './rows';
-import { helping, iced, servings } from './servings';
+import { helping, hooked, iced, servings } from './servings';
 
 const HOLDERS = ['drink', 'deep'];
 
@@ -18,6 +18,12 @@ export const SWEETS_LAYOUTS: Table<Layout> = {
     vessels: ['drink'],
     shows: 'ice',
     arrange: iced,
+  }),
+  hooked: defineLayout({
+    needs: ['sauce', 'main'],
+    optional: [],
+    vessels: ['dessert-glass'],
+    arrange: hooked,
   }),
   helping: defineLayout({
     needs: ['main'],
