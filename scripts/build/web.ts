@@ -1,7 +1,6 @@
 import { cp, readFile, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { EXPO_ENV, Failure, fromRoot, run, tool } from '../run';
-import { loadFirstScreenAtOnce } from './first-screen';
 import { writeServiceWorker } from './service-worker';
 
 const FONT_PACKAGE = fromRoot('node_modules/@fontsource/fraunces');
@@ -29,7 +28,6 @@ export async function buildWeb(): Promise<void> {
     env: EXPO_ENV,
   });
   await rm(join(site, 'metadata.json'), { force: true });
-  await loadFirstScreenAtOnce(site);
   await addFont(site);
   await cp(
     fromRoot('catalog/dist/catalog.json'),

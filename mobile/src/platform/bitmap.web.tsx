@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { thumbHashToAverageRGBA, thumbHashToDataURL } from 'thumbhash';
 import type { BitmapProps } from './bitmap-props';
+import { whenCalm } from './calm';
 
 const COVER = {
   position: 'absolute',
@@ -21,11 +22,10 @@ export function Bitmap({ uri, thumbhash, label }: BitmapProps): ReactNode {
   const [blur, setBlur] = useState({ thumbhash: '', uri: '' });
   useEffect(() => {
     if (uri !== undefined) return;
-    const timeout = setTimeout(
+    return whenCalm(
       () => setBlur({ thumbhash, uri: thumbHashToDataURL(bytesOf(thumbhash)) }),
       BLUR_AFTER_MS,
     );
-    return () => clearTimeout(timeout);
   }, [uri, thumbhash]);
 
   const { r, g, b } = thumbHashToAverageRGBA(bytesOf(thumbhash));

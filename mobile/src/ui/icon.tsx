@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useColors } from './theme';
 import type { ColorName } from './tokens';
 
@@ -13,7 +13,13 @@ interface Props {
   filled?: boolean;
 }
 
-export function Icon({ glyph: Drawing, size = 22, color = 'text', filled }: Props): ReactNode {
+/** Memoised, because a list recycles its rows and their icons seldom change. */
+export const Icon = memo(function Icon({
+  glyph: Drawing,
+  size = 22,
+  color = 'text',
+  filled,
+}: Props): ReactNode {
   const ink = useColors()[color];
   return <Drawing size={size} color={ink} fill={filled ? ink : 'none'} strokeWidth={1.8} />;
-}
+});

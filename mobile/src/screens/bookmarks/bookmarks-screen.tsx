@@ -5,24 +5,27 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Mail from 'lucide-react-native/icons/mail';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Search from 'lucide-react-native/icons/search';
-import { useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { lazy, Suspense, useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../data/services';
 import { showToast } from '../../platform/toast';
 import { Button, IconButton } from '../../ui/button';
 import { Chip, Choices } from '../../ui/chip';
 import { SearchField } from '../../ui/fields';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { Footer, Screen } from '../../ui/screen';
-import { EmptyState, Pending } from '../../ui/states';
+import { EmptyState, Loading, Pending } from '../../ui/states';
+import { IS_TEXT_LARGE } from '../../ui/text';
 import { MARGIN } from '../../ui/tokens';
 import { useUndo } from '../../ui/undo';
 import { attempt } from '../shared/attempt';
 import { useEmail } from '../shared/use-email';
 import { useSetting } from '../shared/use-setting';
 import { counted } from '../shared/words';
-import { KeptList } from './kept-list';
 import { useKept, type Kept, type Shelf } from './use-kept';
+
+// Swiping needs the gesture and animation libraries, which are a third of the web app's script.
+const KeptList = lazy(async () => ({ default: (await import('./kept-list')).KeptList }));
 
 const SHELVES = [
   { value: 'bookmarks', label: 'Bookmarked' },
@@ -70,6 +73,23 @@ export function BookmarksScreen(): ReactNode {
     else showToast(`One email holds up to ${MAX_EMAIL_RECIPES} recipes`, 'error');
   }
 
+  const options = (
+    <Row wrap spread style={styles.controls}>
+      <Choices label="Show" options={SHELVES} value={shelf} onChange={setShelf} />
+      {hasAny && (
+        <Chip
+          label="A–Z"
+          aria-label="Sort A–Z"
+          glyph={ArrowDownAZ}
+          selected={order === 'title'}
+          onPress={() => setOrder(order === 'title' ? 'newest' : 'title')}
+        />
+      )}
+    </Row>
+  );
+  // With large text they would leave a small screen no room for the rows.
+  const optionsScroll = IS_TEXT_LARGE && matching.length > 0;
+
   const empty = hasAny ? (
     <EmptyState glyph={Search} message="No title or note here has those words.">
       <Button kind="tinted" label="Clear search" onPress={() => setQuery('')} />
@@ -90,8 +110,8 @@ export function BookmarksScreen(): ReactNode {
         )
       }
     >
-      <Column gap={4} style={styles.controls}>
-        {hasAny && (
+      {hasAny && (
+        <View style={styles.controls}>
           <SearchField
             label="Search bookmarks and notes"
             placeholder="Titles and notes"
@@ -99,32 +119,23 @@ export function BookmarksScreen(): ReactNode {
             value={query}
             onChangeText={setQuery}
           />
-        )}
-        <Row wrap spread>
-          <Choices label="Show" options={SHELVES} value={shelf} onChange={setShelf} />
-          {hasAny && (
-            <Chip
-              label="A–Z"
-              aria-label="Sort A–Z"
-              glyph={ArrowDownAZ}
-              selected={order === 'title'}
-              onPress={() => setOrder(order === 'title' ? 'newest' : 'title')}
-            />
-          )}
-        </Row>
-      </Column>
-      {all ? (
-        <KeptList
-          key={shelf}
-          items={matching}
-          shelf={shelf}
-          selected={selected}
-          empty={empty}
-          onSelect={select}
-          onRemove={remove}
-        />
-      ) : (
-        <Pending queries={queries} />
+        </View>
+      )}
+      {!optionsScroll && options}
+      {!all && <Pending queries={queries} />}
+      {all && matching.length === 0 && empty}
+      {matching.length > 0 && (
+        <Suspense fallback={<Loading />}>
+          <KeptList
+            key={shelf}
+            items={matching}
+            shelf={shelf}
+            selected={selected}
+            header={optionsScroll ? options : null}
+            onSelect={select}
+            onRemove={remove}
+          />
+        </Suspense>
       )}
       {undoBar}
       {selected && (

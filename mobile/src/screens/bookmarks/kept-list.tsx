@@ -3,6 +3,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { IconButton } from '../../ui/button';
+import { Row } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { CheckRow } from '../../ui/rows';
 import { SwipeToRemove } from '../../ui/swipe-to-remove';
@@ -42,7 +43,9 @@ const KeptRow = memo(function KeptRow({
     return (
       <View style={styles.choice}>
         <CheckRow label={title} checked={isSelected} onChange={(checked) => onSelect(id, checked)}>
-          {summary}
+          <Row wrap gap={10} style={styles.summary}>
+            {summary}
+          </Row>
         </CheckRow>
       </View>
     );
@@ -74,16 +77,17 @@ const KeptRow = memo(function KeptRow({
 interface Props extends Handlers {
   items: Kept[];
   selected: readonly string[] | null;
-  empty: ReactElement;
+  /** Scrolls with the rows. */
+  header: ReactElement | null;
 }
 
-export function KeptList({ items, selected, empty, ...handlers }: Props): ReactNode {
+export function KeptList({ items, selected, header, ...handlers }: Props): ReactNode {
   const avoided = useAvoided();
-  if (items.length === 0) return empty;
   return (
     <GestureHandlerRootView>
       <List
         data={items}
+        ListHeaderComponent={header}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <KeptRow
@@ -98,4 +102,7 @@ export function KeptList({ items, selected, empty, ...handlers }: Props): ReactN
   );
 }
 
-const styles = StyleSheet.create({ choice: { paddingHorizontal: MARGIN } });
+const styles = StyleSheet.create({
+  choice: { paddingHorizontal: MARGIN },
+  summary: { flex: 1, rowGap: 10 },
+});
