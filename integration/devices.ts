@@ -19,6 +19,14 @@ interface DeviceOptions extends Partial<Pick<SyncOptions, 'database' | 'credenti
   keychain?: Map<string, string>;
 }
 
+export function secureStorageOver(keychain: Map<string, string>): SyncOptions['secureStorage'] {
+  return {
+    get: async (key) => keychain.get(key) ?? null,
+    set: async (key, value) => void keychain.set(key, value),
+    remove: async (key) => void keychain.delete(key),
+  };
+}
+
 /** The app's whole data layer as it starts on a phone. Its timers fire only when told to. */
 export async function openDevice(serverUrl: string | null, options: DeviceOptions = {}) {
   const { clock = Date.now, credential = 'bearer', keychain = new Map<string, string>() } = options;
@@ -31,11 +39,7 @@ export async function openDevice(serverUrl: string | null, options: DeviceOption
     clock,
     credential,
     defaultServerUrl: serverUrl,
-    secureStorage: {
-      get: async (key) => keychain.get(key) ?? null,
-      set: async (key, value) => void keychain.set(key, value),
-      remove: async (key) => void keychain.delete(key),
-    },
+    secureStorage: secureStorageOver(keychain),
     schedule(callback, ms) {
       const timer = { ms, callback };
       timers.add(timer);

@@ -12,6 +12,16 @@ function isUnknown({ per100g }: Food, nutrient: Nutrient): boolean {
   return per100g[nutrient] === null && !(nutrient === 'fibreG' && per100g.carbsG === 0);
 }
 
+/** The foods that make some figure a lower bound. */
+export function foodsLackingFigures(ingredients: readonly Weighed[], foods: FoodsById): Food[] {
+  return portionsOf(ingredients, foods, 1)
+    .filter(
+      ({ food, grams }) =>
+        grams > 0 && MAY_BE_UNPUBLISHED.some((nutrient) => isUnknown(food, nutrient)),
+    )
+    .map(({ food }) => food);
+}
+
 /** One serving's figures, from the weights that are eaten and the published rows. */
 export function nutritionOf(
   ingredients: readonly Weighed[],

@@ -19,7 +19,11 @@ export async function startCloud(
   options: SyncOptions,
   stores: Pick<Services, 'catalog' | 'preferences'>,
 ): Promise<Cloud> {
-  const { sync, account } = await startSync(options);
+  async function onCleared(): Promise<void> {
+    await stores.preferences.set('noteDrafts', {});
+    await stores.preferences.set('recentSearches', []);
+  }
+  const { sync, account } = await startSync({ ...options, onCleared });
   const { database, clock } = options;
   return {
     sync,

@@ -20,6 +20,8 @@ export interface SessionOptions extends Device {
   secureStorage: SecureStorage;
   credential: Credential;
   schedule: Schedule;
+  /** Removes what the device holds of a person outside their records, such as unsaved drafts. */
+  onCleared?: () => Promise<void>;
 }
 
 /** Keeps the saved credential, the records' owner and the engine's backend in step. */
@@ -72,6 +74,7 @@ export function createSessions(options: SessionOptions, engine: SyncEngine): Ses
     async begin(owner, grant, choice) {
       if (grant.sessionToken) await secureStorage.set(TOKEN_KEY, grant.sessionToken);
       await connect(owner, await linkAccount(options, owner, choice), grant);
+      if (choice.clearDevice) await options.onCleared?.();
     },
 
     async end(choice, notice) {
@@ -79,6 +82,7 @@ export function createSessions(options: SessionOptions, engine: SyncEngine): Ses
       current = null;
       await engine.connect(null, notice);
       await secureStorage.remove(TOKEN_KEY);
+      if (choice.clearDevice) await options.onCleared?.();
     },
   };
   return sessions;

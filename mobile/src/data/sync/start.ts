@@ -1,5 +1,5 @@
 import { createAccount, type Account } from '../account/account';
-import { createSessions, type SecureStorage } from '../account/sessions';
+import { createSessions, type SecureStorage, type SessionOptions } from '../account/sessions';
 import type { Device } from '../records/device';
 import { createSyncEngine, type Sync } from './engine';
 import type { Credential } from './request';
@@ -10,6 +10,7 @@ export interface SyncOptions extends Device {
   credential: Credential;
   defaultServerUrl: string | null;
   schedule?: Schedule;
+  onCleared?: SessionOptions['onCleared'];
 }
 
 /** Picks up the saved sign-in and begins a sync, without waiting for the network. */

@@ -1,11 +1,14 @@
-import type { Nutrition, Recipe } from '@keto/core/catalog/schema';
+import type { Nutrition } from '@keto/core/catalog/schema';
 import { energySplit } from '@keto/core/nutrition/energy-split';
+import { foodsLackingFigures } from '@keto/core/nutrition/nutrition-of';
 import { nutritionRows } from '@keto/core/nutrition/nutrition-rows';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, Column, Row, Section } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { themedStyles, useColors } from '../../ui/theme';
+import type { RecipeProps } from '../shared/with-recipe';
+import { listed } from '../shared/words';
 
 const PARTS = [
   { part: 'fat', label: 'Fat', color: 'fat' },
@@ -38,7 +41,8 @@ function EnergySplit({ nutrition }: { nutrition: Nutrition }): ReactNode {
   );
 }
 
-export function NutritionTable({ recipe: { nutrition, serving } }: { recipe: Recipe }): ReactNode {
+export function NutritionTable({ recipe, foods }: RecipeProps): ReactNode {
+  const { nutrition, serving } = recipe;
   const styles = useStyles();
   const footnotes = [
     'The shares of energy may not total 100, because published energy uses each food’s own factors.',
@@ -47,8 +51,9 @@ export function NutritionTable({ recipe: { nutrition, serving } }: { recipe: Rec
     footnotes.push(
       'Erythritol and allulose are left out of carbs. Some trackers count them, and a lot at once can upset the stomach.',
     );
-  if (nutrition.incomplete.length > 0)
-    footnotes.push('“At least” means that an ingredient’s source gives no figure.');
+  const lacking = foodsLackingFigures(recipe.ingredients, foods).map(({ name }) => name);
+  if (lacking.length > 0)
+    footnotes.push(`“At least”, because the sources lack a figure for ${listed(lacking)}.`);
   return (
     <Section title="Nutrition" caption={`Per serving: ${serving}`}>
       <Card>

@@ -3,6 +3,7 @@ import ChefHat from 'lucide-react-native/icons/chef-hat';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenFocus } from '../../platform/screen-focus';
 import { Button } from '../../ui/button';
 import { Column, Divider, Fill, Pair, Row, useIsWide } from '../../ui/layout';
 import { usePageTitle } from '../../ui/page-title';
@@ -32,6 +33,7 @@ function RecipePage({ recipe, foods }: RecipeProps): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
   const { step } = useCooking(recipe);
   const [isPastPicture, setIsPastPicture] = useState(false);
+  const focus = useScreenFocus();
   usePageTitle(recipe.title);
 
   const pictureHeight = Math.min(width * 0.75 + top, height * 0.5);
@@ -52,7 +54,11 @@ function RecipePage({ recipe, foods }: RecipeProps): ReactNode {
   );
 
   return (
-    <View role="main" style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
+    <View
+      role="main"
+      {...focus}
+      style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
+    >
       <Row
         style={[
           styles.bar,
@@ -86,7 +92,7 @@ function RecipePage({ recipe, foods }: RecipeProps): ReactNode {
             second={<Method recipe={recipe} />}
           />
           <Pair
-            first={<NutritionTable recipe={recipe} />}
+            first={<NutritionTable recipe={recipe} foods={foods} />}
             second={
               <>
                 <CarbSources recipe={recipe} foods={foods} />

@@ -17,7 +17,10 @@ export function WithRecipe({ screen: Found }: { screen: ComponentType<RecipeProp
   const recipe = useRecipe(id);
   const foods = useFoods();
   if (recipe.data === null) return <VanishedRecipe recipeId={id} />;
-  if (recipe.data && foods.data) return <Found key={id} recipe={recipe.data} foods={foods.data} />;
+  // When one catalogue replaces another, the new recipe can be read a moment before its foods.
+  const hasFoods = recipe.data?.ingredients.every(({ foodId }) => foods.data?.has(foodId));
+  if (recipe.data && foods.data && hasFoods)
+    return <Found key={id} recipe={recipe.data} foods={foods.data} />;
   return (
     <Screen title="Recipe" leading={<BackButton />}>
       <Pending queries={[recipe, foods]} />

@@ -1,0 +1,20 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { readBuiltCatalog } from '../testing/built-catalog';
+import { REAL_SOURCES } from '../testing/kitchen';
+import { coverageOf } from './coverage';
+import { readBook } from './read-book';
+
+const { recipes } = readBuiltCatalog();
+
+test('at least 500 recipes are admitted, and none is waiting for its picture', () => {
+  expect(recipes.length).toBeGreaterThanOrEqual(500);
+  expect(recipes).toHaveLength(readdirSync(join(REAL_SOURCES, 'recipes')).length);
+});
+
+test('the book meets every coverage figure', () => {
+  const goals = coverageOf(recipes, readBook(REAL_SOURCES).categories);
+  expect(goals.length).toBeGreaterThan(28);
+  expect(goals.filter(({ has, atLeast }) => has < atLeast)).toEqual([]);
+});
