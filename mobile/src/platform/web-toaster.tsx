@@ -4,7 +4,10 @@ import { useEffect, type ReactNode } from 'react';
 import { TOAST_SECONDS, type ToastKind } from './toast-kind';
 
 /** Clear of the tab bar and of a screen's own bottom actions. */
-const OFFSET = { bottom: 'calc(88px + env(safe-area-inset-bottom))' };
+const OFFSET = { bottom: 'calc(40px + 3rem + env(safe-area-inset-bottom))' };
+
+/** It follows the browser's text size, and lets taps through to what it covers. */
+const LOOK = { style: { fontSize: '0.875rem', pointerEvents: 'none' } } as const;
 
 interface Props {
   /** Each new object is shown once. */
@@ -16,5 +19,13 @@ export function WebToaster({ message }: Props): ReactNode {
   useEffect(() => {
     toast({ title: message.title, preset: message.kind, duration: TOAST_SECONDS[message.kind] });
   }, [message]);
-  return <Toaster theme="system" position="bottom-center" offset={OFFSET} mobileOffset={OFFSET} />;
+  return (
+    <Toaster
+      theme="system"
+      position="bottom-center"
+      offset={OFFSET}
+      mobileOffset={OFFSET}
+      toastOptions={LOOK}
+    />
+  );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './icon';
-import { Text } from './text';
+import { IS_TEXT_LARGE, Text } from './text';
 import { useColors } from './theme';
 import { RADIUS, TOUCH, type ColorName } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
@@ -51,7 +51,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        glyph && <Icon glyph={glyph} color={ink} size={20} />
+        glyph && !IS_TEXT_LARGE && <Icon glyph={glyph} color={ink} size={20} />
       )}
       <Text variant="strong" color={ink} style={styles.label}>
         {label}

@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenFocus } from '../platform/screen-focus';
 import { IconButton } from './button';
 import { Fill, Row } from './layout';
 import { usePageTitle } from './page-title';
@@ -40,17 +41,19 @@ interface ScreenProps {
 export function Screen({ title, leading, actions, wide, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
+  const focus = useScreenFocus();
   usePageTitle(title);
   return (
     <View
       role="main"
+      {...focus}
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       <View style={[styles.page, { maxWidth: wide ? PAGE_WIDTH : COLUMN_WIDTH }]}>
         <Row gap={2} style={leading ? styles.bar : styles.largeBar}>
           {leading}
           <Fill>
-            <Text variant={leading ? 'heading' : 'display'} level={1} numberOfLines={2}>
+            <Text variant={leading ? 'bar' : 'display'} level={1} numberOfLines={2}>
               {title}
             </Text>
           </Fill>
@@ -97,7 +100,13 @@ const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
   page: { flex: 1, width: '100%' },
   bar: { minHeight: 56, paddingHorizontal: 4 },
-  largeBar: { paddingLeft: MARGIN, paddingRight: 6, paddingTop: 16, paddingBottom: 8 },
+  largeBar: {
+    minHeight: 68,
+    paddingLeft: MARGIN,
+    paddingRight: 6,
+    paddingTop: 16,
+    paddingBottom: 8,
+  },
   body: { paddingHorizontal: MARGIN, paddingTop: 4, gap: 24 },
   footer: {
     paddingHorizontal: MARGIN,

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button';
 import { Column, Fill, Row, useIsWide } from './layout';
 import { countOpenSheet } from './open-sheets';
@@ -19,12 +19,59 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** Open for as long as it is rendered: from the bottom on a phone, in the middle on a tablet. */
-export function Sheet({ title, onClose, footer, tall, children }: SheetProps): ReactNode {
+function Panel({ title, onClose, footer, tall, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const wide = useIsWide();
   const { top, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.scrim, wide && styles.centred, { paddingTop: top + 24 }]}
+    >
+      <View
+        style={StyleSheet.absoluteFill}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+      />
+      <View
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.sheet,
+          tall && styles.tall,
+          wide ? styles.floating : { paddingBottom: Math.max(bottom, MARGIN) },
+        ]}
+      >
+        <Row style={styles.bar}>
+          <Fill>
+            <Text variant="bar" level={2}>
+              {title}
+            </Text>
+          </Fill>
+          <IconButton label="Close" glyph={X} onPress={onClose} />
+        </Row>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer !== undefined && (
+          <Column gap={8} style={styles.footer}>
+            {footer}
+          </Column>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Open for as long as it is rendered: from the bottom on a phone, in the middle on a tablet. */
+export function Sheet(props: SheetProps): ReactNode {
+  const { title, onClose } = props;
   useEffect(countOpenSheet, []);
+  // A keyboard that is already up would cover the sheet, which never heard it open.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent
@@ -35,44 +82,10 @@ export function Sheet({ title, onClose, footer, tall, children }: SheetProps): R
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, wide && styles.centred, { paddingTop: top + 24 }]}
-      >
-        <View
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        <View
-          style={[
-            styles.sheet,
-            tall && styles.tall,
-            wide ? styles.floating : { paddingBottom: Math.max(bottom, MARGIN) },
-          ]}
-        >
-          <Row style={styles.bar}>
-            <Fill>
-              <Text variant="heading" level={2}>
-                {title}
-              </Text>
-            </Fill>
-            <IconButton label="Close" glyph={X} onPress={onClose} />
-          </Row>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-          {footer !== undefined && (
-            <Column gap={8} style={styles.footer}>
-              {footer}
-            </Column>
-          )}
-        </View>
-      </KeyboardAvoidingView>
+      {/* It covers the timer bar too, so the insets of the screen beneath are not its own. */}
+      <SafeAreaProvider>
+        <Panel {...props} />
+      </SafeAreaProvider>
     </Modal>
   );
 }

@@ -6,11 +6,26 @@ import {
   type TextProps,
   type TextStyle,
 } from 'react-native';
+import { TEXT_SCALE } from '../platform/text-scale';
 import { themedStyles } from './theme';
 import { HEADING_FONT, type ColorName } from './tokens';
 
 /** Large type is already easy to read, and at twice its size a single word overflows a phone. */
-const MAX_SCALE = { display: 1.25, title: 1.4, step: 1.5, clock: 1.3, tab: 1.1, index: 1 };
+const MAX_SCALE = {
+  display: 1.15,
+  title: 1.4,
+  bar: 1.3,
+  step: 1.5,
+  clock: 1.3,
+  tab: 1.1,
+  index: 1,
+};
+
+/** From here on, a phone's line holds a word or two, and screens give text all the room. */
+export const IS_TEXT_LARGE = TEXT_SCALE >= 1.5;
+
+/** Words beside a picture take what is left of a wrapping row, or a line of their own if need be. */
+export const BESIDE_PICTURE = { flexGrow: 1, flexShrink: 1, flexBasis: 100 * TEXT_SCALE };
 
 /** Phones scale text by the system's setting. A browser does so only for sizes given in rem. */
 export function typeSize(size: number, lineHeight: number, maxScale = 4): TextStyle {
@@ -25,6 +40,7 @@ const variants = StyleSheet.create({
   display: { ...typeSize(32, 40, MAX_SCALE.display), fontFamily: HEADING_FONT },
   title: { ...typeSize(26, 31, MAX_SCALE.title), fontFamily: HEADING_FONT },
   heading: { ...typeSize(20, 26), fontFamily: HEADING_FONT },
+  bar: { ...typeSize(20, 26, MAX_SCALE.bar), fontFamily: HEADING_FONT },
   letter: { ...typeSize(15, 20), fontFamily: HEADING_FONT },
   step: typeSize(25, 35, MAX_SCALE.step),
   clock: { ...typeSize(30, 36, MAX_SCALE.clock), fontWeight: '600', fontVariant: ['tabular-nums'] },

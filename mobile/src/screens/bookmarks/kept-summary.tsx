@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../ui/icon';
 import { Fill, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { BESIDE_PICTURE, Text } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
 import { RecipeSummary, THUMBNAIL } from '../shared/recipe-row';
 import type { Kept } from './use-kept';
@@ -45,10 +45,10 @@ export function KeptSummary({
       <View style={styles.gone}>
         <Icon glyph={BookX} color="muted" size={26} />
       </View>
-      <Fill>
+      <View style={BESIDE_PICTURE}>
         <Text variant="strong">{title}</Text>
         {noteLine}
-      </Fill>
+      </View>
     </>
   );
 }

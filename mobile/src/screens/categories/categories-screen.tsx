@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { CategoryTile } from '../../data/catalog/store';
 import { useCategories } from '../../data/queries/catalog';
+import { TEXT_SCALE } from '../../platform/text-scale';
 import { Body, Screen } from '../../ui/screen';
 import { Pending } from '../../ui/states';
-import { Text } from '../../ui/text';
+import { IS_TEXT_LARGE, Text } from '../../ui/text';
 import { MARGIN, PAGE_WIDTH, RADIUS } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { Photo } from '../shared/photo';
@@ -28,9 +29,9 @@ function Tile({ category }: { category: CategoryTile }): ReactNode {
 
 export function CategoriesScreen(): ReactNode {
   const categories = useCategories();
-  const { width, fontScale } = useWindowDimensions();
-  const fitting = Math.floor(Math.min(width, PAGE_WIDTH) / LEAST_TILE_WIDTH / fontScale);
-  const columns = Math.max(fontScale > 1.5 ? 1 : 2, fitting);
+  const { width } = useWindowDimensions();
+  const fitting = Math.floor(Math.min(width, PAGE_WIDTH) / LEAST_TILE_WIDTH / TEXT_SCALE);
+  const columns = Math.max(IS_TEXT_LARGE ? 1 : 2, fitting);
   return (
     <Screen wide title="Categories" actions={<PlanningLinks />}>
       {categories.data ? (

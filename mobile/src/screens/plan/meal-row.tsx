@@ -17,8 +17,8 @@ import { View } from 'react-native';
 import { useServices } from '../../data/services';
 import { IconButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
-import { Fill, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Row } from '../../ui/layout';
+import { BESIDE_PICTURE, Text } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { attempt } from '../shared/attempt';
@@ -89,7 +89,7 @@ export function MealRow({ meal, batch, planning, onEdit }: Props): ReactNode {
             <Icon glyph={Utensils} color="muted" />
           </View>
         )}
-        <Fill>
+        <View style={BESIDE_PICTURE}>
           <Text variant="strong">{title}</Text>
           <Text
             variant="small"
@@ -105,7 +105,7 @@ export function MealRow({ meal, batch, planning, onEdit }: Props): ReactNode {
               {warning}
             </Text>
           )}
-        </Fill>
+        </View>
         {meal.locked && (
           <View accessible role="img" aria-label="Locked">
             <Icon glyph={Lock} size={15} color="muted" />
@@ -124,7 +124,14 @@ export function MealRow({ meal, batch, planning, onEdit }: Props): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  meal: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingBottom: 10 },
+  meal: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 12,
+    paddingBottom: 10,
+  },
   picture: { width: 58, height: 58, borderRadius: 12 },
   plain: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.line },
   more: { marginRight: -10, marginBottom: 10 },

@@ -43,5 +43,11 @@ export function RecipeChoices<Choice extends { recipe: RecipeOutline; why?: stri
 }
 
 const styles = StyleSheet.create({
-  choice: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 6 },
+  choice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 6,
+  },
 });

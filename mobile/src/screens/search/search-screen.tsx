@@ -13,7 +13,7 @@ import { SearchField } from '../../ui/fields';
 import { Column, Row } from '../../ui/layout';
 import { Body, Screen } from '../../ui/screen';
 import { EmptyState, Pending } from '../../ui/states';
-import { Text } from '../../ui/text';
+import { IS_TEXT_LARGE, Text } from '../../ui/text';
 import { MARGIN } from '../../ui/tokens';
 import { attempt } from '../shared/attempt';
 import { RecipeList, type ListEntry } from '../shared/recipe-list';
@@ -74,11 +74,29 @@ export function SearchScreen(): ReactNode {
     if (result && result.queryFilters.length > 0) searchFor(result.remainingQuery);
   }
 
+  const options = (
+    <Column gap={2}>
+      <Row wrap spread>
+        <Choices label="Search in" options={SCOPES} value={scope} onChange={setScope} />
+        <Chip label="Filters" glyph={SlidersHorizontal} onPress={() => setIsFiltering(true)} />
+      </Row>
+      <ActiveFilters
+        filters={filters}
+        fromQuery={result?.queryFilters ?? []}
+        onFilters={setFilters}
+        onQuery={searchFor}
+      />
+    </Column>
+  );
+  // With large text they would leave a small screen no room for the results.
+  const optionsScroll = IS_TEXT_LARGE && (result === null || entries.length > 0);
+
   function results(): ReactNode {
     if (result === undefined) return <Pending queries={queries} />;
     if (result === null)
       return (
         <Body contentContainerStyle={styles.idle}>
+          {optionsScroll && options}
           <RecentSearches onChoose={submit} />
           <Ideas onFilters={setFilters} />
         </Body>
@@ -101,6 +119,7 @@ export function SearchScreen(): ReactNode {
     }
     const summary = (
       <Column gap={8} style={styles.margins}>
+        {optionsScroll && options}
         {!isSearchable(query) && <RecentSearches onChoose={submit} />}
         <Text variant="small" color="muted" aria-live="polite">
           {result.correction === null
@@ -132,16 +151,7 @@ export function SearchScreen(): ReactNode {
           onSubmitEditing={() => submit(typed)}
           onBlur={() => count !== 0 && rememberShown()}
         />
-        <Row wrap spread>
-          <Choices label="Search in" options={SCOPES} value={scope} onChange={setScope} />
-          <Chip label="Filters" glyph={SlidersHorizontal} onPress={() => setIsFiltering(true)} />
-        </Row>
-        <ActiveFilters
-          filters={filters}
-          fromQuery={result?.queryFilters ?? []}
-          onFilters={setFilters}
-          onQuery={searchFor}
-        />
+        {!optionsScroll && options}
       </Column>
       {results()}
       {isFiltering && (

@@ -26,7 +26,7 @@ export function PhotoDownloadCard(): ReactNode {
     photoDownload.get,
   );
   useFocusEffect(useCallback(() => attempt(photoDownload.survey(), FAILURE), [photoDownload]));
-  const progress = `${stored} of ${total} photos stored`;
+  const progress = total > 0 ? `${stored} of ${total} photos stored` : 'Counting photos…';
   return (
     <Card style={styles.card}>
       <Row wrap spread>

@@ -2,6 +2,7 @@ import type { FoodsById, Recipe } from '@keto/core/catalog/schema';
 import { inGroups, scaledIngredients } from '@keto/core/quantities/scaled-recipe';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TEXT_SCALE } from '../../platform/text-scale';
 import { Column } from '../../ui/layout';
 import { CheckRow } from '../../ui/rows';
 import { Text } from '../../ui/text';
@@ -61,5 +62,5 @@ const styles = StyleSheet.create({
   // A wide amount, as with large text, pushes the name onto a line of its own.
   line: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
   amount: { minWidth: 72, maxWidth: '100%' },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * TEXT_SCALE },
 });

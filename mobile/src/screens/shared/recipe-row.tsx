@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../ui/icon';
-import { Text } from '../../ui/text';
+import { BESIDE_PICTURE, Text } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
 import { MARGIN, RADIUS } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
@@ -22,7 +22,7 @@ interface SummaryProps {
   children?: ReactNode;
 }
 
-/** The thumbnail, title and figures of a row. Its parent lays them out side by side. */
+/** The thumbnail, title and figures of a row. Its parent lays them out in a row that wraps. */
 export function RecipeSummary({ recipe, reason, warning, children }: SummaryProps): ReactNode {
   const styles = useStyles();
   return (
@@ -97,8 +97,15 @@ const useStyles = themedStyles((colors) => ({
     paddingRight: 6,
     backgroundColor: colors.background,
   },
-  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 7 },
-  words: { flex: 1, gap: 3 },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 7,
+  },
+  words: { ...BESIDE_PICTURE, gap: 3 },
   figures: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', columnGap: 8 },
   carbs: {
     paddingHorizontal: 8,
