@@ -2,7 +2,16 @@ import { build } from './build/targets';
 import { ensureChromium } from './chromium';
 import { chosen, EXPO_ENV, Failure, fromRoot, main, run, step, tool, type Command } from './run';
 
-const TYPESCRIPT_PROJECTS = ['core', 'catalog', 'renderer', 'server', 'mobile', 'integration', '.'];
+const TYPESCRIPT_PROJECTS = [
+  'core',
+  'catalog',
+  'renderer',
+  'server',
+  'mobile',
+  'integration',
+  'e2e',
+  '.',
+];
 /** Tools keep what they have already checked here. */
 const CACHE = '.cache';
 

@@ -1,0 +1,164 @@
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+import {
+  createAccount,
+  expectSignedIn,
+  newAccount,
+  pair,
+  signIn,
+  submit,
+  syncNow,
+  syncStatus,
+} from './support/account';
+import type { App } from './support/app';
+import { CHICKEN } from './support/book';
+import { expect, test } from './support/fixtures';
+
+const SIGNED_OUT = 'Sign in to your cloud account to sync';
+
+async function signOut(app: App, { clearDevice = false } = {}) {
+  await app.tab('Settings');
+  await app.press('Sign out');
+  if (clearDevice) await app.sheet.getByRole('checkbox').click();
+  await app.press('Sign out');
+  await expect(syncStatus(app)).toContainText(SIGNED_OUT);
+}
+
+async function expectBookmarked(app: App, isBookmarked: boolean) {
+  await app.tab('Bookmarks');
+  await expect(isBookmarked ? app.row(CHICKEN) : app.text(/^No bookmarks yet/)).toBeVisible();
+}
+
+test('create an account, stay signed in, sign out, and sign in again', async ({ app }) => {
+  const account = newAccount();
+  await app.start('/settings');
+  await submit(app, 'Create account', { email: 'cook', password: 'short' });
+  await expect(app.screen.getByRole('alert')).toHaveText([/email/i, /8/]);
+  await app.field('Email address').fill(account.email);
+  await app.field('Password').fill(account.password);
+  await app.field('Password').press('Enter');
+  await expectSignedIn(app, account);
+  await app.keep(CHICKEN, { bookmark: true });
+  await app.reload();
+  await syncNow(app);
+
+  await signOut(app, { clearDevice: true });
+  await expectBookmarked(app, false);
+  await submit(app, 'Create account', account);
+  await expect(app.screen.getByRole('alert')).toContainText('already exists');
+  await app.press('Back');
+  await submit(app, 'Sign in', { ...account, password: 'not the password' });
+  await expect(app.screen.getByRole('alert')).toHaveText('The email address or password is wrong.');
+  await app.field('Password').fill(account.password);
+  await app.press('Sign in');
+  await expectSignedIn(app, account);
+  await expectBookmarked(app, true);
+});
+
+test('a second account on the device asks whose the notes are', async ({ app }) => {
+  await app.start('/settings');
+  const first = await createAccount(app);
+  await app.keep(CHICKEN, { bookmark: true });
+  await syncNow(app);
+  await signOut(app);
+
+  const second = newAccount();
+  await submit(app, 'Create account', second);
+  await expect(app.sheet).toContainText(`1 saved item from ${first.email}`);
+  await app.press('Remove them from this device');
+  await expectSignedIn(app, second);
+  await expectBookmarked(app, false);
+
+  await signOut(app);
+  await signIn(app, first);
+  await expectBookmarked(app, true);
+  await signOut(app);
+  await submit(app, 'Sign in', second);
+  await app.press('Add them to this account');
+  await expectSignedIn(app, second);
+  await expectBookmarked(app, true);
+});
+
+test('a new password signs the other device out', async ({ app, newDevice }) => {
+  const other = await newDevice();
+  const account = await pair(app, other);
+  await app.link('Change password').click();
+  await app.field('Current password').fill(account.password);
+  await app.field('New password').fill('olive oil and thyme');
+  await app.press('Change password');
+  await expect(app.toast('Password changed')).toBeVisible();
+  await syncNow(app);
+
+  await other.press('Sync now');
+  await expect(syncStatus(other)).toContainText('Your sign-in has ended');
+  await signIn(other, { ...account, password: 'olive oil and thyme' });
+});
+
+test('deleting the account needs its password, and leaves the device’s copy', async ({ app }) => {
+  await app.start('/settings');
+  const account = await createAccount(app);
+  await app.keep(CHICKEN, { bookmark: true });
+  await app.tab('Settings');
+  await app.link('Delete account').click();
+  await app.field('Password').fill('not the password');
+  await app.press('Delete account');
+  await expect(app.screen.getByRole('alert')).toHaveText('The password is wrong.');
+  await app.field('Password').fill(account.password);
+  await app.press('Delete account');
+  await expect(syncStatus(app)).toContainText(SIGNED_OUT);
+  await expectBookmarked(app, true);
+  await submit(app, 'Sign in', account);
+  await expect(app.screen.getByRole('alert')).toContainText('is wrong');
+});
+
+/** The server must be told its own address before it starts. */
+async function freePort(): Promise<number> {
+  const probe = createServer();
+  await once(probe.listen(0, '127.0.0.1'), 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
+
+test('a forgotten password is reset through the emailed link', async ({ newServer, newDevice }) => {
+  let mail = '';
+  const smtp = new SMTPServer({
+    disabledCommands: ['STARTTLS', 'AUTH'],
+    disableReverseLookup: true,
+    onData: (stream, _session, done) =>
+      void text(stream).then((message) => {
+        mail = message.replaceAll('=\r\n', '').replaceAll('=3D', '=');
+        done();
+      }),
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  try {
+    const port = await freePort();
+    const { url } = await newServer({
+      env: {
+        PORT: String(port),
+        PUBLIC_URL: `http://127.0.0.1:${port}`,
+        SMTP_URL: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
+      },
+    });
+    const app = await newDevice({ baseURL: url });
+    await app.start('/settings');
+    const account = await createAccount(app);
+    await signOut(app);
+    await app.press('Sign in');
+    await app.link('Forgotten your password?').click();
+    await expect(app.button('Send the link')).toBeVisible();
+    await app.field('Email address').fill(account.email);
+    await app.press('Send the link');
+
+    await expect.poll(() => mail).toContain(`${url}/reset-password`);
+    await app.goto(/http:\S+/.exec(mail)?.[0] ?? '');
+    await app.field('New password').fill('olive oil and thyme');
+    await app.press('Set password');
+    await signIn(app, { ...account, password: 'olive oil and thyme' });
+  } finally {
+    smtp.close();
+  }
+});

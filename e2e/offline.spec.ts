@@ -1,0 +1,55 @@
+import { App } from './support/app';
+import { CHICKEN } from './support/book';
+import { expect, test } from './support/fixtures';
+
+const ROUTES = {
+  '/': 'Categories',
+  '/category/drinks': 'Drinks',
+  '/all': 'All recipes',
+  '/bookmarks': 'Bookmarks',
+  '/search': 'Search',
+  '/settings': 'Settings',
+  [`/recipe/${CHICKEN.id}`]: CHICKEN.title,
+  [`/cook/${CHICKEN.id}`]: `Step 1 of ${CHICKEN.steps.length}`,
+  [`/note/${CHICKEN.id}`]: 'Your note',
+  '/plan': 'Plan',
+  '/shopping': 'Shopping list',
+  '/avoid': 'Foods to avoid',
+  '/about': 'About',
+  '/account/sign-in': 'Welcome back',
+  '/account/create': 'Your account',
+  '/account/password': 'Your password',
+  '/account/forgot-password': 'Forgotten password',
+  '/account/delete': 'Delete your account',
+  '/reset-password': 'Choose a password',
+  '/no-such-page': 'Page not found',
+};
+
+test('every route opens with the server gone', async ({ newServer, newDevice }) => {
+  const server = await newServer();
+  const app = await newDevice({ baseURL: server.url, serviceWorkers: 'allow' });
+  await app.start(`/recipe/${CHICKEN.id}`);
+  const photo = app.find('img', CHICKEN.title);
+  await expect(photo).not.toHaveJSProperty('naturalWidth', 0);
+  await app.goOffline();
+  await server.stop();
+
+  for (const [route, title] of Object.entries(ROUTES)) {
+    await app.goto(route);
+    await expect(app.screen.getByRole('heading', { level: 1 })).toHaveText(title);
+    await expect(app.page).toHaveTitle(`${title} · Keto Recipe`);
+    await expect(app.heading('That did not load')).toBeHidden();
+  }
+  await app.goto(`/recipe/${CHICKEN.id}`);
+  await expect(photo).not.toHaveJSProperty('naturalWidth', 0);
+});
+
+test('a second tab says so, and takes over when the first closes', async ({ app }) => {
+  await app.start(`/recipe/${CHICKEN.id}`);
+  await app.bookmark();
+  const second = new App(await app.page.context().newPage());
+  await second.page.goto('/bookmarks');
+  await expect(second.heading('Keto Recipe is open in another tab')).toBeVisible();
+  await app.page.close();
+  await expect(second.row(CHICKEN)).toBeVisible();
+});

@@ -1,0 +1,203 @@
+import type { Locator } from '@playwright/test';
+import { pair, syncNow } from './support/account';
+import type { App } from './support/app';
+import { CHICKEN, recipeById, recipeWhere } from './support/book';
+import { expect, test } from './support/fixtures';
+import { watchOutside } from './support/outside';
+
+const day = (app: App, name: string) => app.find('group', new RegExp(`^${name}, `));
+const changeButtons = (within: Locator) => within.getByRole('button', { name: /^Change / });
+const labelOf = async (control: Locator) => (await control.getAttribute('aria-label')) ?? '';
+
+async function planWeek(app: App) {
+  await app.press('Plan my week');
+  await app.press('Make plan');
+  await expect(app.sheet).toBeHidden();
+}
+
+/** Each day's figure on the bar of this name, and the target that all seven share. */
+async function week(app: App, name: string): Promise<{ figures: number[]; target: number }> {
+  const bars = app.find('progressbar', new RegExp(`^${name} [\\d.]+ of \\d+ `));
+  await expect(bars).toHaveCount(7);
+  const labels = await Promise.all((await bars.all()).map(labelOf));
+  const numbers = labels.map((label) => label.match(/[\d.]+/g)?.map(Number) ?? []);
+  return { figures: numbers.map(([figure = NaN]) => figure), target: numbers[0]?.[1] ?? NaN };
+}
+
+async function expectWithinLimits(app: App, netCarbsG = 20) {
+  const carbs = await week(app, 'Net carbs');
+  expect(carbs.target).toBe(netCarbsG);
+  expect(Math.max(...carbs.figures)).toBeLessThanOrEqual(netCarbsG);
+  const protein = await week(app, 'Protein');
+  expect(Math.min(...protein.figures)).toBeGreaterThanOrEqual(protein.target);
+  const energy = await week(app, 'Energy');
+  for (const kcal of energy.figures)
+    expect(Math.abs(kcal - energy.target)).toBeLessThanOrEqual(energy.target / 10);
+}
+
+test('a week keeps to the limits through a lock, a new plan and a swap', async ({ app }) => {
+  await app.start();
+  await app.link('Plan').click();
+  await app.press('Plan my week');
+  await app.press('Foods to avoid');
+  await app.press('Tree nuts');
+  await app.press('Make plan');
+  await expect(app.sheet).toBeHidden();
+  await expectWithinLimits(app);
+  const links = await app.rows.evaluateAll((all) => all.map((link) => link.getAttribute('href')));
+  const planned = links.map((href) => recipeById(href?.split('/').at(-1) ?? ''));
+  expect(planned.flatMap(({ allergens }) => allergens)).not.toContain('tree-nut');
+
+  const today = day(app, 'Today');
+  const breakfast = await labelOf(changeButtons(today).first());
+  await changeButtons(today).first().click();
+  await app.find('switch', 'Lock').click();
+  await expect(app.find('switch', 'Lock')).toBeChecked();
+  await app.press('Close');
+  const before = await app.rows.allInnerTexts();
+  await planWeek(app);
+  await expect.poll(() => app.rows.allInnerTexts()).not.toEqual(before);
+  await expect(changeButtons(today).first()).toHaveAccessibleName(breakfast);
+  await expect(today.getByRole('img', { name: 'Locked' })).toHaveCount(1);
+  await expectWithinLimits(app);
+
+  // A tight day may leave one meal with nothing to swap for, but never the whole week.
+  const choice = app.button(/ g net /).first();
+  for (const change of await changeButtons(app.screen).all()) {
+    await change.click();
+    await app.press('Swap');
+    await expect(choice.or(app.sheet.getByText(/^Nothing else fits/))).toBeVisible();
+    if (await choice.isVisible()) break;
+    await app.press('Close');
+  }
+  const title = await choice.locator('[dir]:not([aria-hidden] *)').first().innerText();
+  await choice.click();
+  await expect(app.button(`Change ${title}`).first()).toBeVisible();
+  await expectWithinLimits(app);
+});
+
+test('meals are added, resized, moved, and removed with Undo', async ({ app }) => {
+  const change = `Change ${CHICKEN.title}`;
+  const carbsBar = (name: string) => day(app, name).getByRole('progressbar').first();
+  const carbs = (grams: number) => `Net carbs ${Number(grams.toFixed(1))} of 20 g`;
+  const { netCarbsG } = CHICKEN.nutrition;
+  await app.start('/plan');
+  await app.press('Add to Dinner, Today');
+  await app.field('Find a recipe to add').fill(CHICKEN.title);
+  await expect(app.sheet).not.toContainText('These fit');
+  await app.button(new RegExp(`^${CHICKEN.title}`)).click();
+  await expect(carbsBar('Today')).toHaveAccessibleName(carbs(netCarbsG));
+
+  await app.press(change);
+  await app.press('Larger portion');
+  await app.press('Larger portion');
+  await expect(app.sheet).toContainText('2 servings');
+  await app.press('Move');
+  await app.press('Tomorrow');
+  await app.press('Move here');
+  await expect(carbsBar('Tomorrow')).toHaveAccessibleName(carbs(2 * netCarbsG));
+  await expect(changeButtons(day(app, 'Today'))).toHaveCount(0);
+
+  await app.press('Add to Snacks, Tomorrow');
+  await app.press('Food eaten elsewhere');
+  await app.field('Name').fill('Birthday cake');
+  await app.field('Net carbs (g)').fill('20');
+  await app.press('Add food');
+  await expect(carbsBar('Tomorrow')).toHaveAccessibleName(carbs(20 + 2 * netCarbsG));
+  await expect(day(app, 'Tomorrow')).toContainText('over the net carb limit');
+
+  await app.press(change);
+  await app.press('Remove');
+  await expect(carbsBar('Tomorrow')).toHaveAccessibleName(carbs(20));
+  await app.press('Undo');
+  await expect(carbsBar('Tomorrow')).toHaveAccessibleName(carbs(20 + 2 * netCarbsG));
+
+  await app.press('Plan my week');
+  await app.press('Make plan');
+  await expect(app.sheet.getByRole('alert')).toContainText('No week fits these settings');
+});
+
+test('a week is shopped for offline on two devices, and both keep the ticks', async ({
+  newDevice,
+}) => {
+  const a = await newDevice({ serviceWorkers: 'allow' });
+  const b = await newDevice({ serviceWorkers: 'allow' });
+  await pair(a, b);
+  await a.tab('Categories');
+  await a.link('Plan').click();
+  await planWeek(a);
+  await a.press('Back');
+  await syncNow(a);
+  await syncNow(b);
+
+  const ticked = [];
+  for (const [index, device] of [a, b].entries()) {
+    await device.goOffline();
+    await device.goto('/shopping');
+    const line = device.screen.getByRole('checkbox').nth(index);
+    await line.click();
+    await expect(line).toBeChecked();
+    ticked.push(await labelOf(line));
+  }
+  await b.field('Your own item').fill('Baking paper');
+  await b.press('Add item');
+  await expect(b.find('checkbox', 'Baking paper')).toBeVisible();
+
+  for (const device of [a, b]) {
+    await device.goOnline();
+    await device.press('Back');
+    await syncNow(device);
+  }
+  await syncNow(a);
+  for (const device of [a, b]) {
+    await device.tab('Categories');
+    await device.link('Shopping list').click();
+    for (const name of ticked) await expect(device.find('checkbox', name)).toBeChecked();
+    await expect(device.screen.getByRole('checkbox', { checked: true })).toHaveCount(2);
+    await expect(device.find('checkbox', 'Baking paper')).not.toBeChecked();
+  }
+});
+
+test('a recipe goes on the list at its chosen servings', async ({ app }) => {
+  const recipe = recipeWhere(
+    ({ servings, ingredients }) =>
+      servings === 4 && ingredients.some(({ original }) => /^600 g .*ground beef/.test(original)),
+  );
+  const outside = await watchOutside(app.page);
+  await app.start(`/recipe/${recipe.id}`);
+  await app.press('Fewer servings');
+  await app.press('Fewer servings');
+  await app.press('Add to shopping list');
+  await app.press('Back');
+  await app.link('Shopping list').click();
+  const beef = app.find('checkbox', /^300 g .*beef/);
+  await expect(beef).toContainText(recipe.title);
+  await app.press('Share');
+  expect(await outside.nextShared()).toContain(await labelOf(beef));
+});
+
+test('a meal planned for 19 July in Los Angeles is on 19 July in Auckland', async ({
+  newDevice,
+}) => {
+  const losAngeles = await newDevice({ timezoneId: 'America/Los_Angeles' });
+  const auckland = await newDevice({ timezoneId: 'Pacific/Auckland' });
+  // The evening of the 17th in one, and the afternoon of the 18th in the other.
+  for (const { page } of [losAngeles, auckland])
+    await page.clock.setSystemTime('2027-07-18T03:00:00Z');
+  await pair(losAngeles, auckland);
+  await losAngeles.openRecipe(CHICKEN);
+  await losAngeles.press('Add to plan');
+  await losAngeles.press('Monday');
+  await losAngeles.press('Add meal');
+  await losAngeles.press('Back');
+
+  for (const [device, name] of [
+    [losAngeles, 'Monday, 19 July'],
+    [auckland, 'Tomorrow, 19 July'],
+  ] as const) {
+    await syncNow(device);
+    await device.tab('Categories');
+    await device.link('Plan').click();
+    await expect(device.find('group', name)).toContainText(CHICKEN.title);
+  }
+});

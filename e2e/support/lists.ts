@@ -1,0 +1,48 @@
+import { expect } from '@playwright/test';
+import type { App } from './app';
+
+/** Scrolls the list in front from its top to its end, and gives every row's id in order. */
+export async function scrollThrough(app: App): Promise<string[]> {
+  await expect(app.rows.first()).toBeVisible();
+  return app.rows.first().evaluate(async (row) => {
+    let list = row;
+    while (!/auto|scroll/.test(getComputedStyle(list).overflowY)) list = list.parentElement!;
+    const seen = new Set<string>();
+    const nextFrame = () => new Promise(requestAnimationFrame);
+
+    /** Rows are drawn a moment after a scroll. Only a heading or a margin may follow the last. */
+    function rowsFillingTheView() {
+      const view = list.getBoundingClientRect();
+      const rows = [...list.querySelectorAll('a[href^="/recipe/"]')]
+        .map((link) => ({ href: link.getAttribute('href')!, box: link.getBoundingClientRect() }))
+        .filter(({ box }) => box.bottom > view.top && box.top < view.bottom)
+        .sort((a, b) => a.box.top - b.box.top);
+      const reach = rows.at(-1)?.box.bottom ?? view.top;
+      const isShort = list.scrollHeight <= list.clientHeight;
+      return isShort || view.bottom - reach < 70 ? rows : undefined;
+    }
+
+    for (list.scrollTop = 0; ; list.scrollTop += list.clientHeight * 0.8) {
+      let rows;
+      do await nextFrame();
+      while (!(rows = rowsFillingTheView()));
+      for (const { href } of rows) seen.add(href);
+      if (list.scrollTop + list.clientHeight >= list.scrollHeight - 1) break;
+    }
+    return [...seen].map((href) => href.replace('/recipe/', ''));
+  });
+}
+
+/** The id of the highest row that a finger could land on. */
+export function topRowId(app: App): Promise<string | undefined> {
+  return app.rows.evaluateAll((links) =>
+    links
+      .map((link) => ({ link, box: link.getBoundingClientRect() }))
+      .filter(({ link, box }) =>
+        link.contains(document.elementFromPoint(box.left + 20, box.top + box.height / 2)),
+      )
+      .sort((a, b) => a.box.top - b.box.top)[0]
+      ?.link.getAttribute('href')
+      ?.replace('/recipe/', ''),
+  );
+}

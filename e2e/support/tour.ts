@@ -1,0 +1,194 @@
+import { expect } from '@playwright/test';
+import { createAccount, newAccount, submit } from './account';
+import type { App } from './app';
+import { CHICKEN, SECOND } from './book';
+
+/** Looks at what is on screen, under this name. */
+type Look = (name: string) => Promise<void>;
+type Tour = (app: App, look: Look) => Promise<void>;
+
+const NOTE = 'Use almond flour, and give it five minutes more than it says.';
+
+/** Between them these show every screen and sheet, most with something in it. */
+export const TOURS: Record<string, Tour> = {
+  async browsing(app, look) {
+    await app.page.goto('/');
+    await expect(app.button('I understand')).toBeVisible();
+    await look('disclaimer');
+    await app.press('I understand');
+    await expect(app.link(/^Breakfast/)).toBeVisible();
+    await look('categories');
+    await app.link(/^Vegetarian/).click();
+    await expect(app.rows.first()).toBeVisible();
+    await look('category');
+    await app.tab('All');
+    await expect(app.heading('All recipes')).toBeVisible();
+    await look('all');
+    await app.tab('Bookmarks');
+    await expect(app.link('Browse recipes')).toBeVisible();
+    await look('no bookmarks');
+    await app.tab('Search');
+    await app.search('chicken zzqx');
+    await expect(app.heading('No recipes found')).toBeVisible();
+    await look('no results');
+    await app.search('dairy free brocolli');
+    await expect(app.rows.first()).toBeVisible();
+    await look('results');
+    await app.press('Filters');
+    await look('filters');
+    await app.press('Close');
+    await app.press('Clear text');
+    await expect(app.button('Surprise me')).toBeVisible();
+    await look('recent searches');
+    await app.goto('/no-such-page');
+    await look('not found');
+    await app.goto('/recipe/r-9999');
+    await expect(app.heading('Recipe no longer available')).toBeVisible();
+    await look('vanished recipe');
+  },
+
+  async cooking(app, look) {
+    await app.start(`/recipe/${CHICKEN.id}`);
+    await app.bookmark();
+    await app.press('Note');
+    await app.field('Note text').fill(NOTE);
+    await look('note editor');
+    await app.press('Cancel');
+    await look('discard changes');
+    await app.press('Keep editing');
+    await app.press('Save');
+    await app.press(/^Garlic/);
+    await look('recipe');
+    await app.press('Share or print');
+    await look('share');
+    await app.press('Close');
+    await app.press('Add to plan');
+    await look('add to plan');
+    await app.press('Close');
+    await app.link('Start cooking').click();
+    await app.press('Next');
+    await app
+      .button(/^Start a timer/)
+      .first()
+      .click();
+    await look('cook mode');
+    await app.press('All ingredients');
+    await look('all ingredients');
+    await app.press('Close');
+    await app.press('Leave cook mode');
+    await app.press('Back');
+    await app.keep(SECOND, { bookmark: true });
+    await app.tab('Bookmarks');
+    await expect(app.rows).toHaveCount(2);
+    await look('bookmarks');
+    await app.press('Select recipes to email');
+    await app.find('checkbox', SECOND.title).click();
+    await look('choosing bookmarks');
+    await app.press('Done');
+    await app.press(`Remove ${SECOND.title}`);
+    await expect(app.button('Undo')).toBeVisible();
+    await look('undo');
+    await app.find('region', 'Timers').getByRole('button').click();
+    await look('timers');
+  },
+
+  async planning(app, look) {
+    await app.start('/shopping');
+    await look('empty shopping list');
+    await app.link('Plan').click();
+    await app.press('Add to Lunch, Today');
+    await look('add a recipe');
+    await app.press('Food eaten elsewhere');
+    await app.press('Add food');
+    await expect(app.sheet.getByRole('alert').first()).toBeVisible();
+    await look('add outside food');
+    await app.press('Close');
+    await look('empty plan');
+    await app.press('Plan my week');
+    await look('targets');
+    await app.press('Make plan');
+    await expect(app.sheet).toBeHidden();
+    await look('plan');
+    await app
+      .button(/^Change /)
+      .first()
+      .click();
+    await look('meal');
+    await app.press('Swap');
+    await look('swap');
+    await app.press('Close');
+    await app
+      .button(/^Change /)
+      .first()
+      .click();
+    await app.press('Move');
+    await look('move');
+    await app.press('Close');
+    await app.link('Shopping list').click();
+    await app.field('Your own item').fill('Baking paper');
+    await app.press('Add item');
+    await app.screen.getByRole('checkbox').nth(2).click();
+    await look('shopping list');
+  },
+
+  async settings(app, look) {
+    await app.start('/settings');
+    await look('settings');
+    await app.press('Disclaimer');
+    await look('disclaimer sheet');
+    await app.press('Close');
+    await app.press('Delete all my notes and bookmarks');
+    await look('delete all');
+    await app.press('Cancel');
+    await app.link('Foods to avoid').click();
+    await app.press('Peanuts');
+    await app.field('Find a food to avoid').fill('mushroom');
+    await look('foods to avoid');
+    await app.press('Back');
+    await app.link('About').click();
+    await expect(app.heading('The figures')).toBeVisible();
+    await look('about');
+    await app.press('Back');
+    await submit(app, 'Sign in', newAccount());
+    await expect(app.screen.getByRole('alert')).toBeVisible();
+    await look('sign in');
+    await app.link('Forgotten your password?').click();
+    await expect(app.button('Send the link')).toBeVisible();
+    await look('forgotten password');
+    await app.press('Back');
+    await app.press('Back');
+    await createAccount(app);
+    await look('signed in');
+    await app.link('Change password').click();
+    await expect(app.field('New password')).toBeVisible();
+    await look('change password');
+    await app.press('Back');
+    await app.link('Delete account').click();
+    await expect(app.field('Password')).toBeVisible();
+    await look('delete account');
+    await app.press('Back');
+    await app.press('Sign out');
+    await look('sign out');
+    await app.press('Sign out');
+    await app.press('Create account');
+    await expect(app.field('Password')).toBeVisible();
+    await look('create account');
+    await app.goto('/reset-password?token=expired');
+    await look('reset password');
+  },
+};
+
+/** Sheets and toasts fade in, and colours are not what they will be until they have. */
+export async function stillness(app: App) {
+  await app.loaded();
+  await app.page.waitForFunction(() =>
+    document.getAnimations().every(({ playState }) => playState !== 'running'),
+  );
+}
+
+/** The browser's own setting for text size, at twice its usual 16 px. */
+export async function doubleTextSize(app: App) {
+  const browser = await app.page.context().newCDPSession(app.page);
+  await browser.send('Page.enable');
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+}
