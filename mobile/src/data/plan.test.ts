@@ -1,0 +1,70 @@
+import type { PlannedMeal } from '@keto/core/plan/meals';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { changePlan, undoOf } from './plan';
+import type { RecordStore } from './records/store';
+import { openTestDevice } from './testing/device';
+
+function meal(id: string, dish = 'r-0001'): PlannedMeal {
+  return {
+    id,
+    dish,
+    date: '2027-07-19',
+    slot: 'dinner',
+    portion: 1,
+    leftover: false,
+    locked: false,
+  };
+}
+
+const byId = (meals: PlannedMeal[]) => new Map(meals.map((one) => [one.id, one]));
+
+async function planIn(store: RecordStore) {
+  return byId((await store.list('meal')).map(({ id, value }) => ({ id, ...value })));
+}
+
+test('any change applies, even one that reuses a removed id, and Undo takes it back', async () => {
+  const ids = fc.subarray(['a', 'b', 'c', 'd', 'e']);
+  await fc.assert(
+    fc.asyncProperty(ids, ids, ids, async (planned, removed, put) => {
+      const { store } = await openTestDevice();
+      const before = planned.map((id) => meal(id));
+      await changePlan(store, { put: before });
+      const change = {
+        remove: before.filter(({ id }) => removed.includes(id)),
+        put: put.map((id) => meal(id, 'r-0002')),
+      };
+
+      await changePlan(store, change);
+      const kept = before.filter(({ id }) => !removed.includes(id));
+      expect(await planIn(store)).toEqual(byId([...kept, ...change.put]));
+      await changePlan(store, undoOf(change, before));
+      expect(await planIn(store)).toEqual(byId(before));
+    }),
+    { seed: 1, numRuns: 50 },
+  );
+});
+
+test('Undo leaves alone what was planned in the meantime', async () => {
+  const { store } = await openTestDevice();
+  const before = [meal('a'), meal('b')];
+  const change = { remove: [meal('a')] };
+  await changePlan(store, { put: before });
+  await changePlan(store, change);
+  await changePlan(store, { put: [meal('b', 'r-0002'), meal('c')] });
+
+  await changePlan(store, undoOf(change, before));
+  expect(await planIn(store)).toEqual(byId([meal('a'), meal('b', 'r-0002'), meal('c')]));
+});
+
+test('a change of which one meal cannot be stored changes nothing', async () => {
+  const { store, database } = await openTestDevice();
+  await changePlan(store, { put: [meal('a')] });
+  await database.write(({ script }) =>
+    script(`create trigger full before insert on records when new.key = 'meal:c'
+            begin select raise(fail, 'The disk is full'); end`),
+  );
+  const change = { remove: [meal('a')], put: [meal('b'), meal('c')] };
+  await expect(changePlan(store, change)).rejects.toThrow('The disk is full');
+  expect(await planIn(store)).toEqual(byId([meal('a')]));
+});
