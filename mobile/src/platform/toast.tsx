@@ -3,6 +3,8 @@ import { AccessibilityInfo, Alert, Platform } from 'react-native';
 import { TOAST_SECONDS, type ToastKind } from './toast-kind';
 
 export function showToast(title: string, kind: ToastKind = 'done'): void {
+  // A phone's toast holds a line or two, and would cut off the cause of an error.
+  if (kind === 'error') return Alert.alert('Keto Recipe', title);
   if (Platform.OS === 'ios') {
     // Expo Go lacks burnt's native half, and merely importing it there is fatal.
     if (isRunningInExpoGo()) return Alert.alert(title);

@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from './announce';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { Column } from './layout';
@@ -35,6 +36,7 @@ interface TextFieldProps extends InputProps {
 
 export function TextField({ hint, error, ...rest }: TextFieldProps): ReactNode {
   const styles = useStyles();
+  useAnnouncement(error);
   return (
     <Column gap={6}>
       <Text variant="label">{rest.label}</Text>

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { useAnnouncement } from './announce';
 import { Button } from './button';
 import { Icon, type Glyph } from './icon';
 import { Fill, Row } from './layout';
@@ -80,6 +81,7 @@ interface NoticeProps {
 
 export function Notice({ tone = 'info', children }: NoticeProps): ReactNode {
   const styles = useStyles();
+  useAnnouncement(tone === 'error' && typeof children === 'string' ? children : undefined);
   const ink = tone === 'info' ? 'text' : 'danger';
   return (
     <Row

@@ -19,6 +19,7 @@ function ServerForm({ cloud: { account, sync } }: CloudProps): ReactNode {
           label: 'Server address',
           inputMode: 'url',
           placeholder: 'https://keto.example.com',
+          hint: 'Use https. A phone may refuse plain http, even at home.',
           defaultValue: sync.state().serverUrl ?? '',
         },
       }}

@@ -71,6 +71,7 @@ export function Form<Values extends FieldValues, Checked>({
                 error={fieldState.error?.message}
                 autoCorrect={false}
                 enterKeyHint={next ? 'next' : 'go'}
+                submitBehavior={next ? 'submit' : 'blurAndSubmit'}
                 onChangeText={field.onChange}
                 onBlur={field.onBlur}
                 onSubmitEditing={() => (next ? setFocus(next) : void submit())}

@@ -6,6 +6,7 @@ import Share from 'lucide-react-native/icons/share-2';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RecordChange } from '../../data/records/write';
 import { useServices } from '../../data/services';
 import { shareText } from '../../platform/share';
@@ -35,6 +36,7 @@ function share(shopping: ShoppingState): void {
 function ShoppingList({ shopping }: { shopping: ShoppingState }): ReactNode {
   const { records } = useServices();
   const { offerUndo, undoBar } = useUndo();
+  const { bottom } = useSafeAreaInsets();
   const { aisles, cupboard, items, listed, plannedDishes } = shopping;
   const toBuy =
     aisles.flatMap(({ lines }) => lines).filter(({ isTicked }) => !isTicked).length +
@@ -120,7 +122,7 @@ function ShoppingList({ shopping }: { shopping: ShoppingState }): ReactNode {
           </Section>
         )}
       </Body>
-      {undoBar}
+      <View style={isEmpty && undoBar !== undefined && { paddingBottom: bottom }}>{undoBar}</View>
       {!isEmpty && (
         <Footer>
           <Fill>

@@ -1,10 +1,13 @@
 import type { Recipe } from '@keto/core/catalog/schema';
 import { timesIn } from '@keto/core/timers/step-times';
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet, Text as InlineText } from 'react-native';
+import { Platform, StyleSheet, Text as InlineText } from 'react-native';
 import { Text, type TextVariant } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { useTimerCommands } from './use-timers';
+
+/** TalkBack reaches a part of a paragraph only if that part is a link. */
+const ROLE = Platform.OS === 'android' ? 'link' : 'button';
 
 interface TimeProps {
   words: string;
@@ -15,7 +18,7 @@ function TappableTime({ words, onPress }: TimeProps): ReactNode {
   const color = useColors().accent;
   return (
     <InlineText
-      role="button"
+      role={ROLE}
       aria-label={`Start a timer for ${words}`}
       onPress={onPress}
       style={[styles.time, { color }]}
