@@ -10,7 +10,10 @@ export const JERK = [0xdcb884, 0xc08c48, 0xa06428, 0x7c4418, 0x562c10, 0x361a0a,
 export const LACQUER = [0xe0b070, 0xcc8438, 0xb05c1e, 0x8c3c12, 0x66260c, 0x42160a, 0x220c06];
 export const TURMERIC = [0xf4dc98, 0xecc058, 0xe0a034, 0xc47a20, 0x985014, 0x60300c, 0x2c1606];
 
-export interface Cooking {
+/** Colour, gap, size and density of a kind of speck. */
+export type Seasoning = [number, number, number, number];
+
+interface Cooking {
   colours: number[];
   /** How far along `colours` the top is, 0..1. */
   level: number;
@@ -19,12 +22,11 @@ export interface Cooking {
   /** How dark the marks of a grill's bars are, 0..1. */
   bars?: number;
   wet?: number;
-  /** Colour, gap, size and density of each seasoning. */
-  rub?: [number, number, number, number][];
+  rub?: Seasoning[];
 }
 
-export const PAPRIKA_RUB: [number, number, number, number] = [0x922d0c, 1.9, 0.5, 0.3];
-export const HERB_RUB: [number, number, number, number] = [0x3e4418, 4.2, 1.15, 0.42];
+export const PAPRIKA_RUB: Seasoning = [0x922d0c, 1.9, 0.5, 0.3];
+export const HERB_RUB: Seasoning = [0x3e4418, 4.2, 1.15, 0.42];
 
 /** Roasted or grilled meat and skin. Reads u = top-ness and v = ridge height; pale in the folds. */
 export const cooked =
@@ -64,7 +66,7 @@ export const cooked =
 
 /** A fried coat of crumbs: each crumb stands proud and browns before the gaps do. */
 export const crumbed =
-  (level: number, rub: Cooking['rub'] = []): Material =>
+  (level: number, rub: Seasoning[] = []): Material =>
   (surface) => {
     const fine = grain(surface, 0.9, 2);
     const crumb = findCell(

@@ -1,6 +1,6 @@
 import { finish, paint, ramp, specks } from '../materials/surface';
 import { fbm, findCell, noise } from '../math/noise';
-import { gauss, min, smoothstep } from '../math/scalar';
+import { gauss, hypot, min, smoothstep } from '../math/scalar';
 import type { Shows } from '../plating/shows';
 import type { Material, Surface } from '../render/scene';
 import type { Table } from '../tables';
@@ -50,9 +50,34 @@ function broth(shows: Shows, { colours, fat, richness, clarity, bits = [] }: Bro
   };
 }
 
+/** Beaten egg set in feathery ribbons, which follow the circle in which the pot was stirred. */
+const withEggRibbons = (soup: Sauce): Sauce => ({
+  ...soup,
+  shows: `${soup.shows} egg`,
+  material(surface) {
+    soup.material(surface);
+    const x = surface.worldX + 9 * fbm(surface.worldX / 17, surface.worldY / 17, 1, 3);
+    const y = surface.worldY + 9 * fbm(surface.worldX / 17, surface.worldY / 17, 7, 3);
+    for (const opacity of [0.4, 0.95]) {
+      const wisp = smoothstep(
+        0.1,
+        0.3,
+        fbm(x / 24, y / 24, hypot(x - 8, y) / 4.5 + opacity * 50, 3),
+      );
+      ramp(surface, [0xecc450, 0xf4dc8c, 0xf8f0d4], 0.5 + noise(x / 9, y / 9), wisp * opacity);
+      surface.bump += 0.6 * wisp * opacity;
+    }
+  },
+});
+
+// prettier-ignore
+const GOLDEN_BROTH = broth('broth*|chicken*', { colours: [0xd8c088, 0xbc9448, 0x8c6828], fat: 0xe8c050, richness: 1, clarity: 15, bits: [GROUND_PEPPER] });
+
 // prettier-ignore
 export const BROTHS: Table<Sauce> = {
-  'golden-broth': broth('broth*|chicken*', { colours: [0xd8c088, 0xbc9448, 0x8c6828], fat: 0xe8c050, richness: 1, clarity: 15, bits: [GROUND_PEPPER] }),
+  'golden-broth': GOLDEN_BROTH,
+  'egg-drop-broth': withEggRibbons(GOLDEN_BROTH),
+  'dipping-broth': broth('fish-sauce', { colours: [0xd8b878, 0xb88840, 0x8c5c24], fat: 0xe0a848, richness: 0.4, clarity: 15 }),
   'amber-broth': broth('broth*|beef*', { colours: [0xc09c60, 0x90642c, 0x5c3a18], fat: 0xd0a044, richness: 1, clarity: 14 }),
   'dark-broth': broth('soy-sauce|tamari', { colours: [0xa87c44, 0x7c4e24, 0x4c2a14], fat: 0xc87828, richness: 0.9, clarity: 8 }),
   'red-broth': broth('chile*|gochugaru|tomato*|kimchi', { colours: [0xcc8c44, 0xac5820, 0x7c3412], fat: 0xd86414, richness: 1.2, clarity: 8, bits: [[0x8c200c, 4, 0.7, 0.3]] }),

@@ -1,4 +1,4 @@
-import type { Cooking } from '../materials/cooked';
+import type { Seasoning } from '../materials/cooked';
 import { finish, grain, ramp, specks, stain } from '../materials/surface';
 import type { Shows } from '../plating/shows';
 import type { Material } from '../render/scene';
@@ -6,7 +6,7 @@ import type { Table } from '../tables';
 import { type Sauce, thickSauce } from './sauce';
 
 /** Sticky and half clear, so that the browning under it still shows. `cover` is its opacity where thickest. */
-function glaze(shows: Shows, colours: number[], cover: number, bits: Cooking['rub'] = []): Sauce {
+function glaze(shows: Shows, colours: number[], cover: number, bits: Seasoning[] = []): Sauce {
   const material: Material = (surface) => {
     stain(surface, colours[0], 0.45);
     ramp(
@@ -22,7 +22,7 @@ function glaze(shows: Shows, colours: number[], cover: number, bits: Cooking['ru
   return { shows, material, body: 0.5, film: colours[0], tideMark: [...colours].reverse() };
 }
 
-const HERBS: [number, number, number, number] = [0x4c6420, 5, 1, 0.35];
+const HERBS: Seasoning = [0x4c6420, 5, 1, 0.35];
 
 export const GLAZES_AND_PAN_SAUCES: Table<Sauce> = {
   'buffalo-glaze': glaze('hot-sauce', [0xf0b060, 0xc8681e, 0x9c3c12], 0.62),
@@ -74,6 +74,13 @@ export const GLAZES_AND_PAN_SAUCES: Table<Sauce> = {
     colours: [0xf0d888, 0xe8c468, 0xd8ac48],
     body: 0.8,
     pulp: 0.03,
+  }),
+  'paprika-cream': thickSauce('paprika* sour-cream', {
+    colours: [0xd08840, 0xb86424, 0x944016],
+    body: 1.3,
+    pulp: 0.1,
+    oil: 0xb83810,
+    bits: [[0x8c240c, 2.2, 0.4, 0.35]],
   }),
   mustard: thickSauce('mustard*', {
     colours: [0xd8b448, 0xc8a034, 0xb08828],

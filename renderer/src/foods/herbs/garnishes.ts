@@ -18,7 +18,7 @@ const softHerb = plain(CILANTRO, 0.45, 0.35, 0.45);
 const thyme = plain([0x34481c, 0x506c2c, 0x708844], 0.55, 0.2, 0.3);
 const rosemary = plain([0x24401c, 0x3c5c2c, 0x5c7844], 0.5, 0.3, 0.2);
 
-const sageLeaf = (random: Random): Mesh =>
+export const sageLeaf = (random: Random): Mesh =>
   leaf(random, random(32, 44), random(7, 9), {
     colours: [0x7c8c54, 0x5c7040, 0x445830],
     vein: 0x98a474,

@@ -1,9 +1,9 @@
 import { crumbed, fibrous, HERB_RUB } from '../../materials/cooked';
 import { layer, plain, PORK, ROAST } from '../../materials/families';
-import { brighten, finish, grain, paint, ramp, specks, stain } from '../../materials/surface';
+import { brighten, finish, grain, paint, ramp, specks } from '../../materials/surface';
 import { findCell, noise } from '../../math/noise';
 import type { Random } from '../../math/random';
-import { abs, gauss, hypot, max, sin, smoothstep } from '../../math/scalar';
+import { abs, gauss, hypot, sin, smoothstep } from '../../math/scalar';
 import type { Material, Mesh, Surface } from '../../render/scene';
 import { halved } from '../../shapes/bits';
 import type { Shape } from '../../shapes/cuts';
@@ -134,19 +134,3 @@ export const scotchEggHalf = (random: Random): Mesh =>
       specks(surface, ...HERB_RUB);
     },
   );
-
-/** A whole shoulder under its scored skin, with the meat coming away below. */
-export function roastShoulder(random: Random): Mesh {
-  const score = (x: number, y: number): number =>
-    -3.4 * max(gauss(sin((x + y) / 10) / 0.2), gauss(sin((x - y) / 10) / 0.2));
-  const torn = fibrous([0xd8ac7c, 0xa8703c, 0x5c2c12], 0.4);
-  // prettier-ignore
-  const limbs = [[[-34, 10, 0, 46], [16, 8, -2, 42], [52, 0, -8, 28]], [[-34, -16, -4, 40], [24, -14, -8, 34]]];
-  const shoulder = sculpt(limbs, 10, 1.1, fleshy(random, 1.2, score), (surface) => {
-    crackling(surface);
-    stain(surface, 0xb89078, 0.3);
-    layer(surface, torn, smoothstep(0.55, 0.4, surface.u + 0.3 * grain(surface, 12, 2)));
-    specks(surface, ...HERB_RUB);
-  });
-  return warp(shoulder, (x, y, z) => [x, y, max(z, -26) * 0.85]);
-}

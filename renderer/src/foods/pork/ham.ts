@@ -13,9 +13,9 @@ import { meltedMozzarella, spreadWith } from '../poultry/topped';
 
 export const friedHam: Material = (surface) => {
   ham(surface);
-  const caught = grain(surface, 22, 4) + 0.3 * surface.v + 0.5 * surface.w ** 5;
+  const caught = grain(surface, 15, 4) + 0.5 * surface.v + 0.5 * surface.w ** 5;
   stain(surface, 0xe0c0a0, 0.6);
-  ramp(surface, LACQUER, 0.25 + 0.4 * caught, 0.15 + 0.7 * smoothstep(-0.25, 0.45, caught));
+  ramp(surface, LACQUER, 0.25 + 0.4 * caught, 0.25 + 0.65 * smoothstep(-0.3, 0.25, caught));
 };
 
 const gratinated = spreadWith(friedHam, meltedMozzarella, 0.72);

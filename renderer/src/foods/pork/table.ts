@@ -1,6 +1,6 @@
 import { cooked, crumbed, fibrous, HERB_RUB, PAPRIKA_RUB, TANDOORI } from '../../materials/cooked';
 import { browned, plain, PORK } from '../../materials/families';
-import { finish, grain, ramp, specks } from '../../materials/surface';
+import { finish, grain, ramp, specks, stain } from '../../materials/surface';
 import { noise } from '../../math/noise';
 import { sin } from '../../math/scalar';
 import type { Material } from '../../render/scene';
@@ -18,7 +18,6 @@ import {
   fatRimmed,
   ribChop,
   roastBelly,
-  roastShoulder,
   scotchEggHalf,
   spareRib,
 } from './cuts';
@@ -51,6 +50,11 @@ const kimchi: Material = (surface) => {
   surface.bump = 0.3 * rib;
   finish(surface, 0.32, 1, 0.7);
   specks(surface, 0x8c1c0a, 2.4, 0.7, 0.5);
+};
+
+const darkCrackling: Material = (surface) => {
+  crackling(surface);
+  stain(surface, 0xb89078, 0.55);
 };
 
 const CUTS: Table<Food> = {
@@ -89,7 +93,7 @@ const CUTS: Table<Food> = {
     420,
     { ...SETTLED, give: 0.25 },
   ),
-  crackling: cut(STEWING, slab([24, 15, 19, 13, 22], 5, 0.9), crackling, 6, SETTLED),
+  crackling: cut(STEWING, slab([30, 17, 22, 15, 26], 6, 1.1), darkCrackling, 6, SETTLED),
   'pork-belly-cube': cut('pork-belly', bellyCube, roastBelly, 12, CRISP),
   'pork-belly-slice': cut(
     'pork-belly',
@@ -123,11 +127,11 @@ const CUTS: Table<Food> = {
     SETTLED,
   ),
   'large-meatball': cut('ground-pork', ball(62, 1.7), browned(PORK, 0.55, 1), 5),
-  'ham-steak': cut('ham', slab([70, 54, 42, 52, 62, 46, 30, 46], 10, 0.3), friedHam, 3, FLAT),
+  'ham-steak': cut('ham', slab([70, 54, 42, 52, 62, 46, 30, 46], 10, 0.6), friedHam, 3, FLAT),
   'ham-roll': modelled('ham endive gruyere', hamRoll, 5, CRISP),
   'scotch-egg': modelled('egg sausage*', scotchEggHalf, 6, CRISP),
   'whole-scotch-egg': cut('egg sausage*', ball(68, 0.8), crumbed(0.58), 1, CRISP),
-  pernil: modelled('pork-shoulder', roastShoulder, 1),
+
   sauerkraut: cut(
     'sauerkraut',
     sliver(38, 3.2, 1.2, 2.6),

@@ -12,7 +12,7 @@ import {
 import { BEEF, ROAST } from '../../materials/families';
 import { PI, sin, TAU } from '../../math/scalar';
 import type { Material } from '../../render/scene';
-import type { Shape } from '../../shapes/cuts';
+import { patty, type Shape } from '../../shapes/cuts';
 import { morsel, pulled, ribbon, slab } from '../../shapes/flesh';
 import { move, warp } from '../../shapes/transform';
 import type { Table } from '../../tables';
@@ -20,6 +20,7 @@ import { CRISP, cut, FLAT, type Food, modelled, SETTLED } from '../food';
 import { link } from '../meat/sausages';
 import { skewer, type Threaded } from '../meat/skewer';
 import { flattenedBird, trussedBird } from './birds';
+import { clubWrapHalf } from './club-wrap';
 import { breast, cutlet, drumstick, liver, tender, wholeLeg, wing } from './pieces';
 import { quesadillaWedge } from './quesadilla';
 
@@ -158,6 +159,19 @@ export const CHICKEN_CUTS: Table<Food> = {
     cooked({ colours: ROAST, level: 0.6, char: 0.45, rub: [HERB_RUB] }),
     1,
     FLAT,
+  ),
+  'club-wrap': modelled(
+    'lettuce* chicken* bacon* tomato avocado mayonnaise',
+    clubWrapHalf,
+    3,
+    CRISP,
+  ),
+  'pot-pie-biscuit': cut(
+    'almond-flour egg cheddar',
+    patty(64, 26, 5, 1.5),
+    cooked({ colours: ROAST, level: 0.36, char: 0.12, wet: 0.15, rub: [[0xd88820, 6, 2, 0.4]] }),
+    6,
+    CRISP,
   ),
   quesadilla: modelled(`${BONELESS} mozzarella* monterey-jack|cheddar`, quesadillaWedge, 4, CRISP),
   'chicken-liver': cut(

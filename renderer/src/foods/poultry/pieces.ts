@@ -56,8 +56,8 @@ const BREAST: Limb[] = [
   [[-36, -12, -2, 22], [-4, -14, -3, 20], [34, -8, -5, 12]],
 ];
 
-/** Meat relaxes under its own weight, to this share of its height. */
-const slumped = (piece: Mesh, share: number, mirror: number): Mesh =>
+/** Meat relaxes under its own weight, to this share of its height. A `mirror` of -1 gives the other side's. */
+const slumped = (piece: Mesh, share: number, mirror = 1): Mesh =>
   warp(piece, (x, y, z) => [x, y * mirror, z * share]);
 
 const eitherHand = (random: Random): number => pick(random, [1, -1]);
@@ -77,7 +77,7 @@ export const wholeLeg =
   (random, material) => {
     const skin = fleshy(random, 0.9, isSlashed ? slashes : undefined);
     const leg = sculpt([...DRUMSTICK, ...THIGH], 7, 0.95, skin, boneBeyond(38, material));
-    return move(slumped(leg, 0.8, 1), 4, -28);
+    return move(slumped(leg, 0.8), 4, -28);
   };
 
 export const wing: Shape = (random, material) =>
@@ -104,7 +104,7 @@ export const tender: Shape = (random, material) => {
     0,
     radius * random(0.9, 1.1),
   ]);
-  return slumped(sculpt([limb], 4, 0.9, fleshy(random, 1.15), material), 0.72, 1);
+  return slumped(sculpt([limb], 4, 0.9, fleshy(random, 1.15), material), 0.72);
 };
 
 /** A breast sliced level and beaten out. */

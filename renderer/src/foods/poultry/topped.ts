@@ -1,19 +1,19 @@
 import { cooked, crumbed, HERB_RUB } from '../../materials/cooked';
 import { blisterAt, layer, ROAST, seeded, vegetable } from '../../materials/families';
-import { meltedCheese } from '../../materials/ingredients';
-import { finish, grain, ramp, specks } from '../../materials/surface';
+import { finish, grain, paint, ramp, specks } from '../../materials/surface';
 import { noise } from '../../math/noise';
-import { abs, gauss, max, sin, smoothstep } from '../../math/scalar';
-import type { Material, Mesh } from '../../render/scene';
+import { hypot, smoothstep } from '../../math/scalar';
+import type { Material } from '../../render/scene';
+import { DRESSINGS } from '../../sauces/dressings';
 import { SIMMERED_SAUCES } from '../../sauces/simmered';
 import { coin } from '../../shapes/cuts';
 import { ribbon } from '../../shapes/flesh';
-import { solid, vertex } from '../../shapes/mesh';
 import { move, warp } from '../../shapes/transform';
 import type { Table } from '../../tables';
 import { CRISP, cut, FLAT, type Food, modelled } from '../food';
+import { sageLeaf } from '../herbs/garnishes';
 import { streaky } from '../meat/sausages';
-import { cutlet } from './pieces';
+import { breast, cutlet } from './pieces';
 
 /** Spreads `topping` over the middle of a slab, out to `reach` (0..1) of the way to its edge. */
 export const spreadWith =
@@ -56,6 +56,26 @@ export const carrying =
 const golden = cooked({ colours: ROAST, level: 0.52, char: 0.3, rub: [HERB_RUB] });
 const searedCutlet: Food['make'] = (random) => cutlet(15)(random, golden);
 
+const justMeltedCheddar: Material = (surface) => {
+  const shreds = noise(surface.x / 9 + 2 * grain(surface, 12), surface.y / 3.5, surface.seed);
+  ramp(surface, [0xf0cc70, 0xe8ac3c, 0xd88c24], 0.5 + 0.5 * shreds + 0.3 * surface.u);
+  paint(surface, 0xa85818, 0.75 * blisterAt(surface.x + surface.seed, surface.y));
+  surface.bump = 0.35 * shreds + 0.6 * grain(surface, 8);
+  finish(surface, 0.32, 0.9, 0.7);
+};
+
+const cheddarOnRanch = spreadWith(
+  spreadWith(golden, DRESSINGS.ranch.material, 0.7),
+  justMeltedCheddar,
+  0.68,
+);
+
+/** A breast has no reach of its own, as a slab does, so it is measured from above. */
+const ranchAndCheddar: Material = (surface) => {
+  surface.w = hypot((surface.x + 6) / 60, surface.y / 38);
+  cheddarOnRanch(surface);
+};
+
 const softMozzarella: Material = (surface) => {
   ramp(surface, [0xe8e0c8, 0xdcc890], 0.2 + 0.5 * surface.u + 0.5 * grain(surface, 12, 2));
   surface.bump = 0.7 * grain(surface, 9);
@@ -80,25 +100,6 @@ const friedProsciutto: Food['make'] = (random) =>
     (x, y, z) => [x, y, z - (x * x + y * y) / 900],
   );
 
-const sageLeaf = (): Mesh =>
-  solid(
-    24,
-    10,
-    0.6,
-    1,
-    0.7,
-    (x, y, z) => vertex(x, y * (1 - x / 70), z + 0.12 * abs(y) + noise(x / 9, y / 9)),
-    (surface) => {
-      const vein = max(
-        gauss(surface.y / 0.6),
-        0.5 * gauss(sin((surface.x - abs(surface.y) * 1.3) / 1.8) / 0.25),
-      );
-      ramp(surface, [0x343c16, 0x505c28, 0x80844c], 0.35 + 0.3 * grain(surface, 5, 2) + 0.5 * vein);
-      surface.bump = 0.15 * grain(surface, 0.9) - 0.3 * vein;
-      finish(surface, 0.5, 0.5, 0.3);
-    },
-  );
-
 export const TOPPED_CUTLETS: Table<Food> = {
   'chicken-parmesan': cut(
     'chicken-breast parmesan tomato* mozzarella*',
@@ -111,13 +112,7 @@ export const TOPPED_CUTLETS: Table<Food> = {
     3,
     CRISP,
   ),
-  'cheddar-cutlet': cut(
-    'chicken-breast cheddar',
-    cutlet(19, 1.08),
-    spreadWith(golden, meltedCheese, 0.72),
-    3,
-    FLAT,
-  ),
+  'cheddar-cutlet': cut('chicken-breast cheddar mayonnaise', breast, ranchAndCheddar, 3, FLAT),
   'caprese-cutlet': modelled(
     'chicken-breast tomato mozzarella*',
     carrying((random) => cutlet(17, 1.1)(random, spreadWith(golden, softMozzarella, 0.7)), 16, [
@@ -130,7 +125,7 @@ export const TOPPED_CUTLETS: Table<Food> = {
     'chicken-breast|veal-cutlet prosciutto sage*',
     carrying(searedCutlet, 12, [
       [friedProsciutto, 0, 0, 0],
-      [() => move(sageLeaf(), 0, 0, 2.5), 0, 0, 0],
+      [(random) => move(sageLeaf(random), 0, 0, 4), 0, 0, 0],
     ]),
     4,
     CRISP,

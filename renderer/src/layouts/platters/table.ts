@@ -1,6 +1,6 @@
 import type { Table } from '../../tables';
 import { defineLayout, type Layout } from '../layout';
-import { carved, dotted, lined, piled, stirFried } from './platters';
+import { carved, dotted, lined, piled, stirFried } from './arrangements';
 
 const onPlatter = (arrange: Layout<'main'>['arrange']): Layout =>
   defineLayout({

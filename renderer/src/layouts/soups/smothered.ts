@@ -1,0 +1,43 @@
+import { finish, grain, ramp } from '../../materials/surface';
+import { fbm } from '../../math/noise';
+import { lerp, smoothstep } from '../../math/scalar';
+import { add, blurMap, readMap } from '../../plating/pile';
+import type { Stage } from '../../plating/stage';
+import { reachIn, scaled } from '../../plating/zone';
+import type { Material } from '../../render/scene';
+import { sheet, vertex, type Vertex } from '../../shapes/mesh';
+import type { Arrangement, Ingredients } from '../layout';
+import { stirFried } from '../platters/arrangements';
+
+/** Melted under a lid, so glossy and barely coloured. Reads v = thickness. */
+const steamedCheese: Material = (surface) => {
+  ramp(
+    surface,
+    [0xb88440, 0xe0bc70, 0xe8d094, 0xecdcac],
+    surface.v * 0.75 + 0.35 * grain(surface, 14, 3),
+  );
+  surface.bump = 0.12 * grain(surface, 3.5, 2);
+  finish(surface, 0.3, 0.9, 0.6);
+};
+
+/** A stir-fry with cheese melted over its middle, sinking into the gaps. */
+export function smothered(stage: Stage, ingredients: Ingredients<'main'>): Arrangement {
+  const arrangement = stirFried(stage, ingredients);
+  const zone = scaled(ingredients.vessel.zone, 0.86);
+  const [close, slumped] = [blurMap(stage.pile, 2), blurMap(stage.pile, 5)];
+  const at = (u: number, v: number): Vertex => {
+    const [x, y] = [(u * 2 - 1) * zone.rx, (v * 2 - 1) * zone.rx];
+    const thickness = smoothstep(
+      -0.25,
+      0.2,
+      0.42 + fbm(x / 30, y / 22, 6, 2) - reachIn(zone, x, y) ** 5,
+    );
+    const under = lerp(readMap(close, x, y), readMap(slumped, x, y), 0.45);
+    return vertex(x, y, under + lerp(-12, 6.5, thickness), 0, thickness);
+  };
+  add(
+    stage,
+    sheet(zone.rx * 2.6, zone.rx * 2.6, at, steamedCheese, (x, y) => reachIn(zone, x, y) < 1),
+  );
+  return arrangement;
+}
