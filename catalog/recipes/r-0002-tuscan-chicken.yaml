@@ -44,3 +44,4 @@ picture:
   mix: [spinach x50, sun-dried-tomato x22]
   topping: [basil x5]
   table: marble
+  take: 3

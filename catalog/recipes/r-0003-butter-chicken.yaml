@@ -40,3 +40,11 @@ steps:
     uses: [heavy-cream]
   - text: Off the heat, swirl in the rest of the butter. Finish with the last of the cream and the cilantro.
     uses: [cilantro]
+picture:
+  vessel: kadai
+  layout: stewed
+  sauce: curry
+  main: chicken-piece x24 in curry
+  garnish: [cilantro x7, chopped-cilantro x40]
+  table: oak
+  cloth: teal

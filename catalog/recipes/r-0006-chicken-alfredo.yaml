@@ -36,3 +36,11 @@ steps:
   - text: Squeeze the zucchini in a towel and turn it through the sauce over low heat for 2 minutes, until just pliable.
   - text: Twist into bowls and top with the sliced chicken, the parsley and the rest of the pepper.
     uses: [parsley-fresh]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: courgette-noodle x200 in alfredo
+  main: chicken-strip x9
+  garnish: [parmesan x400, parsley x70]
+  glaze: navy
+  zoom: 1.15

@@ -37,3 +37,11 @@ steps:
   - text: While they bake, stir the mayonnaise, mustard and allulose into a dip.
     uses: [mayonnaise, mustard-dijon, allulose]
     meanwhile: true
+picture:
+  vessel: platter
+  layout: piled
+  main: chicken-tender x12
+  mix: [dip-bowl in mustard]
+  glaze: teal
+  table: oak
+  take: 2

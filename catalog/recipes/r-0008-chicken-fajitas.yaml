@@ -36,3 +36,12 @@ steps:
     uses: [lime-juice]
   - text: Take the skillet to the table, to be spooned into the romaine with the avocado and cilantro.
     uses: [lettuce-romaine, avocado, cilantro]
+picture:
+  vessel: wok
+  layout: stir-fried
+  main: chicken-strip x24
+  mix: [mixed-peppers x90, onion-slice x30]
+  garnish: [cilantro x9]
+  table: oak
+  cloth: rust
+  zoom: 1.04

@@ -35,3 +35,13 @@ steps:
   - text: Simmer gently for 10 to 12 minutes, ducking the eggplant under now and then, until it is soft and the chicken is 74°C (165°F).
   - text: Season with the fish sauce, allulose and lime zest. Turn off the heat, stir in the basil and float the chile on top.
     uses: [fish-sauce, allulose, lime-zest, basil-fresh, chile-red]
+picture:
+  vessel: bowl
+  layout: stewed
+  sauce: green-curry
+  main: chicken-piece x10
+  mix: [eggplant-cube x8, bamboo-shoot x8]
+  topping: [basil x4]
+  garnish: [red-chilli x12]
+  glaze: charcoal
+  table: oak

@@ -34,3 +34,10 @@ steps:
   - text: Spread in the baking dish, cover with the remaining cheddar and dust with the paprika.
     uses: [paprika]
   - text: Bake for 20 to 25 minutes, until bubbling in the middle and browned at the corners. Let it settle for 5 minutes.
+picture:
+  vessel: baking-dish
+  layout: baked
+  sauce: cream
+  mix: [chicken-piece x22, broccoli x22]
+  topping: [broccoli x9]
+  garnish: [paprika x300]

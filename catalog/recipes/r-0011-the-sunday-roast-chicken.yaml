@@ -32,3 +32,13 @@ steps:
   - text: Meanwhile, add the broth to the pan and boil for 4 minutes, scraping up the sticky bits. Carve, pour the juices over and strew with the remaining thyme.
     uses: [broth-chicken]
     meanwhile: true
+picture:
+  vessel: platter
+  layout: dotted
+  main: roast-chicken
+  props: [lemon-half, thyme x4, lemon-wedge x2]
+  garnish: [thyme-leaves x60]
+  zoom: 1.02
+  tilt: 42
+  glaze: white
+  table: walnut

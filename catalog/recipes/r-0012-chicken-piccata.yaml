@@ -35,3 +35,13 @@ steps:
     uses: [lemon-juice, capers, butter-unsalted]
   - text: Turn the cutlets in the sauce and shower with the parsley.
     uses: [parsley-fresh]
+picture:
+  vessel: platter
+  layout: lined
+  main: chicken-cutlet x4
+  sauce: wine-and-butter
+  garnish: [capers x40, parsley x90]
+  mix: [lemon x4]
+  glaze: white
+  table: marble
+  cloth: blue

@@ -37,3 +37,11 @@ steps:
     uses: [broth-chicken, heavy-cream]
   - text: Heap the mushrooms on the chicken and finish with the parsley.
     uses: [parsley-fresh]
+picture:
+  vessel: skillet
+  layout: nestled
+  sauce: mushroom-gravy
+  main: chicken-cutlet x3
+  mix: [mushroom-half x12, mushroom-slice x20]
+  garnish: [parsley x80]
+  table: oak

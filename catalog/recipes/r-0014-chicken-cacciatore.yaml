@@ -36,3 +36,12 @@ steps:
   - text: Nestle the chicken in skin up, cover and cook over low heat for 25 minutes, until tender and at least 74°C (165°F).
   - text: Add the olives and simmer without the lid for 8 minutes to thicken the sauce. Sprinkle with the parsley.
     uses: [olive-black, parsley-fresh]
+picture:
+  vessel: skillet
+  layout: nestled
+  sauce: marinara
+  main: chicken-thigh x4
+  mix: [mushroom-half x9, seared-green-pepper x7, olive x12]
+  garnish: [parsley x80]
+  table: marble
+  cloth: sage

@@ -33,3 +33,11 @@ steps:
   - text: Cover and simmer over medium-low heat for 6 minutes, until the thighs are 74°C (165°F) inside.
   - text: Stir in the crème fraîche and mustard and bubble uncovered for 3 minutes, to a pouring thickness. Add the remaining tarragon as you serve.
     uses: [creme-fraiche, mustard-dijon]
+picture:
+  vessel: pasta-bowl
+  layout: nestled
+  sauce: cream
+  main: chicken-thigh x3
+  garnish: [tarragon x36]
+  glaze: teal
+  table: oak

@@ -34,3 +34,11 @@ steps:
   - text: Return the chicken, cover and simmer gently for 30 minutes, until it pulls from the bone and reads at least 74°C (165°F). Lift it out and boil the sauce for 4 minutes.
   - text: Whisk a ladle of the sauce into the sour cream, then stir this back into the pot off the heat. Coat the chicken in it and top with the parsley.
     uses: [sour-cream, parsley-fresh]
+picture:
+  vessel: pasta-bowl
+  layout: nestled
+  sauce: paprika-cream
+  main: chicken-thigh x3 in red-chilli-glaze
+  garnish: [parsley x110]
+  table: walnut
+  glaze: white

@@ -37,3 +37,12 @@ steps:
     uses: [ghee]
   - text: Broil for 3 minutes to blacken the edges. Brush with the rest of the ghee and serve under the onion rings and cilantro.
     uses: [onion-red, cilantro]
+picture:
+  vessel: platter
+  layout: lined
+  main: tandoori-leg x3
+  mix: [red-onion-ring x8, lemon-wedge x2]
+  garnish: [cilantro x8]
+  glaze: cream
+  table: walnut
+  cloth: mustard

@@ -36,3 +36,11 @@ steps:
   - text: Broil 10 cm (4 in) from the heat for 10 to 12 minutes, turning once, until spotted brown and 74°C (165°F) within.
   - text: Sprinkle with the lemon juice and the last of the mint, and serve with the cucumber.
     uses: [lemon-juice, cucumber]
+picture:
+  vessel: plate
+  layout: lined
+  main: seekh-kebab x4
+  garnish: [chopped-mint x70]
+  props: [cucumber-slice x6]
+  glaze: charcoal
+  table: oak

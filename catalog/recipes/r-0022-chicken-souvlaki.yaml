@@ -32,3 +32,12 @@ steps:
   - text: Grill for 12 minutes, giving a quarter turn every so often, until charred on all sides and 74°C (165°F).
   - text: Lay the skewers beside the tomato and cucumber and spoon the saved dressing over everything.
     uses: [tomato, cucumber]
+picture:
+  vessel: platter
+  layout: lined
+  main: chicken-skewer x4
+  mix: [tomato-wedge x5, cucumber-slice x6]
+  garnish: [oregano]
+  glaze: white
+  table: marble
+  cloth: blue

@@ -40,3 +40,11 @@ steps:
   - text: Slice the chicken thinly, toss it in the pan juices and broil for 4 minutes, until the edges frizzle.
   - text: Arrange the lettuce, tomato and pickles on plates, pile on the chicken and finish with the sauce and parsley.
     uses: [lettuce-romaine, tomato, pickle-dill, parsley-fresh]
+picture:
+  vessel: plate
+  layout: piled
+  main: chicken-shaving x70
+  mix: [tomato-dice x60, shredded-lettuce x80, pickle x6]
+  drizzle: tahini-sauce
+  garnish: [parsley x60]
+  table: slate

@@ -33,3 +33,10 @@ steps:
   - text: Roast for 35 to 40 minutes, turning once, until the skin has shrunk up the bone and the meat is well past 74°C (165°F).
   - text: Roll them in the spiced drippings and serve with the roasted lemon and the parsley.
     uses: [parsley-fresh]
+picture:
+  vessel: sheet-pan
+  layout: dotted
+  main: zaatar-drumstick x7
+  topping: [lemon x4]
+  garnish: [parsley x90]
+  table: marble

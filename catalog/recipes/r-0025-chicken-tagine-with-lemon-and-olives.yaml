@@ -39,3 +39,12 @@ steps:
   - text: Add the lemon and olives and cook uncovered for 15 minutes, until the onion has melted into a thick sauce and the chicken is very tender and at least 74°C (165°F).
     uses: [olive-green]
   - text: Spoon the sauce over the legs and strew with the rest of the cilantro.
+picture:
+  vessel: skillet
+  layout: nestled
+  sauce: yellow-braise
+  main: turmeric-leg x3
+  mix: [green-olive x16]
+  topping: [lemon x3]
+  garnish: [chopped-cilantro x70]
+  table: marble

@@ -36,3 +36,12 @@ steps:
   - text: Move it over the flame, or under the broiler, for 5 minutes, turning until nearly black in patches. It should read at least 74°C (165°F) at the joint.
   - text: Rest for 5 minutes and serve with the lime wedges.
     uses: [lime]
+picture:
+  vessel: platter
+  layout: lined
+  main: jerk-leg x3
+  mix: [lime-wedge x3]
+  garnish: [spring-onion x16]
+  table: oak
+  cloth: mustard
+  glaze: white

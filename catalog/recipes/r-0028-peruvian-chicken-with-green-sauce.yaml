@@ -35,3 +35,10 @@ steps:
     uses: [mayonnaise, chile-jalapeno, scallion, lime-juice, cilantro]
     meanwhile: true
   - text: Serve the legs with a pool of the sauce and the last cilantro leaves.
+picture:
+  vessel: sheet-pan
+  layout: lined
+  main: mahogany-leg x3
+  mix: [dip-bowl in aji-verde, lime-wedge x2]
+  garnish: [cilantro x8]
+  table: oak

@@ -39,3 +39,12 @@ steps:
     uses: [monterey-jack]
   - text: Dot with the sour cream, avocado and cilantro.
     uses: [sour-cream, avocado, cilantro]
+picture:
+  vessel: skillet
+  layout: baked
+  sauce: chili
+  mix: [chicken-cube x30 in red-chilli-glaze]
+  topping: [sour-cream, avocado-cube x12]
+  garnish: [cilantro x10]
+  zoom: 1.3
+  table: oak

@@ -38,3 +38,12 @@ steps:
     uses: [salt]
   - text: Spoon into the lettuce leaves and top with the avocado, radishes and cilantro.
     uses: [lettuce-butter, avocado, radish, cilantro]
+picture:
+  vessel: plate
+  layout: cups
+  main: lettuce-cup x3
+  mix: [pulled-chicken x180 in red-chilli-glaze]
+  garnish: [radish-slice x3, avocado-cube x6, chopped-cilantro x40]
+  table: marble
+  glaze: navy
+  zoom: 1.08

@@ -34,3 +34,11 @@ steps:
     uses: [monterey-jack]
   - text: Cool on a rack for 2 minutes to firm up. Cut into wedges and serve with the salsa, sour cream and cilantro.
     uses: [salsa, sour-cream, cilantro]
+picture:
+  vessel: platter
+  layout: lined
+  main: quesadilla x4
+  mix: [dip-bowl in fresh-salsa, sour-cream]
+  garnish: [cilantro x5]
+  glaze: teal
+  tilt: 47

@@ -35,3 +35,12 @@ steps:
     uses: [green-beans]
   - text: Kill the heat and fold in the basil so that it barely wilts. Crown each helping with an egg.
     uses: [basil-fresh]
+picture:
+  vessel: pasta-bowl
+  layout: stir-fried
+  main: pork-mince x700
+  mix: [red-chilli x30, basil x26]
+  topping: [fried-egg x1]
+  garnish: [red-chilli x5]
+  glaze: teal
+  table: walnut

@@ -38,3 +38,12 @@ steps:
   - text: Add the red pepper flakes, Sichuan pepper, garlic, ginger, scallions and celery and toss for 90 seconds.
     uses: [red-pepper-flakes, sichuan-pepper, garlic, ginger-fresh, scallion, celery]
   - text: Pour in the sauce and boil for 1 minute, until it shines on every piece. Return the peanuts at the last moment.
+picture:
+  vessel: pasta-bowl
+  layout: stir-fried
+  main: chicken-cube x70 in sticky-soy
+  mix: [celery-slice x40, peanut x50]
+  garnish: [peanut x26, spring-onion x30, chilli-flakes x90]
+  table: slate
+  cloth: rust
+  glaze: white

@@ -34,3 +34,11 @@ steps:
     uses: [sesame-oil]
   - text: Cut the meat from the bone in thick slices, lay it on the cucumber and spoon the relish along the top.
     uses: [cucumber]
+picture:
+  vessel: plate
+  layout: carved
+  main: poached-chicken
+  mix: [cucumber-slice x9]
+  topping: [spring-onion x34]
+  garnish: [ginger-shred x12]
+  glaze: navy

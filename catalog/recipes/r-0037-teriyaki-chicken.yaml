@@ -32,3 +32,12 @@ steps:
   - text: Add the sauce and let it bubble for 3 to 4 minutes, turning the thighs often, until syrupy and the meat is 74°C (165°F).
   - text: Slice into strips and lean them against the cabbage. Scrape the glaze over and add the scallion and sesame seeds.
     uses: [cabbage-green, scallion, sesame-seed]
+picture:
+  vessel: plate
+  layout: carved
+  main: teriyaki-thigh
+  mix: [slaw-shred x200]
+  sauce: sticky-soy
+  garnish: [spring-onion x18, sesame x120]
+  glaze: charcoal
+  table: oak

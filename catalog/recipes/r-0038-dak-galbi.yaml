@@ -35,3 +35,10 @@ steps:
   - text: Uncover, turn the heat to medium and stir for 9 to 10 minutes, scraping the base, until the sauce is thick and the chicken is 74°C (165°F).
   - text: Toss in the scallions for 1 minute. Trickle on the sesame oil, add the sesame seeds and eat from the pan.
     uses: [scallion, sesame-oil, sesame-seed]
+picture:
+  vessel: skillet
+  layout: stir-fried
+  main: chicken-piece x34 in red-chilli-glaze
+  mix: [cabbage-ribbon x90 in red-chilli-glaze]
+  garnish: [scallion-shred x20, sesame x160]
+  table: oak

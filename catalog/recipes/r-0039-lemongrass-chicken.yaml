@@ -33,3 +33,11 @@ steps:
   - text: Turn and cook for 5 to 6 minutes, to 74°C (165°F). Rest briefly on a board, then cut into wide strips.
   - text: Sprinkle with the lime juice and chile, and wrap each bite in lettuce with a leaf of mint.
     uses: [lime-juice, chile-red, lettuce-butter, mint-fresh]
+picture:
+  vessel: platter
+  layout: carved
+  main: carved-thigh
+  topping: [mint x5]
+  garnish: [red-chilli x16]
+  glaze: celadon
+  table: slate

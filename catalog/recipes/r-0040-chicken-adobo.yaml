@@ -33,3 +33,12 @@ steps:
     uses: [allulose]
   - text: Discard the bay leaves and scatter on the scallion.
     uses: [scallion]
+picture:
+  vessel: pasta-bowl
+  layout: nestled
+  sauce: soy-braise
+  main: chicken-thigh x3 in sticky-soy
+  mix: [garlic x8]
+  garnish: [spring-onion x30, cracked-pepper]
+  glaze: white
+  table: walnut

@@ -39,3 +39,11 @@ steps:
     uses: [tomato-canned, broth-chicken]
   - text: Stir in the cauliflower and cook uncovered for 6 minutes, until tender with a little bite. Top with the scallion.
     uses: [cauliflower, scallion]
+picture:
+  vessel: skillet
+  layout: mounded
+  base: fluffy-rice x4400 in cajun-spice
+  main: sausage-slice x13
+  mix: [green-pepper-dice x24, tomato-dice x50]
+  topping: [chicken-piece x7 in cajun-spice]
+  garnish: [spring-onion x30]

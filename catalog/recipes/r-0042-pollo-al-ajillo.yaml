@@ -32,3 +32,12 @@ steps:
     uses: [bay-leaf, wine-white]
   - text: Splash in the vinegar, remove the bay and toss with the parsley. Squeeze the garlic from its skin as you eat.
     uses: [vinegar-white-wine, parsley-fresh]
+picture:
+  vessel: pasta-bowl
+  layout: piled
+  main: chicken-wing x12
+  topping: [garlic x8]
+  garnish: [parsley x110]
+  glaze: white
+  table: walnut
+  zoom: 0.95

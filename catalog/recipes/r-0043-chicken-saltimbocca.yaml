@@ -31,3 +31,11 @@ steps:
   - text: Deglaze with the wine and boil for 2 minutes. Off the heat, shake in the butter and lemon juice until the sauce looks creamy.
     uses: [wine-white, butter-unsalted, lemon-juice]
   - text: Remove the toothpicks and pour the sauce around the cutlets, leaving their tops crisp.
+picture:
+  vessel: plate
+  layout: lined
+  main: saltimbocca x2
+  sauce: wine-and-butter
+  glaze: navy
+  table: walnut
+  zoom: 0.92

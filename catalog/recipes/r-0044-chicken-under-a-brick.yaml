@@ -30,3 +30,11 @@ steps:
   - text: Lift off the hot weight, loosen the skin with a spatula and flip. Add the lemon cut side down and roast for 10 to 15 minutes, until breast and thigh are both 74°C (165°F).
     uses: [lemon]
   - text: Give it 5 minutes on a board before quartering, and squeeze the hot lemon over.
+picture:
+  vessel: round-board
+  layout: dotted
+  main: flattened-chicken
+  props: [rosemary x2]
+  garnish: [chilli-flakes]
+  table: slate
+  zoom: 0.97

@@ -33,3 +33,9 @@ steps:
   - text: Sear in the oil over medium-high heat for 3 minutes, until russet, and turn carefully.
     uses: [olive-oil]
   - text: Put the skillet in the oven for 15 to 18 minutes, until both meat and filling reach 74°C (165°F). Stand for 5 minutes and take out the toothpicks.
+picture:
+  vessel: plate
+  layout: carved
+  main: stuffed-chicken
+  glaze: grey
+  table: walnut

@@ -37,10 +37,11 @@ steps:
     uses: [cheddar]
   - text: Broil for 2 minutes, until molten, and shower with the remaining chives.
 picture:
-  vessel: plate
+  vessel: platter
   layout: lined
-  main: cheddar-cutlet x2
-  garnish: [bacon-bits x25, chives x60]
-  glaze: white
+  main: cheddar-cutlet x3
+  garnish: [bacon-bits x28, chives x110]
   table: walnut
   cloth: sage
+  glaze: white
+  zoom: 0.97

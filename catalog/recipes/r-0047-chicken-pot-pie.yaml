@@ -42,3 +42,10 @@ steps:
     uses: [almond-flour, baking-powder, cheddar, egg, butter-for-biscuits]
   - text: Pat into one round per serving, 1 cm (½ in) thick, and set them on the hot filling with gaps between.
   - text: Bake for 20 to 25 minutes, until the biscuits are firm and golden and the sauce bubbles up around them. Cool for 10 minutes.
+picture:
+  vessel: skillet
+  layout: nestled
+  sauce: cream
+  main: pot-pie-biscuit x6
+  mix: [chicken-cube x14 in cream, carrot-coin x14, celery-slice x30]
+  table: oak

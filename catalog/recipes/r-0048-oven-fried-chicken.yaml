@@ -36,3 +36,11 @@ steps:
   - text: Holding each piece by the bone, spoon the crumbs over and press them on. Rolling it in the bowl would make the rest clump.
   - text: Bake on the rack, unturned, for 40 to 45 minutes, until deep brown and at least 74°C (165°F). The crust hardens over 5 minutes of cooling. Serve with the pickles.
     uses: [pickle-dill]
+picture:
+  vessel: parchment
+  layout: piled
+  main: crumbed-drumstick x6
+  mix: [pickle x7]
+  table: walnut
+  cloth: rust
+  zoom: 0.84

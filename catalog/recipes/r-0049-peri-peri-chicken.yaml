@@ -34,3 +34,9 @@ steps:
     meanwhile: true
   - text: Spoon some over the chicken and broil for 3 to 4 minutes, until blistered. Serve with the rest of the sauce and the parsley.
     uses: [parsley-fresh]
+picture:
+  vessel: sheet-pan
+  layout: dotted
+  main: tandoori-leg x4 in cajun-spice
+  garnish: [parsley x110]
+  table: marble

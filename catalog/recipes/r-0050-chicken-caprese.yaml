@@ -30,3 +30,10 @@ steps:
   - text: Overlap the tomato and mozzarella on top. Cover and cook on medium-low for 3 to 4 minutes, until the cheese slumps and the chicken is 74°C (165°F).
   - text: Whisk the vinegar with the remaining oil, drizzle it over and tuck in the basil leaves.
     uses: [vinegar-balsamic, basil-fresh]
+picture:
+  vessel: plate
+  layout: lined
+  main: caprese-cutlet x2
+  garnish: [basil x4, oregano]
+  glaze: grey
+  table: oak

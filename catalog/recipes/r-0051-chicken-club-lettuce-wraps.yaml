@@ -29,3 +29,12 @@ steps:
   - text: Spread with the mayonnaise. Layer the chicken, bacon, tomato and avocado across the middle and add the salt.
     uses: [chicken-cooked, tomato, avocado, salt]
   - text: Use the paper to roll it up firmly, tucking in the sides as you go. Wrap the paper round the outside, cut in half and peel back to eat.
+picture:
+  vessel: plate
+  layout: dotted
+  main: club-wrap x3
+  table: marble
+  tilt: 42
+  cloth: rust
+  glaze: navy
+  zoom: 0.95

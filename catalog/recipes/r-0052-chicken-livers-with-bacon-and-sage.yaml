@@ -33,3 +33,11 @@ steps:
     uses: [vinegar-red-wine, broth-chicken]
   - text: Spoon over the watercress with the juices and top with the bacon and sage.
     uses: [watercress]
+picture:
+  vessel: pasta-bowl
+  layout: heaped
+  base: watercress x70
+  main: chicken-liver x12
+  mix: [bacon-bits x18]
+  topping: [sage x4]
+  glaze: cream

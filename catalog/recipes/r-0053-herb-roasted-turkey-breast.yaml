@@ -36,3 +36,12 @@ steps:
     uses: [xanthan]
     meanwhile: true
   - text: Snip off the string, carve across the grain and pass the gravy.
+picture:
+  vessel: platter
+  layout: carved
+  main: turkey-roast
+  topping: [thyme x2]
+  garnish: [thyme-leaves]
+  tilt: 46
+  table: walnut
+  glaze: teal

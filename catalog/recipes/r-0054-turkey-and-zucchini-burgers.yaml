@@ -37,3 +37,10 @@ steps:
     meanwhile: true
   - text: Zigzag the sauce over the patties and dust with the sumac and the rest of the mint.
     uses: [sumac]
+picture:
+  vessel: plate
+  layout: dotted
+  main: turkey-patty x7
+  drizzle: tahini-sauce
+  garnish: [chopped-mint x50, sumac x200]
+  glaze: navy

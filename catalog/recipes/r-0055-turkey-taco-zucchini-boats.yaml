@@ -39,3 +39,9 @@ steps:
     uses: [cheddar]
   - text: Top with the sour cream, jalapeño and cilantro.
     uses: [sour-cream, chile-jalapeno, cilantro]
+picture:
+  vessel: sheet-pan
+  layout: lined
+  main: zucchini-boat x4
+  garnish: [jalapeno x8, cilantro x8]
+  table: marble

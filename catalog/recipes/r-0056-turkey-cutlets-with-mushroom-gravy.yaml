@@ -35,3 +35,12 @@ steps:
     uses: [xanthan, broth-chicken, soy-sauce, mustard-dijon]
   - text: Sink the turkey into the gravy for 2 to 3 minutes, only until it reaches 74°C (165°F). Sprinkle with the thyme.
     uses: [thyme-fresh]
+picture:
+  vessel: platter
+  layout: lined
+  main: chicken-cutlet x4
+  sauce: mushroom-gravy
+  topping: [mushroom-slice x16]
+  garnish: [thyme-leaves x80]
+  glaze: white
+  table: walnut

@@ -32,3 +32,11 @@ steps:
     uses: [garlic, chard]
     meanwhile: true
   - text: Slice the duck, fan it over the greens and spoon the dressing round.
+picture:
+  vessel: platter
+  layout: carved
+  main: duck-breast
+  mix: [kale x70]
+  glaze: white
+  table: slate
+  zoom: 0.96

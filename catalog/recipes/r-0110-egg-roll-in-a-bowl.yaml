@@ -35,3 +35,10 @@ steps:
     uses: [tamari, vinegar-rice, white-pepper]
   - text: Off the heat, stir in the sesame oil. Top each bowl with the scallion greens and sesame seeds.
     uses: [sesame-oil, scallion, sesame-seed]
+picture:
+  vessel: pasta-bowl
+  layout: stir-fried
+  main: pork-mince x560
+  mix: [cabbage-ribbon x120, carrot-shred x90]
+  garnish: [spring-onion x34, sesame x150]
+  glaze: navy

@@ -31,3 +31,11 @@ steps:
     uses: [garlic, thyme-fresh]
   - text: Rest on a warm plate for 5 minutes. Stir the lemon juice into the pan and pour it all over the meat.
     uses: [lemon-juice]
+picture:
+  vessel: plate
+  layout: lined
+  main: pork-chop x2
+  topping: [garlic x3, thyme x4]
+  table: slate
+  glaze: white
+  zoom: 0.94

@@ -38,3 +38,11 @@ steps:
     uses: [vinegar-cider, red-pepper-flakes, allulose]
   - text: Pull the pork into shreds in the pot, turning it through the juices and fat. Add the vinegar sauce a splash at a time, tasting as you go, and serve with the pickles.
     uses: [pickle-dill]
+picture:
+  vessel: skillet
+  layout: stir-fried
+  main: pulled-pork x900
+  garnish: [chilli-flakes]
+  topping: [pickle x4]
+  table: oak
+  cloth: rust

@@ -38,9 +38,9 @@ steps:
   - text: Leave for 5 minutes, then cut between the bones and scatter with the scallion.
     uses: [scallion]
 picture:
-  vessel: board
+  vessel: plate
   layout: lined
-  main: bbq-rib x7
+  main: bbq-rib x6
   garnish: [spring-onion x24]
-  table: slate
-  take: 2
+  table: walnut
+  glaze: white

@@ -34,3 +34,10 @@ steps:
     uses: [paprika, black-pepper]
   - text: Stir in the vinegar and mustard off the heat, and finish with the parsley.
     uses: [vinegar-cider, mustard-dijon, parsley-fresh]
+picture:
+  vessel: skillet
+  layout: stir-fried
+  main: sausage-slice x34
+  mix: [cabbage-ribbon x230 in cajun-spice]
+  garnish: [parsley x110]
+  table: oak

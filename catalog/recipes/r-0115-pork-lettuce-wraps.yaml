@@ -38,3 +38,11 @@ steps:
     uses: [jicama]
   - text: Spoon into the leaves at the table, scatter with the scallions and chile, and eat with your fingers.
     uses: [scallion, chile-red]
+picture:
+  vessel: plate
+  layout: cups
+  main: lettuce-cup x3
+  mix: [pork-mince x380]
+  garnish: [spring-onion x24, red-chilli x12]
+  glaze: charcoal
+  zoom: 1.08

@@ -40,3 +40,11 @@ steps:
     uses: [xanthan, broth-chicken, heavy-cream]
   - text: Bury the chops in the gravy, cover and simmer on low for 4 to 5 minutes, to 63°C (145°F). Rest off the heat for 3 minutes and sprinkle with the parsley.
     uses: [parsley-fresh]
+picture:
+  vessel: skillet
+  layout: dotted
+  sauce: mushroom-gravy
+  main: boneless-chop x4
+  topping: [caramelised-onion x30, mushroom-slice x12]
+  garnish: [parsley x80]
+  table: marble

@@ -34,3 +34,10 @@ steps:
     uses: [heavy-cream]
   - text: Take off the heat and whisk in the mustard, tarragon and the juices from the plate. Turn the medallions in the sauce to warm them.
     uses: [mustard-dijon, tarragon-fresh]
+picture:
+  vessel: pasta-bowl
+  layout: nestled
+  sauce: cream
+  main: pork-medallion x7
+  garnish: [tarragon x26]
+  glaze: navy

@@ -35,3 +35,12 @@ steps:
   - text: Fish out the bay and zest. Raise the heat to medium-high and boil away any liquid, then let the pork fry for 10 to 12 minutes, turning it gently, until crusty.
   - text: Break into rough pieces, sprinkle with the lime juice and serve under the onion and cilantro.
     uses: [lime-juice, onion, cilantro]
+picture:
+  vessel: plate
+  layout: stir-fried
+  main: pork-chunk x16
+  mix: [pulled-pork x300]
+  garnish: [onion-dice x20, chopped-cilantro x110]
+  topping: [lime-wedge x2]
+  glaze: teal
+  zoom: 1.15

@@ -36,3 +36,10 @@ steps:
     uses: [onion, cumin, oregano-dried, broth-chicken]
   - text: Simmer with the lid ajar for 1 hour 45 minutes, stirring occasionally, until the meat is fork-tender and the sauce coats it. Top with the radishes and remaining cilantro.
     uses: [radish, cilantro]
+picture:
+  vessel: bowl
+  layout: stewed
+  sauce: salsa-verde
+  main: pork-chunk x12
+  garnish: [radish-slice x4, cilantro x5]
+  glaze: terracotta

@@ -35,3 +35,12 @@ steps:
     uses: [avocado-oil]
   - text: Rest on a rack for 3 minutes, then serve with the parsley and lemon.
     uses: [parsley-fresh, lemon]
+picture:
+  vessel: platter
+  layout: lined
+  main: schnitzel x2
+  mix: [lemon-wedge x2]
+  garnish: [parsley x60]
+  glaze: white
+  table: oak
+  cloth: blue

@@ -34,3 +34,10 @@ steps:
   - text: Cover and simmer for 15 minutes, until the sauerkraut is mellow and the sausages are piping hot, 71°C (160°F) inside.
   - text: Remove the bay leaf, add the pepper and parsley and serve with the mustard alongside.
     uses: [black-pepper, mustard-dijon, parsley-fresh]
+picture:
+  vessel: platter
+  layout: lined
+  main: sausage x5
+  base: sauerkraut x1000
+  garnish: [parsley x60, lardons x9]
+  glaze: navy

@@ -31,3 +31,10 @@ steps:
   - text: Raise the oven to 240°C (475°F) and roast for 20 to 25 minutes, until the skin is puffed from edge to edge.
   - text: Rest uncovered for 15 minutes. Cut into cubes skin side down, and serve with the cucumber and the mustard powder stirred to a paste with the water.
     uses: [mustard-powder, water, cucumber]
+picture:
+  vessel: plate
+  layout: dotted
+  main: pork-belly-cube x9
+  mix: [cucumber-slice x5, dip-bowl in mustard]
+  tilt: 50
+  glaze: charcoal

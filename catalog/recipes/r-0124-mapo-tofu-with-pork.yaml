@@ -37,3 +37,10 @@ steps:
   - text: Drain the tofu and ease it in. Simmer for 5 minutes, nudging with the back of a spoon, until the sauce clings.
   - text: Dust with the Sichuan pepper and scatter with the scallions.
     uses: [sichuan-pepper, scallion]
+picture:
+  vessel: bowl
+  layout: nestled
+  sauce: paprika-stew
+  main: silken-tofu x24 in red-chilli-glaze
+  topping: [pork-mince x40, spring-onion x18]
+  glaze: navy

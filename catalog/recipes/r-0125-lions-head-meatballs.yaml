@@ -36,3 +36,10 @@ steps:
     uses: [cabbage-napa, broth-chicken, sake, tamari]
   - text: Drape the cabbage leaves over the top and cook for 10 minutes more; the meatballs should be at least 71°C (160°F). Serve in bowls with the sesame oil and remaining scallions.
     uses: [sesame-oil, scallion]
+picture:
+  vessel: clay-pot
+  layout: ladled
+  sauce: amber-broth
+  main: large-meatball x4
+  mix: [pale-greens x30]
+  garnish: [spring-onion x24]

@@ -34,3 +34,10 @@ steps:
     uses: [olive-oil]
   - text: Pour the fat out of the pan and raise the oven to 250°C (480°F). Roast for 20 to 25 minutes, turning the roll once, until the skin blisters.
   - text: Rest for 25 minutes, snip off the string and slice with a serrated knife.
+picture:
+  vessel: board
+  layout: carved
+  main: porchetta
+  props: [rosemary x2]
+  tilt: 50
+  table: slate

@@ -35,3 +35,11 @@ steps:
   - text: Return the sausages, cover and cook over medium-low heat for 8 minutes, until they reach 71°C (160°F).
   - text: Uncover, add the vinegar and boil until the juices are syrupy. Halve the sausages on the slant and tear the basil over them.
     uses: [vinegar-red-wine, basil-fresh]
+picture:
+  vessel: skillet
+  layout: lined
+  main: sausage x4
+  base: mixed-peppers x120
+  garnish: [basil x3]
+  table: marble
+  zoom: 0.93

@@ -31,3 +31,10 @@ steps:
   - text: Turn the heat to high and toss the zucchini with the pancetta for 90 seconds, until hot but still springy.
   - text: Take the pan off the heat and wait until the sizzling stops. Add the yolk mixture and toss quickly until it melts to a glossy sauce, then serve with the remaining cheese.
     uses: [pecorino]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: courgette-noodle x200 in carbonara
+  main: lardons x34
+  garnish: [parmesan x600, cracked-pepper]
+  glaze: charcoal

@@ -35,3 +35,8 @@ steps:
     uses: [garlic, spinach, mascarpone]
   - text: Pack the filling into the caps and cover with the mozzarella and Parmesan. Bake for 12 to 15 minutes, until spotted with brown, and add the parsley.
     uses: [mozzarella, parmesan, parsley-fresh]
+picture:
+  vessel: sheet-pan
+  layout: dotted
+  main: stuffed-portobello x5
+  garnish: [parsley x90]

@@ -37,3 +37,12 @@ steps:
     uses: [xanthan, broth-beef, mustard-dijon]
   - text: Purée the cauliflower with the butter, cream, salt and pepper until quite smooth. Mound it on plates, lean the sausages against it and ladle on the gravy.
     uses: [butter, heavy-cream, salt, white-pepper]
+picture:
+  vessel: plate
+  layout: lined
+  main: sausage x3
+  mix: [cauliflower-mash]
+  sauce: gravy
+  topping: [caramelised-onion x30]
+  garnish: [thyme-leaves]
+  glaze: celadon

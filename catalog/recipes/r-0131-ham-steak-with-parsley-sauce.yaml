@@ -34,3 +34,12 @@ steps:
     uses: [mustard-powder, nutmeg, white-pepper]
   - text: Add the chopped parsley and lemon juice at the last moment, and pour over the ham, which is salty enough to season the whole plate.
     uses: [parsley-fresh, lemon-juice]
+picture:
+  vessel: plate
+  layout: lined
+  main: ham-steak x2
+  mix: [dip-bowl in parsley-sauce]
+  sauce: parsley-sauce
+  garnish: [parsley x30]
+  glaze: charcoal
+  table: oak

@@ -33,3 +33,10 @@ steps:
     uses: [egg-to-coat, pork-rinds]
   - text: Bake on the rack for 25 to 28 minutes, until browned and the meat reads 71°C (160°F). Cool a little, halve and serve with the mustard and watercress.
     uses: [mustard-dijon, watercress]
+picture:
+  vessel: platter
+  layout: lined
+  main: scotch-egg x3
+  mix: [dip-bowl in mustard, whole-scotch-egg, watercress x25]
+  glaze: white
+  tilt: 44

@@ -32,3 +32,11 @@ steps:
     uses: [onion]
   - text: Spin the cabbage dry and pile it on plates with the tomatoes. Overlap the pork against it and spoon on the glaze.
     uses: [tomato-cherry]
+picture:
+  vessel: plate
+  layout: piled
+  main: pork-slice x24
+  sauce: sticky-soy
+  mix: [cherry-tomato x4, slaw-shred x220]
+  glaze: white
+  table: walnut

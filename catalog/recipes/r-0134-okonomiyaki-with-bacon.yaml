@@ -38,3 +38,10 @@ steps:
   - text: Cover and cook for 6 minutes, until brown underneath. Turn with the help of a plate and cook uncovered over medium heat for 7 minutes, until the bacon is crisp and the centre is set.
   - text: Serve bacon side up, brushed with the sauce and zigzagged with the mayonnaise. Shower with the nori and remaining scallion.
     uses: [mayonnaise, nori, scallion]
+picture:
+  vessel: plate
+  layout: dotted
+  main: okonomiyaki
+  drizzle: mayonnaise
+  garnish: [spring-onion x24, nori-strip x9]
+  glaze: celadon

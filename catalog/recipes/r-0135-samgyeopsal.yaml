@@ -30,3 +30,11 @@ steps:
   - text: Fry the kimchi and garlic in the fat that remains for 3 minutes, until both brown at the edges.
     uses: [kimchi, garlic]
   - text: To eat, dip a piece of pork in the seasoned oil, put it in a leaf with kimchi, garlic and chile, and fold it into one mouthful.
+picture:
+  vessel: platter
+  layout: piled
+  main: pork-belly-slice x16
+  mix: [kimchi x40, butter-lettuce x5]
+  topping: [jalapeno x3, garlic-slice x6]
+  glaze: charcoal
+  table: oak

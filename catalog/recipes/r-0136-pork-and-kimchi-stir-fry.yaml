@@ -36,3 +36,12 @@ steps:
     meanwhile: true
   - text: Arrange the tofu round the pork and sprinkle both with the sesame seeds.
     uses: [sesame-seed]
+picture:
+  vessel: plate
+  layout: piled
+  main: pork-slice x20 in red-chilli-glaze
+  base: kimchi x50
+  mix: [silken-tofu x14]
+  topping: [kimchi x7]
+  garnish: [scallion-shred x16, sesame x150]
+  glaze: charcoal

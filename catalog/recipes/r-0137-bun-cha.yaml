@@ -42,3 +42,12 @@ steps:
     uses: [water, fish-sauce, allulose, lime-juice, chile-red, garlic]
   - text: Drop the patties into bowls of the broth. Serve the noodles, lettuce, mint and cilantro on the side, to be dunked a little at a time.
     uses: [lettuce-butter, mint-fresh, cilantro]
+picture:
+  vessel: noodle-bowl
+  layout: ladled
+  sauce: dipping-broth
+  main: pork-patty x5
+  mix: [carrot-coin x8, red-chilli x10]
+  topping: [mint x3]
+  garnish: [cilantro x4]
+  props: [butter-lettuce x4, lime-wedge]

@@ -36,3 +36,10 @@ steps:
     meanwhile: true
   - text: Sink the eggs into the pot and simmer uncovered for 45 minutes, turning them now and then, until a chopstick pierces the pork and the liquid has halved. Top with the scallions and chile.
     uses: [scallion, chile-red]
+picture:
+  vessel: pasta-bowl
+  layout: nestled
+  sauce: soy-braise
+  main: pork-chunk x15 in sticky-soy
+  topping: [egg-half x3, red-chilli x7, spring-onion x18]
+  glaze: celadon

@@ -34,3 +34,12 @@ steps:
     uses: [mint-fresh, cilantro]
   - text: Serve with the lettuce for scooping and the cucumber to cool the mouth.
     uses: [lettuce-romaine, cucumber]
+picture:
+  vessel: plate
+  layout: piled
+  main: pork-mince x60
+  base: pork-mince x560
+  mix: [cucumber-slice x6, romaine x8]
+  topping: [mint x6, red-onion x16]
+  garnish: [cilantro x10, chilli-flakes, sesame x100]
+  glaze: teal

@@ -43,3 +43,11 @@ steps:
     uses: [water, allulose]
   - text: Uncover and cook for 15 minutes, until the gravy is thick and red oil rises. Scatter with the cilantro.
     uses: [cilantro]
+picture:
+  vessel: kadai
+  layout: stewed
+  sauce: paprika-stew
+  main: pork-chunk x18 in red-chilli-glaze
+  garnish: [chopped-cilantro x90]
+  table: marble
+  cloth: mustard

@@ -36,3 +36,12 @@ steps:
   - text: Remove the foil and roast for 1 hour, until the meat pulls away at about 90°C (195°F). Raise the heat to 240°C (475°F) for 15 to 20 minutes, until the top sounds hard when tapped.
   - text: Rest for 20 minutes. Chop the skin, tear the meat into its juices and serve with the cilantro and lime wedges.
     uses: [lime, cilantro]
+picture:
+  vessel: platter
+  layout: stir-fried
+  main: pork-chunk x8
+  mix: [pulled-pork x800]
+  topping: [crackling x6, lime-wedge x2]
+  garnish: [cilantro x11]
+  glaze: white
+  table: walnut

@@ -35,3 +35,12 @@ steps:
   - text: Grill for 7 to 8 minutes, giving them a quarter turn as each side chars, until the pork reaches 63°C (145°F).
   - text: Rest for 3 minutes and serve with the parsley and lemon wedges.
     uses: [parsley-fresh, lemon]
+picture:
+  vessel: platter
+  layout: lined
+  main: pork-skewer x5
+  mix: [lemon-wedge x3]
+  garnish: [parsley x90]
+  glaze: cream
+  table: slate
+  zoom: 1.08

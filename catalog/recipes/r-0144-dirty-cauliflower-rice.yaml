@@ -40,3 +40,12 @@ steps:
     uses: [broth-chicken]
   - text: Add the cauliflower and toss over high heat for 5 minutes, until just tender. Fold in the scallions and parsley.
     uses: [cauliflower, scallion, parsley-fresh]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: fluffy-rice x4400 in cajun-spice
+  mix: [pork-mince x150, green-pepper-dice x24]
+  topping: [pork-mince x70]
+  garnish: [spring-onion x24, parsley x90]
+  table: marble
+  glaze: navy

@@ -32,7 +32,10 @@ steps:
   - text: Roast for 22 to 28 minutes, until the centre is nearly done, then broil for 2 to 3 minutes to crisp the bacon. The pork should read 63°C (145°F).
   - text: Rest for 8 minutes before cutting into thick slices between the strips of bacon.
 picture:
-  vessel: board
+  vessel: platter
   layout: carved
   main: bacon-wrapped-pork
-  table: marble
+  topping: [sage x3]
+  table: slate
+  glaze: white
+  cloth: sage

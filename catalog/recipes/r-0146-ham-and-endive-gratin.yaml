@@ -37,3 +37,11 @@ steps:
     uses: [ham, gruyere]
   - text: Bake for 20 minutes, until bubbling and well browned. Let the sauce settle for 5 minutes, then sprinkle with the chives.
     uses: [chives]
+picture:
+  vessel: baking-dish
+  layout: lined
+  main: ham-roll x5
+  sauce: cream
+  garnish: [chives x40]
+  glaze: navy
+  zoom: 1.08
