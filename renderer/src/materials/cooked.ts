@@ -13,7 +13,7 @@ export const TURMERIC = [0xf4dc98, 0xecc058, 0xe0a034, 0xc47a20, 0x985014, 0x603
 /** Colour, gap, size and density of a kind of speck. */
 export type Seasoning = [number, number, number, number];
 
-interface Cooking {
+export interface Cooking {
   colours: number[];
   /** How far along `colours` the top is, 0..1. */
   level: number;
