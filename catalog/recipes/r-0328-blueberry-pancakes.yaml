@@ -32,3 +32,12 @@ steps:
     uses: [butter, blueberry]
   - text: Cook for 3 minutes, until the edges look dry and the undersides are golden. Turn with a wide spatula, as they are tender, and cook for 1 to 2 minutes more, until springy.
   - text: Cook the remaining batter in the same way. Stack, and top with the last of the butter and blueberries.
+picture:
+  vessel: side-plate
+  glaze: white
+  table: marble
+  cloth: blue
+  layout: stack
+  main: blueberry-pancake x5
+  topping: [butter-pat, blueberry x3]
+  props: [blueberry x5, blueberry x3]

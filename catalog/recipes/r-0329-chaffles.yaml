@@ -25,3 +25,9 @@ steps:
   - text: Cook for 3 to 4 minutes without peeking, until the steam dies down and the chaffle is deep gold. Lift onto a rack and cook the rest.
   - text: Leave for 2 minutes to turn crisp, then serve with the butter.
     uses: [butter]
+picture:
+  vessel: side-plate
+  glaze: teal
+  layout: overlapped
+  main: chaffle x3
+  topping: [butter-pat]

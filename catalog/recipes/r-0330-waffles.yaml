@@ -32,3 +32,13 @@ steps:
   - text: Brush the iron with the remaining butter and spread in one serving of batter. Cook for 4 to 5 minutes, until browned and easy to release, then move to a rack while you cook the others.
   - text: Whip the cream until it just holds its shape and spoon it onto the waffles with the raspberries.
     uses: [heavy-cream, raspberry]
+picture:
+  vessel: plate
+  glaze: white
+  cloth: rose
+  table: oak
+  layout: stack
+  main: waffle x2
+  topping: [spooned-cream, raspberry x4, raspberry x3, raspberry x2]
+  tilt: 47
+  zoom: 0.95

@@ -28,3 +28,12 @@ steps:
     uses: [gruyere]
   - text: Tilt the pan, fold the near edge over the cheese and roll the omelette onto a plate, seam down. Gloss with the remaining butter and scatter with the chives.
     uses: [chives]
+picture:
+  vessel: plate
+  glaze: navy
+  table: oak
+  layout: fanned
+  main: omelette
+  garnish: [chives x70, cracked-pepper x60]
+  tilt: 46
+  zoom: 0.88

@@ -25,3 +25,11 @@ steps:
     uses: [egg]
   - text: Season the eggs with the salt and pepper and slide them onto warm plates beside the bacon.
     uses: [salt, black-pepper]
+picture:
+  vessel: plate
+  glaze: teal
+  table: oak
+  cloth: cream
+  layout: fry-up
+  main: fried-egg x2
+  mix: [bacon-rasher x3]

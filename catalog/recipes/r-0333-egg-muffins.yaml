@@ -32,3 +32,8 @@ steps:
   - text: Whisk the eggs with the cream, salt and black pepper in a jug, and fill each cup three-quarters full.
     uses: [egg, heavy-cream, salt, black-pepper]
   - text: Bake for 18 to 20 minutes, until puffed and firm in the centre. They will sink a little; cool for 5 minutes, then ease them out with a knife.
+picture:
+  vessel: round-board
+  layout: one-cut-open
+  main: egg-muffin x6
+  tilt: 46

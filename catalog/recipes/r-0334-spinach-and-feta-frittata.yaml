@@ -28,3 +28,11 @@ steps:
   - text: Pour in the eggs, stir once to spread the greens and scatter the feta on top. Cook undisturbed for 2 minutes, until the rim sets.
     uses: [feta]
   - text: Bake for 8 to 10 minutes, until the centre no longer ripples. Rest for 5 minutes before slicing, and mind the hot handle.
+picture:
+  vessel: skillet
+  table: oak
+  layout: cut-round
+  main: spinach-frittata x6
+  mix: [spinach x10, feta-crumbs x60]
+  garnish: [chopped-dill]
+  zoom: 0.88

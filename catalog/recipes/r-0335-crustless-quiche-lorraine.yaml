@@ -34,3 +34,11 @@ steps:
     uses: [egg, heavy-cream, salt, black-pepper, nutmeg]
   - text: Bake for 30 to 35 minutes, until golden with only a faint tremble in the middle. Cool for 15 minutes, then sprinkle with the chives and cut.
     uses: [chives]
+picture:
+  vessel: round-board
+  table: marble
+  cloth: sage
+  layout: cut-round
+  main: quiche-lorraine
+  mix: [lardons x24]
+  garnish: [chives x60]

@@ -35,3 +35,10 @@ steps:
     uses: [egg]
   - text: Scatter with the cilantro and take the pan to the table.
     uses: [cilantro]
+picture:
+  vessel: skillet
+  layout: nestled
+  sauce: shakshuka-sauce
+  main: baked-egg x6
+  mix: [seared-red-pepper x12]
+  garnish: [chopped-cilantro x110]

@@ -27,3 +27,10 @@ steps:
   - text: Pour into jars, cover and chill for at least 4 hours, until thick enough to mound on a spoon.
   - text: Stir once and top with the raspberries.
     uses: [raspberry]
+picture:
+  vessel: dessert-glass
+  table: walnut
+  layout: servings
+  sauce: chia-pudding
+  topping: [raspberry x4]
+  props: [raspberry x3]

@@ -33,3 +33,12 @@ steps:
   - text: Pour over the nuts and mix until every piece is damp. Press into a layer 1 cm (½ in) thick on the pan.
   - text: Bake for 25 to 30 minutes, turning it over in slabs halfway through, until golden and fragrant.
   - text: Cool on the pan for 30 minutes. It comes out soft and hardens as it stands; break it into clusters once cold.
+picture:
+  vessel: bowl
+  glaze: teal
+  table: marble
+  layout: mounded
+  base: granola-cluster x115
+  garnish: [flaked-almond x16, pumpkin-seed x16, pecan x5]
+  props: [pecan x4]
+  zoom: 0.95

@@ -21,11 +21,18 @@ ingredients:
   - { food: water, amount: 280, unit: ml }
   - { food: coconut-milk, amount: 80, unit: ml }
   - { food: vanilla, amount: 0.5, unit: tsp }
+  - { food: blackberry, amount: 50, unit: g }
 steps:
   - text: Set aside a spoonful of the hemp hearts. Put the rest in a small saucepan with the flaxseed, chia seeds, erythritol, salt and most of the cinnamon.
     uses: [hemp-hearts, flax-meal, chia-seed, erythritol, salt, cinnamon]
   - text: Stir in the water and coconut milk and bring to a simmer over medium heat.
     uses: [water, coconut-milk]
   - text: Lower the heat and stir for 4 minutes, until it bubbles lazily and falls from the spoon in dollops.
-  - text: Add the vanilla and leave for 2 minutes to thicken. Finish each bowl with the reserved hemp hearts and cinnamon.
-    uses: [vanilla]
+  - text: Add the vanilla and leave for 2 minutes to thicken. Finish each bowl with the blackberries and the reserved hemp hearts and cinnamon.
+    uses: [vanilla, blackberry]
+picture:
+  vessel: bowl
+  glaze: terracotta
+  layout: filled
+  sauce: porridge
+  topping: [hemp-hearts x260, blackberry x5, blackberry x2]

@@ -26,3 +26,10 @@ steps:
   - text: Stir constantly for 5 to 7 minutes, reaching into the corners. Lift the pan off the heat whenever large curds start to form.
   - text: When the eggs are thick but still shiny, take them off and fold in the crème fraîche. Spoon onto plates and add the chives and pepper.
     uses: [creme-fraiche, chives, black-pepper]
+picture:
+  vessel: side-plate
+  glaze: teal
+  layout: dotted
+  main: soft-scramble
+  garnish: [chives x60, cracked-pepper]
+  tilt: 44

@@ -41,3 +41,11 @@ steps:
     uses: [vinegar-white, egg]
   - text: Stack ham and a poached egg on each muffin half. Coat with hollandaise and dust with the cayenne and chives.
     uses: [cayenne, chives]
+picture:
+  vessel: plate
+  glaze: navy
+  table: marble
+  layout: dotted
+  main: egg-benedict x2
+  garnish: [chives x40, paprika x200]
+  tilt: 53

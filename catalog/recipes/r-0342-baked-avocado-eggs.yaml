@@ -28,3 +28,11 @@ steps:
     uses: [egg]
   - text: Bake for 15 to 18 minutes, until the whites are opaque. Dice the reserved avocado over the top and season with the paprika, chives and remaining salt.
     uses: [paprika-smoked, chives]
+picture:
+  vessel: platter
+  glaze: white
+  table: walnut
+  layout: dotted
+  main: avocado-egg x4
+  garnish: [chives x40, paprika x300]
+  tilt: 44

@@ -28,3 +28,10 @@ steps:
   - text: Cook for 90 seconds to 2 minutes, until the top is dry and the edge lifts. Turn gently and give the other side 20 seconds, then repeat with the remaining batter.
   - text: Fold into quarters, sprinkle with the lemon juice and sift the rest of the erythritol over them.
     uses: [lemon-juice]
+picture:
+  vessel: plate
+  glaze: navy
+  table: walnut
+  layout: overlapped
+  main: crepe x3
+  tucked: [lemon-wedge x2]

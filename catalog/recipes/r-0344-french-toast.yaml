@@ -28,10 +28,17 @@ ingredients:
 steps:
   - text: Beat the almond flour, baking powder, eggs, butter and salt together. Scrape into the greased dish and microwave for 2 to 3 minutes, until dry and springy in the centre.
     uses: [almond-flour, baking-powder, egg, butter, salt]
-  - text: Turn out and cool for 5 minutes. Split into two thin slices and cut each into triangles, then toast lightly to dry them.
+  - text: Turn out and cool for 5 minutes. Split into two thin slices and quarter each from corner to corner, then toast lightly to dry them.
   - text: Whisk the egg, cream, cinnamon, vanilla and half the erythritol in a shallow bowl. Soak the bread for 1 minute a side.
     uses: [custard-egg, heavy-cream, cinnamon, vanilla, erythritol-powdered]
   - text: Fry in the butter over medium heat for 2 to 3 minutes a side, until mottled brown and no longer wet when pressed.
     uses: [frying-butter]
   - text: Serve with the strawberries and a dusting of the remaining erythritol.
     uses: [strawberry]
+picture:
+  vessel: plate
+  glaze: white
+  cloth: blue
+  layout: overlapped
+  main: french-toast x4
+  mix: [strawberry-half x4, strawberry-half x2]

@@ -28,8 +28,15 @@ steps:
   - text: Put the skillet in the oven and heat to 220°C (425°F).
   - text: Blend the eggs, cream cheese, almond milk, almond flour, xanthan gum, vanilla, salt and half the erythritol for 30 seconds, until frothy.
     uses: [egg, cream-cheese, almond-milk, almond-flour, xanthan, vanilla, salt, erythritol-powdered]
-  - text: Swirl the butter round the hot skillet and at once pour the batter into the centre.
+  - text: Holding the handle with an oven mitt, swirl the butter round the hot skillet and at once pour the batter into the centre.
     uses: [butter]
   - text: Bake for 13 to 15 minutes with the door shut, until risen at the sides and well browned.
   - text: Fill with the blackberries, sprinkle with the lemon juice and sift the remaining erythritol on top.
     uses: [blackberry, lemon-juice]
+picture:
+  vessel: skillet
+  table: marble
+  layout: dotted
+  main: dutch-baby
+  topping: [blackberry x13]
+  zoom: 0.95

@@ -37,3 +37,10 @@ steps:
   - text: Bake for 22 to 25 minutes, until golden and firm at the centre of each spiral. Cool for 10 minutes.
   - text: Beat the cream cheese, cream, powdered erythritol and vanilla until smooth, and spread over the warm rolls.
     uses: [glaze-cream-cheese, heavy-cream, erythritol-powdered, vanilla]
+picture:
+  vessel: round-board
+  table: slate
+  cloth: cream
+  layout: dotted
+  main: cinnamon-roll x7
+  tilt: 44

@@ -36,3 +36,12 @@ steps:
     uses: [cream-cheese, broth-chicken, heavy-cream, sage-dried, black-pepper]
     meanwhile: true
   - text: Let the biscuits firm up for 5 minutes, then split them and ladle the gravy over.
+picture:
+  vessel: pasta-bowl
+  glaze: navy
+  layout: nestled
+  sauce: sausage-gravy
+  main: smothered-biscuit x3
+  mix: [gravy-sausage x45]
+  garnish: [cracked-pepper]
+  tilt: 44

@@ -34,3 +34,9 @@ steps:
     uses: [cheddar]
   - text: Bake for 30 to 35 minutes, until a knife comes out clean and the middle reads 71°C (160°F). Stand for 5 minutes and top with the scallion.
     uses: [scallion]
+picture:
+  vessel: side-plate
+  glaze: terracotta
+  layout: helping
+  main: casserole-square
+  garnish: [spring-onion x9]

@@ -29,3 +29,8 @@ steps:
     uses: [swiss-cheese, frying-eggs]
   - text: Stack each patty and egg between chaffles, with a shake of the hot sauce.
     uses: [hot-sauce]
+picture:
+  vessel: board
+  layout: stack
+  main: breakfast-sandwich
+  tilt: 64

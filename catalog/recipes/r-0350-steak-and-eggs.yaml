@@ -22,10 +22,17 @@ ingredients:
 steps:
   - text: Pat the steak dry and season it with most of the salt and pepper.
     uses: [beef-sirloin, salt, black-pepper]
-  - text: Heat half the oil over high heat until it shimmers. Sear the steak for 3 minutes a side, to 54°C (130°F) for medium-rare, then rest it on a board for 5 minutes.
+  - text: Heat half the oil over high heat until it shimmers. Sear the steak for 2 to 3 minutes a side, to 54°C (130°F) for medium-rare, then rest it on a board for 5 minutes.
     uses: [avocado-oil]
   - text: Meanwhile, let the pan cool a little and add the remaining oil. Fry the eggs over medium-low heat for 3 minutes, basting the whites until set, and give them the rest of the seasoning.
     uses: [egg]
     meanwhile: true
   - text: Slice the steak across the grain and serve with the eggs, the resting juices and the parsley.
     uses: [parsley-fresh]
+picture:
+  vessel: platter
+  glaze: charcoal
+  layout: fry-up
+  main: fried-egg x2
+  mix: [steak x6]
+  garnish: [parsley x50]

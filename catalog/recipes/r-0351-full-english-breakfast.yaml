@@ -31,3 +31,11 @@ steps:
     uses: [mushroom-white, tomato, salt]
   - text: Wipe the pan, add the remaining oil and fry the eggs over medium heat for 3 minutes, until the whites are firm. Plate everything and grind the pepper over it.
     uses: [egg, black-pepper]
+picture:
+  vessel: platter
+  glaze: grey
+  table: walnut
+  layout: fry-up
+  main: fried-egg x2
+  mix: [mushroom-half x8, sausage x2, bacon-rasher x2]
+  tucked: [fried-tomato]

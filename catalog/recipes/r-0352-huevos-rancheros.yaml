@@ -9,7 +9,7 @@ alsoCalled: [ranch-style eggs]
 standsInFor: [corn tortillas]
 servings: 2
 serving: 2 eggs on 2 cheese rounds, with salsa
-minutes: { handsOn: 25, total: 25 }
+minutes: { handsOn: 28, total: 28 }
 keeps: { fridgeDays: 0, freezes: false, advice: Assemble at the last moment. The salsa keeps for four days on its own. }
 pan: 30 cm (12 in) nonstick skillet
 caution: runny-egg
@@ -29,10 +29,19 @@ steps:
     uses: [avocado-oil, onion, chile-serrano, garlic]
   - text: Add the tomatoes and salt and simmer for 8 minutes, mashing them into a rough sauce.
     uses: [tomato-canned, salt]
-  - text: Meanwhile, spread the cheese in the skillet in thin 10 cm (4 in) rounds, two per serving. Cook over medium heat for 3 to 4 minutes, until lacy and golden, let them firm off the heat and lift onto plates.
+  - text: Meanwhile, spread the cheese in the skillet in thin 10 cm (4 in) rounds, two per serving, working in batches so that they do not touch. Cook over medium heat for 3 to 4 minutes, until lacy and golden, let them firm off the heat and lift onto plates.
     uses: [monterey-jack]
     meanwhile: true
   - text: Wipe out the skillet and fry the eggs in the remaining oil for 3 minutes, until the whites are set.
     uses: [egg]
   - text: Put an egg on each round and spoon the sauce round the yolk. Add the avocado and cilantro.
     uses: [avocado, cilantro]
+picture:
+  vessel: plate
+  glaze: cream
+  cloth: teal
+  layout: fry-up
+  main: huevo-ranchero x2
+  mix: [avocado-slice x6]
+  garnish: [chopped-cilantro x90]
+  zoom: 1.05

@@ -29,3 +29,11 @@ steps:
     uses: [monterey-jack]
   - text: Lay the chorizo, avocado and cilantro across the lower third of each wrap. Tuck in the sides, roll up and cut in half on the slant.
     uses: [avocado, cilantro]
+picture:
+  vessel: side-plate
+  glaze: terracotta
+  layout: dotted
+  main: burrito
+  garnish: [chopped-cilantro x40]
+  tilt: 50
+  zoom: 0.95

@@ -24,3 +24,10 @@ steps:
     uses: [tomato, salt]
   - text: Lightly beat the eggs with the remaining salt and pour them in. Wait 20 seconds, then fold over medium-low heat for 2 minutes, until set in moist curds.
     uses: [egg]
+picture:
+  vessel: side-plate
+  glaze: terracotta
+  table: oak
+  layout: dotted
+  main: tomato-scramble
+  garnish: [tomato-dice x14, spring-onion x24]

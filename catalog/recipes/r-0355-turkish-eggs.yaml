@@ -30,3 +30,10 @@ steps:
     uses: [vinegar-white, egg]
   - text: Drain the eggs well and nestle them in the yogurt. Spoon the warm butter over and strew with the dill.
     uses: [dill-fresh]
+picture:
+  vessel: bowl
+  glaze: navy
+  layout: nestled
+  sauce: yogurt-and-pepper-butter
+  main: burst-egg x2
+  garnish: [chopped-dill x90, chilli-flakes x70]

@@ -29,3 +29,10 @@ steps:
   - text: Heat the oil over medium heat, pour in the mixture and spread the vegetables evenly. Cook for 2 minutes, until brown beneath and almost set.
     uses: [avocado-oil]
   - text: Flip and cook for 1 minute more. Fold in half and top with the remaining cilantro.
+picture:
+  vessel: plate
+  glaze: charcoal
+  cloth: rust
+  layout: dotted
+  main: masala-omelette
+  garnish: [cilantro x4, chopped-cilantro x40]

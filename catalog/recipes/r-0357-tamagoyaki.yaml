@@ -28,3 +28,9 @@ steps:
   - text: Turn the log for 1 minute more to cook it through. Wrap snugly in parchment, press it square and rest for 5 minutes.
   - text: Cut into thick slices and serve with a mound of the daikon.
     uses: [daikon]
+picture:
+  vessel: platter
+  glaze: charcoal
+  layout: carved
+  main: tamagoyaki x5
+  tucked: [grated-daikon]

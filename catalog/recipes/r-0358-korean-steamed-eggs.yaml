@@ -10,7 +10,7 @@ servings: 2
 serving: half the pot
 minutes: { handsOn: 8, total: 14 }
 keeps: { fridgeDays: 0, freezes: false, advice: "The dome sinks as it cools, so bring the pot straight to the table." }
-pan: 700 ml (3 cup) Korean earthenware pot or small heavy saucepan
+pan: 500 ml (2 cup) Korean earthenware pot or small heavy saucepan
 ingredients:
   - { food: egg, amount: 5, unit: each }
   - { food: broth-vegetable, amount: 150, unit: ml }
@@ -21,8 +21,15 @@ ingredients:
 steps:
   - text: Whisk the eggs with the broth, salt and half the scallion.
     uses: [egg, broth-vegetable, salt, scallion]
-  - text: Rub the pot with half the sesame oil and pour in the eggs. Stir over medium heat for 4 to 5 minutes, scraping the base and sides, until they resemble loose porridge.
+  - text: Rub the pot with half the sesame oil and pour in the eggs, which should fill it by about four-fifths. Stir over medium heat for 4 to 5 minutes, scraping the base and sides, until they resemble loose porridge.
     uses: [sesame-oil]
   - text: Cover with an upturned heatproof bowl and turn the heat to its lowest. Steam for 3 to 4 minutes, until risen and set in the middle.
   - text: Lift off the bowl with a cloth. Top with the sesame seeds and the remaining scallion and oil.
     uses: [sesame-seed]
+picture:
+  vessel: bowl
+  glaze: charcoal
+  layout: servings
+  main: steamed-egg
+  garnish: [spring-onion x40, sesame]
+  tilt: 48

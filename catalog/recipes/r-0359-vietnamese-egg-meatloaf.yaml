@@ -19,6 +19,7 @@ ingredients:
   - { food: shallot, amount: 20, unit: g, prep: minced }
   - { food: fish-sauce, amount: 4, unit: tsp }
   - { food: black-pepper, amount: 0.5, unit: tsp }
+  - { food: scallion, amount: 1, unit: each, prep: thinly sliced }
   - { food: cucumber, amount: 80, unit: g, prep: sliced }
 steps:
   - text: Line the dish with parchment and bring the steamer to a simmer. Separate half the eggs and set those yolks aside.
@@ -27,5 +28,12 @@ steps:
     uses: [ground-pork, shirataki, mushroom-shiitake, shallot, fish-sauce, black-pepper]
   - text: Level the mixture in the dish. Steam over medium-low heat, with a cloth under the lid to catch drips, for 25 to 30 minutes, until firm and 71°C (160°F) inside.
   - text: Blot the top and spread with the beaten yolks. Steam with the lid ajar for 5 minutes, until the glaze is set.
-  - text: Cool for 5 minutes, cut into wedges and serve with the cucumber.
-    uses: [cucumber]
+  - text: Cool for 5 minutes, scatter with the scallion, cut into wedges and serve with the cucumber.
+    uses: [scallion, cucumber]
+picture:
+  vessel: platter
+  glaze: navy
+  layout: cut-round
+  main: egg-meatloaf x5
+  garnish: [spring-onion x28]
+  tucked: [cucumber-slice x5]

@@ -37,3 +37,12 @@ steps:
     uses: [cauliflower, salt]
   - text: Fold in the cream, lemon juice, smoked salmon and the haddock in large flakes. When hot, top with the eggs and parsley.
     uses: [heavy-cream, lemon-juice, salmon-smoked, parsley-fresh]
+picture:
+  vessel: pasta-bowl
+  glaze: navy
+  layout: mounded
+  base: curried-rice
+  main: egg-half x3
+  mix: [white-fish-flake x20, smoked-salmon-scrap x12]
+  garnish: [parsley x110]
+  take: 2

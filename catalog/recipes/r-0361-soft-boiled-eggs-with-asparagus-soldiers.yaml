@@ -26,3 +26,10 @@ steps:
     meanwhile: true
   - text: Run the eggs briefly under cold water, stand them in egg cups and slice off the tops. Season with the pepper and remaining salt, and lay the spears alongside.
     uses: [black-pepper]
+picture:
+  vessel: plate
+  glaze: teal
+  layout: fry-up
+  main: soft-boiled-egg x2
+  mix: [asparagus x9]
+  tilt: 46

@@ -31,3 +31,10 @@ steps:
     uses: [cheddar, parmesan, egg, onion-powder, salt, black-pepper]
   - text: Bake for 15 minutes, turn carefully and bake for 7 minutes more, until well browned. Let them firm up for a moment and sprinkle with the chives.
     uses: [chives]
+picture:
+  vessel: parchment
+  table: slate
+  layout: overlapped
+  main: hash-brown x6
+  garnish: [chives x50]
+  zoom: 0.85

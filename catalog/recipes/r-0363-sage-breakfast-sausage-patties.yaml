@@ -8,7 +8,7 @@ meals: [breakfast]
 alsoCalled: [homemade breakfast sausage, country sausage]
 servings: 4
 serving: 2 patties
-minutes: { handsOn: 20, total: 20 }
+minutes: { handsOn: 28, total: 28 }
 keeps: { fridgeDays: 3, freezes: true, advice: "Freeze them cooked or raw, with parchment between, and thaw overnight in the fridge." }
 pan: 30 cm (12 in) skillet
 ingredients:
@@ -21,10 +21,20 @@ ingredients:
   - { food: water, amount: 2, unit: tbsp, prep: cold }
   - { food: ground-pork, amount: 450, unit: g, prep: cold }
   - { food: avocado-oil, amount: 1, unit: tsp }
+  - { food: sage-fresh, as: sage-leaves, amount: 8, unit: leaf, prep: left whole }
 steps:
-  - text: Stir the sage, thyme, salt, black pepper, red pepper flakes and nutmeg into the water in a large bowl.
+  - text: Stir the chopped sage, thyme, salt, black pepper, red pepper flakes and nutmeg into the water in a large bowl.
     uses: [sage-fresh, thyme-dried, salt, black-pepper, red-pepper-flakes, nutmeg, water]
   - text: Add the pork and knead for 1 minute, until tacky. Shape two patties per serving, 1 cm (½ in) thick, and dimple the centres.
     uses: [ground-pork]
-  - text: Film the skillet with the oil and set it over medium heat. Fry for 4 minutes a side, until crusty and 71°C (160°F) inside, then spoon the pan juices over them.
+  - text: Film the skillet with the oil and set it over medium heat. Fry in batches for 4 minutes a side, until crusty and 71°C (160°F) inside.
     uses: [avocado-oil]
+  - text: Sizzle the whole sage leaves in the fat for 20 seconds, then spoon them over the patties with the pan juices.
+    uses: [sage-leaves]
+picture:
+  vessel: skillet
+  table: oak
+  layout: dotted
+  main: sausage-patty x7
+  garnish: [sage x7]
+  zoom: 0.9

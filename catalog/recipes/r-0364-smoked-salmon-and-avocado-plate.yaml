@@ -30,3 +30,12 @@ steps:
     uses: [avocado, cucumber, radish, salt]
   - text: Drape the salmon in loose folds alongside. Spoon the dressing over everything and finish with the pepper and remaining dill.
     uses: [salmon-smoked, black-pepper]
+picture:
+  vessel: plate
+  glaze: white
+  table: slate
+  layout: piled
+  main: smoked-salmon x9
+  mix: [cucumber-slice x6, avocado-slice x6]
+  tucked: [radish-slice x5]
+  garnish: [capers x14, chopped-dill, cracked-pepper]

@@ -33,3 +33,11 @@ steps:
     uses: [spinach]
   - text: Top with the chives and pepper.
     uses: [chives, black-pepper]
+picture:
+  vessel: pasta-bowl
+  glaze: charcoal
+  table: oak
+  layout: stir-fried
+  main: tofu-curd x330
+  mix: [spinach x40]
+  garnish: [chives x50]

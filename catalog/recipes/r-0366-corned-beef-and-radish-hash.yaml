@@ -30,3 +30,10 @@ steps:
     uses: [beef-corned, mustard-dijon, black-pepper]
   - text: Scrape up all the brown bits and serve with the parsley. The meat brings enough seasoning.
     uses: [parsley-fresh]
+picture:
+  vessel: skillet
+  table: marble
+  layout: stir-fried
+  main: corned-beef-dice x100
+  mix: [radish-dice x170, onion-dice x40]
+  garnish: [parsley x140]

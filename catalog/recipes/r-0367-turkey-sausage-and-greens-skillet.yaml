@@ -33,3 +33,10 @@ steps:
     uses: [zucchini, garlic, kale, water]
   - text: Return the turkey, sprinkle with the vinegar and toss until hot.
     uses: [vinegar-cider]
+picture:
+  vessel: pasta-bowl
+  glaze: white
+  table: walnut
+  layout: stir-fried
+  main: turkey-lump x34
+  mix: [kale x70, zucchini-dice x50]

@@ -25,3 +25,10 @@ steps:
     uses: [mushroom-white, thyme-fresh]
   - text: Pile in the spinach and turn it for 1 minute, until just collapsed. Toss with the bacon, vinegar and pepper.
     uses: [spinach, vinegar-red-wine, black-pepper]
+picture:
+  vessel: pasta-bowl
+  glaze: cream
+  layout: stir-fried
+  main: bacon-piece x24
+  mix: [spinach x55, mushroom-half x12, mushroom-slice x24]
+  garnish: [thyme-leaves]

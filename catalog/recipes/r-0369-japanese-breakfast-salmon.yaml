@@ -28,3 +28,11 @@ steps:
   - text: Blot the fish and lay it skin up on a foil-lined tray. Broil 15 cm (6 in) from the heat for 7 to 9 minutes, until blistered and 63°C (145°F) inside.
   - text: Serve with the cucumber and a small heap of daikon, with the tamari dripped on top.
     uses: [daikon, tamari]
+picture:
+  vessel: plate
+  glaze: charcoal
+  table: oak
+  layout: fry-up
+  main: salmon-fillet x1
+  mix: [pressed-cucumber x16, grated-daikon]
+  garnish: [sesame x60]

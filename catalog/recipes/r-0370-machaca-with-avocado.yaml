@@ -8,7 +8,7 @@ meals: [breakfast, lunch]
 alsoCalled: [machaca a la mexicana, shredded beef breakfast]
 servings: 3
 serving: about 180 ml (¾ cup) with avocado
-minutes: { handsOn: 25, total: 28 }
+minutes: { handsOn: 30, total: 35 }
 keeps: { fridgeDays: 3, freezes: true, advice: "Keep the beef without the avocado, and fry it again to serve." }
 pan: 30 cm (12 in) skillet
 ingredients:
@@ -29,3 +29,12 @@ steps:
     uses: [onion, chile-serrano]
   - text: Stir in the tomato and oregano and cook for 3 minutes, until the meat has soaked up the juice. Serve with the avocado and cilantro.
     uses: [tomato, oregano-dried, avocado, cilantro]
+picture:
+  vessel: plate
+  glaze: cream
+  cloth: rust
+  layout: dotted
+  base: pulled-beef x330
+  main: tomato-dice x18
+  mix: [avocado-slice x6]
+  garnish: [chopped-cilantro]

@@ -28,3 +28,11 @@ steps:
   - text: Dry the halloumi well and fry it in the remaining oil over medium-high heat for 2 minutes a side, until soft within and brown outside.
     uses: [halloumi]
   - text: Add it to the plates and spoon the spiced oil over the cheese and vegetables.
+picture:
+  vessel: plate
+  glaze: navy
+  layout: overlapped
+  main: fried-halloumi x5
+  mix: [cherry-tomato x6, cucumber-chunk x8]
+  garnish: [sumac, sesame x60]
+  tucked: [green-olive x6, mint x3]

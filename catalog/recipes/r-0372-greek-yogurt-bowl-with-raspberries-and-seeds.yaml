@@ -26,3 +26,9 @@ steps:
     uses: [yogurt-greek, heavy-cream, vanilla]
   - text: Crush half the raspberries with a fork and ripple them through. Top with the whole berries and the seeds.
     uses: [raspberry]
+picture:
+  vessel: bowl
+  layout: filled
+  sauce: raspberry-yogurt
+  topping: [raspberry x7]
+  garnish: [pumpkin-seed x36, hemp-hearts]

@@ -27,3 +27,11 @@ steps:
     uses: [cucumber, radish, avocado, salt]
   - text: Drizzle with the oil, then add the hemp hearts and remaining chives.
     uses: [olive-oil, hemp-hearts]
+picture:
+  vessel: bowl
+  glaze: navy
+  table: oak
+  layout: filled
+  sauce: cottage-cheese
+  topping: [avocado-cube x8, radish-slice x6, cucumber-dice x26, radish-slice x3]
+  garnish: [chives x45, hemp-hearts x120, cracked-pepper]

@@ -28,3 +28,11 @@ steps:
     uses: [pickle-dill]
   - text: Melt the butter over medium heat and fry the rolls, seam down first, for 3 minutes, turning once, until the cheese begins to run. Sprinkle with the remaining chives.
     uses: [butter]
+picture:
+  vessel: plate
+  glaze: navy
+  table: oak
+  layout: lined
+  main: ham-roll-up x5
+  garnish: [chives x50]
+  tilt: 48

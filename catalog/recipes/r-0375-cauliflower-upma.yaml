@@ -35,3 +35,11 @@ steps:
     uses: [cauliflower, salt, water]
   - text: Fold in the shredded coconut and lime juice, cover for 2 minutes off the heat and serve with the cilantro.
     uses: [coconut-shredded, lime-juice, cilantro]
+picture:
+  vessel: pasta-bowl
+  glaze: terracotta
+  layout: mounded
+  base: fluffy-rice
+  topping: [peanut x30]
+  garnish: [mustard-seeds, chopped-cilantro, cilantro x3]
+  tucked: [lime-wedge x2]

@@ -30,3 +30,9 @@ steps:
   - text: Beat in a third of the whites to slacken it, then fold in the rest in two lots. Scrape into the tin and mound the top slightly.
   - text: Bake for 45 to 50 minutes, laying foil over the top once it is well browned. The loaf is ready when the centre feels firm and a skewer comes out dry.
   - text: Lift onto a rack and cool for 1 hour before slicing with a serrated knife.
+picture:
+  vessel: board
+  table: slate
+  layout: fanned
+  main: almond-loaf x3
+  zoom: 1.02

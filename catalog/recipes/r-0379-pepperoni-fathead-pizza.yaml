@@ -34,3 +34,8 @@ steps:
     uses: [tomato-sauce, oregano-dried, mozzarella-topping, pepperoni]
   - text: Bake for 6 to 8 minutes more, until bubbling. Let it firm up for 2 minutes, add the basil and cut.
     uses: [basil-fresh]
+picture:
+  vessel: round-board
+  layout: cut-round
+  main: pepperoni-pizza
+  garnish: [basil x6]

@@ -34,3 +34,8 @@ steps:
   - text: Mix the sesame seeds, poppy seeds, onion powder, garlic powder and salt. Glaze the rings with the saved egg and press the topping on.
     uses: [sesame-seed, poppy-seed, onion-powder, garlic-powder, salt]
   - text: Bake for 13 to 16 minutes, until firm and well browned. Give them 15 minutes on a rack before splitting.
+picture:
+  vessel: sheet-pan
+  layout: piled
+  main: bagel x7
+  zoom: 1.05

@@ -29,3 +29,8 @@ steps:
   - text: Make two balls per serving. Flatten each between parchment, with a tortilla press or rolling pin, to 13 cm (5 in).
   - text: Heat the dry skillet over medium-high heat. Cook each tortilla for about 20 seconds a side, just until it has brown freckles; any longer and it will snap when folded.
   - text: Stack them in a clean towel as you go, so their steam keeps them soft.
+picture:
+  vessel: plate
+  glaze: terracotta
+  layout: overlapped
+  main: tortilla x5

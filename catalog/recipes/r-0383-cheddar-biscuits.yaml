@@ -30,3 +30,10 @@ steps:
   - text: Drop one tall, rough mound per serving onto the sheet, 5 cm (2 in) apart. Bake for 12 to 14 minutes, until the peaks are brown and the sides feel set.
   - text: Mix the parsley and remaining garlic powder into the rest of the butter and dab it over the hot biscuits. Wait 5 minutes before lifting them, as they are fragile at first.
     uses: [parsley-fresh]
+picture:
+  vessel: sheet-pan
+  table: oak
+  layout: one-cut-open
+  main: cheddar-biscuit x6
+  garnish: [parsley x60]
+  tilt: 44

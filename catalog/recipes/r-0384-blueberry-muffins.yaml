@@ -31,3 +31,11 @@ steps:
     uses: [almond-flour, baking-powder, salt, blueberry]
   - text: Fill the liners nearly to the top and press in the remaining berries.
   - text: Bake for 22 to 25 minutes, until golden and springy in the centre. Cool for 15 minutes so that the paper peels away cleanly.
+picture:
+  vessel: platter
+  glaze: white
+  table: oak
+  cloth: blue
+  layout: one-cut-open
+  main: blueberry-muffin x6
+  props: [blueberry x5]

@@ -30,3 +30,9 @@ steps:
     uses: [sesame-seed]
   - text: Bake low in the oven for 50 to 55 minutes without opening the door, until they feel light and sound hollow underneath. Taken out early, they sink.
   - text: Cool on a rack for 30 minutes before cutting. Some psyllium tints the crumb purple, which does not affect the taste.
+picture:
+  vessel: board
+  table: slate
+  layout: one-cut-open
+  main: burger-bun x4
+  zoom: 1.15

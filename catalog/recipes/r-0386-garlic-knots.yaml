@@ -34,3 +34,9 @@ steps:
     meanwhile: true
   - text: Turn the knots gently in the butter, shower with the Parmesan and serve warm.
     uses: [parmesan]
+picture:
+  vessel: plate
+  glaze: navy
+  layout: dotted
+  main: garlic-knot x7
+  garnish: [parsley x140, parmesan x800, minced-garlic]

@@ -28,3 +28,9 @@ steps:
   - text: Fold the foam into the flax mixture and let it thicken for 5 minutes.
   - text: Spread in the tin and poke dimples all over with a wet finger. Add the remaining oil, rosemary leaves and salt.
   - text: Bake for 22 to 25 minutes, until browned and the centre springs back. Cool on a rack for 5 minutes before cutting.
+picture:
+  vessel: parchment
+  table: slate
+  layout: in-rows
+  main: focaccia x6
+  garnish: [rosemary x3, flaky-salt]

@@ -32,3 +32,9 @@ steps:
     uses: [garlic, ghee]
   - text: Scatter with the cilantro and wrap in a cloth until you sit down.
     uses: [cilantro]
+picture:
+  vessel: platter
+  glaze: charcoal
+  layout: overlapped
+  main: naan x3
+  garnish: [chopped-cilantro x90, minced-garlic]

@@ -15,15 +15,23 @@ pan: large nonstick skillet
 ingredients:
   - { food: coconut-flour, amount: 55, unit: g }
   - { food: psyllium, amount: 2, unit: tbsp }
-  - { food: baking-soda, amount: 0.25, unit: tsp }
+  - { food: baking-powder, amount: 0.5, unit: tsp }
   - { food: salt, amount: 0.5, unit: tsp }
   - { food: water, amount: 240, unit: ml, prep: lukewarm }
   - { food: olive-oil, amount: 2, unit: tbsp }
 steps:
-  - text: Whisk the coconut flour, psyllium, baking soda and salt, crushing any lumps.
-    uses: [coconut-flour, psyllium, baking-soda, salt]
+  - text: Whisk the coconut flour, psyllium, baking powder and salt, crushing any lumps.
+    uses: [coconut-flour, psyllium, baking-powder, salt]
   - text: Add the water and half the oil and knead in the bowl for 1 minute. It will seem too wet; rest it for 10 minutes and it becomes soft and elastic.
     uses: [water, olive-oil]
   - text: Roll one ball per serving between sheets of parchment to 18 cm (7 in) across. Trim round a pan lid if you want neat edges.
   - text: Wipe the skillet with a little of the remaining oil and set it over medium-high heat. Flip a flatbread in and peel off its paper.
   - text: Cook for 2 minutes, until brown-spotted and easy to lift, then for 1 minute on the other side. Repeat, oiling the pan each time.
+picture:
+  vessel: plate
+  glaze: charcoal
+  table: oak
+  cloth: sage
+  layout: stack
+  main: flatbread x5
+  tilt: 46

@@ -31,3 +31,8 @@ steps:
     uses: [chile-jalapeno, cheddar]
   - text: Scrape into the skillet, where it should sizzle. Top with the jalapeño rings and remaining cheese.
   - text: Bake for 22 to 25 minutes, until the edge is brown and pulling away and a toothpick comes out clean. Cool for 10 minutes and cut into wedges.
+picture:
+  vessel: skillet
+  layout: cut-round
+  main: skillet-bread
+  mix: [jalapeno x12]

@@ -33,3 +33,11 @@ steps:
     uses: [almond-flour, baking-powder, cinnamon, nutmeg, salt, walnut]
   - text: Level in the tin and scatter on the rest of the nuts. Bake for 55 to 60 minutes, tenting with foil if it darkens early, until a skewer finds no wet batter.
   - text: Leave in the tin for 1 hour, then lift out and slice.
+picture:
+  vessel: parchment
+  table: walnut
+  cloth: sage
+  layout: fanned
+  main: zucchini-loaf x3
+  garnish: [walnut x6]
+  zoom: 0.84

@@ -35,3 +35,11 @@ steps:
     uses: [pumpkin-seed]
   - text: Bake for 50 to 60 minutes, until the crack on top looks dry and a skewer comes out clean. Cover loosely if the crust gets ahead of the middle.
   - text: Cool for 1 hour before cutting, since the crumb sets as it cools.
+picture:
+  vessel: board
+  table: marble
+  cloth: rust
+  layout: fanned
+  main: pumpkin-loaf x2
+  garnish: [pumpkin-seed x24]
+  zoom: 1.05

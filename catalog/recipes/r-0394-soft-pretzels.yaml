@@ -35,3 +35,11 @@ steps:
   - text: Glaze with the rest of the egg and bake for 13 to 15 minutes, until deep brown.
   - text: Brush with the butter, sprinkle with the salt and let them set for 5 minutes. Serve with the mustard.
     uses: [butter, salt, mustard-yellow]
+picture:
+  vessel: platter
+  glaze: white
+  table: walnut
+  cloth: blue
+  layout: dotted
+  main: pretzel x2
+  tucked: [dip-bowl in yellow-mustard]

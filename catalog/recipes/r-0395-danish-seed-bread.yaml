@@ -30,3 +30,9 @@ steps:
   - text: Leave for 15 minutes so the flax can swell. Stir again and pack firmly into the tin.
   - text: Bake for 1 hour, until brown and solid to the touch. It does not rise.
   - text: Turn out and cool for 2 hours, then cut 1 cm (½ in) slices with a sawing motion.
+picture:
+  vessel: board
+  table: marble
+  layout: fanned
+  main: seed-loaf x3
+  zoom: 1.05

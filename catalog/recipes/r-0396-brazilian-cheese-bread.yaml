@@ -30,3 +30,8 @@ steps:
     uses: [almond-flour, xanthan, baking-powder]
   - text: Roll into walnut-sized balls with wet palms and drop them into the cups.
   - text: Bake for 14 to 16 minutes, until round and speckled with gold. Ease them out with a knife and eat warm.
+picture:
+  vessel: pasta-bowl
+  glaze: teal
+  layout: piled
+  main: cheese-puff x16

@@ -34,3 +34,10 @@ steps:
     uses: [tomato-canned, mozzarella-fresh]
   - text: Finish with the basil and the rest of the oil, and wait 3 minutes before slicing.
     uses: [basil-fresh]
+picture:
+  vessel: parchment
+  table: walnut
+  layout: cut-round
+  main: margherita-pizza
+  garnish: [basil x10]
+  zoom: 0.88

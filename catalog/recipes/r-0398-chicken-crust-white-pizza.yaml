@@ -29,10 +29,19 @@ steps:
   - text: Heat the oven to 220°C (425°F). Mix the chicken, Parmesan, egg, Italian seasoning and salt until sticky.
     uses: [ground-chicken, parmesan, egg, italian-seasoning, salt]
   - text: On the parchment-lined sheet, press it out under plastic wrap to a 30 cm (12 in) round. Remove the wrap and bake for 18 to 20 minutes, until brown at the rim and 74°C (165°F) in the centre.
-  - text: Meanwhile, soften the garlic in the oil over medium heat for 1 minute. Wilt the spinach in it, lift the leaves out, and melt the cream cheese and cream in the same pan.
+  - text: Meanwhile, soften the garlic in the oil over medium heat for 1 minute. Wilt the spinach in it, lift out the leaves and squeeze them dry, then melt the cream cheese and cream in the same pan.
     uses: [garlic, olive-oil, spinach, cream-cheese, heavy-cream]
     meanwhile: true
   - text: Blot the crust dry. Spread with the sauce, then add the mozzarella and tufts of spinach.
     uses: [mozzarella]
   - text: Bake for 7 to 8 minutes, until the cheese blisters, and sprinkle with the red pepper flakes.
     uses: [red-pepper-flakes]
+picture:
+  vessel: round-board
+  table: slate
+  layout: cut-round
+  main: white-pizza
+  mix: [spinach x26]
+  garnish: [chilli-flakes x120]
+  tilt: 46
+  zoom: 0.98

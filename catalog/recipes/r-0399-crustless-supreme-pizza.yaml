@@ -32,3 +32,10 @@ steps:
   - text: Blanket with the mozzarella. Arrange the pepperoni, olives and remaining pepper and onion on top.
     uses: [mozzarella, pepperoni, olive-black]
   - text: Bake for 10 minutes, until the pepperoni curls and the cheese has brown patches. Let it settle for 3 minutes before scooping.
+picture:
+  vessel: skillet
+  layout: cut-round
+  main: crustless-pizza
+  mix: [seared-green-pepper x8, olive-slice x16, onion-slice x8]
+  zoom: 0.92
+  tilt: 38

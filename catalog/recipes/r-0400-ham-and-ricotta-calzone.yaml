@@ -32,3 +32,10 @@ steps:
   - text: Lay the provolone on one half, leaving a 2 cm (¾ in) border, and heap the filling on top. Use the paper to fold the other half over, then crimp the edge and patch any tears.
     uses: [provolone]
   - text: Brush with the last of the egg and slash the top to let out steam. Bake for 20 to 24 minutes, until evenly brown, and rest for 5 minutes before cutting.
+picture:
+  vessel: round-board
+  table: marble
+  layout: fry-up
+  main: calzone
+  tucked: [basil x3]
+  tilt: 52

@@ -37,3 +37,10 @@ steps:
   - text: Press one 13 cm (5 in) round per serving onto the lined sheet. Dent the middles with your fingertips and spoon on the za'atar, leaving a narrow rim.
   - text: Bake for 10 to 12 minutes, until the rims are golden but the herbs still look moist. Top with the tomato and mint leaves.
     uses: [tomato, mint-fresh]
+picture:
+  vessel: platter
+  glaze: teal
+  layout: overlapped
+  main: manakish x3
+  garnish: [tomato-dice x24, mint x6]
+  zoom: 1.05

@@ -1,7 +1,8 @@
 import { fbm, findCell, noise } from '../math/noise';
 import { abs, cos, gauss, hypot, sin, smoothstep, sqrt } from '../math/scalar';
 import type { Material, Surface } from '../render/scene';
-import { ROAST } from './families';
+import { layer, ROAST } from './families';
+import { meltedCheese } from './ingredients';
 import { scorch } from './seared';
 import { brighten, finish, grain, paint, ramp } from './surface';
 
@@ -29,7 +30,7 @@ export const ovenCrust =
   };
 
 /** 0..1: how far up a bubble a point on a flatbread is. Bubbles are about `size` mm apart. */
-export function bubbleAt(x: number, y: number, size: number, seed: number): number {
+function bubbleAt(x: number, y: number, size: number, seed: number): number {
   const [a, b] = [x / size + seed, y / size];
   const cell = findCell(a + 0.3 * noise(a * 2, b * 2), b + 0.3 * noise(a * 2, b * 2, 6));
   return smoothstep(0.18 + 0.5 * cell.id, 0, cell.distance);
@@ -53,6 +54,9 @@ export const griddled =
     finish(surface, 0.65 - 0.3 * wet, wet, 0.4);
   };
 
+/** Two coordinates in millimetres, on which to draw a flat pattern. */
+export type Plane = (surface: Surface) => number[];
+
 /** Colour, length in mm and density of one kind of seed. */
 export type Seed = [number, number, number];
 
@@ -67,11 +71,16 @@ export const MIXED_SEEDS: Seed[] = [
 
 /** Seeds lying every which way, each kind over the last, wherever `where` (0..1) lets them. */
 export const seedy =
-  (base: Material, seeds: Seed[], where = (_surface: Surface): number => 1): Material =>
+  (
+    base: Material,
+    seeds: Seed[],
+    where = (_surface: Surface): number => 1,
+    plane: Plane = flatOn,
+  ): Material =>
   (surface) => {
     base(surface);
     const share = where(surface);
-    const [a, b] = flatOn(surface);
+    const [a, b] = plane(surface);
     for (const [colour, length, density] of seeds) {
       const gap = length * 1.05;
       const { id, dx, dy } = findCell(a / gap + surface.seed, b / gap, colour);
@@ -89,8 +98,13 @@ export const seedy =
   };
 
 /** Where a point lies on the top or the wall that it belongs to, for patterns that are flat. */
-export const flatOn = ({ x, y, z, up }: Surface): number[] =>
-  abs(up) < 0.5 ? [y + x * 0.6, z * 1.2] : [x, y];
+export const flatOn: Plane = ({ x, y, z, up }) =>
+  abs(up) < 0.55 ? [abs(x) > abs(y) ? y : x, z] : [x, y];
+
+/** The same for a joint's crust and for its slices, which may lean. */
+export const alongJoint: Plane = ({ x, y, z, u }) => (abs(u) < 0.6 ? [x + y, z] : [x, y]);
+
+export const acrossJoint: Plane = ({ x, y, z }) => [y + x * 0.4, z];
 
 export const onTop = (surface: Surface): number => smoothstep(0.25, 0.75, surface.u);
 
@@ -102,4 +116,16 @@ export const dusted =
     const drift = smoothstep(-0.35, 0.7, fbm(surface.worldX / 36, surface.worldY / 30, 2, 2));
     const sifted = drift * smoothstep(0.5, 0.9, surface.up) + 0.55 * grain(surface, 0.6, 2);
     paint(surface, 0xf2eee4, 0.8 * smoothstep(0.35, 1.15, sifted));
+  };
+
+/** Grilled cheese in patches, clear of a round's edge. `cover` is 0 for about half of the top. */
+export const underCheese =
+  (base: Material, cover: number): Material =>
+  (surface) => {
+    base(surface);
+    const { u, v, w } = surface;
+    const cheese = smoothstep(0, 0.25, grain(surface, 14, 3) + cover) * smoothstep(3, 12, w);
+    [surface.u, surface.v] = [0, 1];
+    layer(surface, meltedCheese, cheese * 0.85);
+    [surface.u, surface.v] = [u, v];
   };

@@ -1,7 +1,7 @@
 import { flecked } from '../foods/eggs/beaten';
-import { grain, ramp } from '../materials/surface';
+import { grain, paint, ramp } from '../materials/surface';
 import { findCell } from '../math/noise';
-import { hypot, smoothstep } from '../math/scalar';
+import { gauss, hypot, smoothstep } from '../math/scalar';
 import type { Shows } from '../plating/shows';
 import type { Table } from '../tables';
 import { type Sauce, streaks, thickSauce } from './sauce';
@@ -41,10 +41,36 @@ const curdled = (base: Sauce, size: number): Sauce => ({
   },
 });
 
+/** A drift of cinnamon across the near side of the bowl. */
+const withCinnamon = (base: Sauce): Sauce => ({
+  ...base,
+  material(surface) {
+    base.material(surface);
+    const drift = gauss(
+      hypot((surface.worldX - 14) / 42, (surface.worldY + 30 - surface.worldX * 0.4) / 17),
+    );
+    paint(
+      surface,
+      0x8c4c20,
+      0.8 * smoothstep(0.25, 1.2, drift + 0.6 * grain(surface, 0.8, 2) + 0.2 * grain(surface, 7)),
+    );
+  },
+});
+
 const chiaPudding = thickSauce('chia-seed', {
   colours: [0xe4dcc8, 0xd8d0bc, 0xc4b8a4],
   body: 1.2,
   pulp: 0.08,
+});
+
+export const SAUSAGE_GRAVY = thickSauce('sausage* heavy-cream', {
+  colours: [0xecdcb8, 0xe0cca4, 0xccb080],
+  body: 1.6,
+  pulp: 0.06,
+  bits: [
+    [0x24150c, 3.4, 0.7, 0.35],
+    [0x946034, 7, 1.3, 0.3],
+  ],
 });
 
 export const BREAKFAST_SAUCES: Table<Sauce> = {
@@ -61,19 +87,21 @@ export const BREAKFAST_SAUCES: Table<Sauce> = {
     -0.12,
   ),
   'cottage-cheese': curdled(thickSauce('cottage-cheese', { ...YOGURT, swirl: 0, body: 3 }), 5.5),
-  porridge: curdled(
-    thickSauce('hemp-hearts flax-meal chia-seed', {
-      colours: [0xe4d0a4, 0xd4bc8c, 0xb89c68],
-      body: 2.4,
-      pulp: 0.16,
-      swirl: 0.7,
-      bits: [
-        [0x8c6030, 2.6, 0.6, 0.4],
-        [0x484038, 5, 0.8, 0.4],
-        [0xf0e4c0, 3.4, 1.2, 0.5],
-      ],
-    }),
-    3,
+  porridge: withCinnamon(
+    curdled(
+      thickSauce('hemp-hearts flax-meal chia-seed cinnamon', {
+        colours: [0xe4d0a4, 0xd4bc8c, 0xb89c68],
+        body: 2.4,
+        pulp: 0.16,
+        swirl: 0.7,
+        bits: [
+          [0x8c6030, 2.6, 0.6, 0.4],
+          [0x484038, 5, 0.8, 0.4],
+          [0xf0e4c0, 3.4, 1.2, 0.5],
+        ],
+      }),
+      3,
+    ),
   ),
   'chia-pudding': {
     ...chiaPudding,
@@ -82,15 +110,7 @@ export const BREAKFAST_SAUCES: Table<Sauce> = {
       [0x3c3834, 2.6, 0.75, 0.7],
     ]),
   },
-  'sausage-gravy': thickSauce('sausage* heavy-cream', {
-    colours: [0xecdcb8, 0xe0cca4, 0xccb080],
-    body: 1.6,
-    pulp: 0.06,
-    bits: [
-      [0x24150c, 3.4, 0.7, 0.35],
-      [0x946034, 7, 2.2, 0.5],
-    ],
-  }),
+  'sausage-gravy': SAUSAGE_GRAVY,
   'yellow-mustard': thickSauce('mustard-yellow', {
     colours: [0xe4bc30, 0xd8a820, 0xc49418],
     body: 1.6,

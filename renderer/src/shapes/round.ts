@@ -90,6 +90,8 @@ function cutFace(round: Round, angle: number, seed: number): Mesh[] {
   const { radius, height, step = 0.7 } = round;
   const [footX, footY] = crustAt(round, angle, 1, seed);
   const foot = hypot(footX, footY);
+  // Far out along x, it is a wall like any other to a material, and each face has its own pattern.
+  const offset = 400 + angle * 9;
   const face = sheet(
     girthOf(round) / step,
     height / 1.5 + 2,
@@ -100,11 +102,11 @@ function cutFace(round: Round, angle: number, seed: number): Mesh[] {
       const z = top * (1 - down);
       const depth = hypot(along - rim, top - z);
       const torn = 0.6 * fbm(along / 6, z / 6, angle, 2) * smoothstep(0, 2, depth);
-      return vertex(angle * 9 + torn, along, z, 0, depth, radius - along);
+      return vertex(offset + torn, along, z, 0, depth, radius - along);
     },
     round.inside ?? round.crust,
   );
-  return move(move(face, -angle * 9), 0, 0, 0, angle - PI / 2);
+  return move(move(face, -offset), 0, 0, 0, angle - PI / 2);
 }
 
 /** The part between two bearings, still in its place in the whole. */

@@ -1,26 +1,12 @@
-import { ALMOND_CRUMB, onTop, ovenCrust, seedy, SESAME_SEEDS } from '../../materials/dough';
+import { onTop, ovenCrust, seedy } from '../../materials/dough';
 import { crumb, layer, plain, ROAST } from '../../materials/families';
-import { finish, grain, paint, ramp, specks } from '../../materials/surface';
-import { fbm, findCell, noise } from '../../math/noise';
+import { finish, grain, paint, ramp } from '../../materials/surface';
+import { fbm, noise } from '../../math/noise';
 import type { Random } from '../../math/random';
-import {
-  abs,
-  atan2,
-  cos,
-  hypot,
-  lerp,
-  max,
-  PI,
-  sin,
-  smoothstep,
-  spline,
-  TAU,
-} from '../../math/scalar';
+import { abs, atan2, hypot, lerp, max, PI, sin, smoothstep, TAU } from '../../math/scalar';
 import type { Material, Mesh } from '../../render/scene';
 import { patty } from '../../shapes/cuts';
-import { vertex } from '../../shapes/mesh';
 import { type Round, wavy, wholeRound } from '../../shapes/round';
-import { sculpt } from '../../shapes/sculpt';
 import { move, warp } from '../../shapes/transform';
 import { type Fleck, flecked } from '../eggs/beaten';
 import { strawberryHalf } from '../fruit/berries';
@@ -32,11 +18,8 @@ const domeAt = (x: number, y: number, radius: number, height: number): number =>
 
 /** 0..1: how far into one of the splits that open as a top rises. */
 function splitAt(x: number, y: number, size: number): number {
-  const cell = findCell(
-    x / size + 0.3 * noise(x / 7, y / 7),
-    y / size + 0.3 * noise(x / 7, y / 7, 4),
-  );
-  return smoothstep(0.13, 0.02, cell.border) * smoothstep(-0.35, 0.25, noise(x / 19, y / 19, 8));
+  const offLine = abs(noise(x / size, y / size)) + 0.09 * fbm(x / 2.6, y / 2.6, 1, 2);
+  return smoothstep(0.13, 0.05, offLine) * smoothstep(-0.3, 0.2, noise(x / 24, y / 24, 8));
 }
 
 /** The crust has torn, and shows the paler crumb. */
@@ -45,8 +28,8 @@ const torn =
   (surface) => {
     base(surface);
     const split = splitAt(surface.x + surface.seed * 9, surface.y, size) * onTop(surface);
-    paint(surface, ALMOND_CRUMB[0], split * 0.8);
-    surface.bump -= 0.9 * split;
+    paint(surface, 0xe8c888, split * 0.6);
+    surface.bump += split * (0.25 * grain(surface, 1.2, 2) - 0.5);
   };
 
 /** A cut face: crumb, browner just under the crust. */
@@ -72,7 +55,7 @@ const paperLiner: Material = (surface) => {
   finish(surface, 0.6, 0.1, 0.3);
 };
 
-const muffinTop = withBlueberries(torn(ovenCrust(0.37, 0.15, 0.2), 20));
+const muffinTop = withBlueberries(torn(ovenCrust(0.37, 0.15, 0.2), 28));
 
 export const BLUEBERRY_MUFFIN: Round = {
   radius: 37,
@@ -85,18 +68,18 @@ export const BLUEBERRY_MUFFIN: Round = {
   waist: (down) => 4 * smoothstep(0.06, 0.22, down) + 7 * down,
   relief: (x, y, _fromEdge, seed) => domeAt(x, y, 37, 15) + 2 * noise(x / 14 + seed, y / 14),
   crust: (surface) => (surface.z < LINER_MM ? paperLiner : muffinTop)(surface),
-  inside: withBlueberries(crumbFace([0xf0dca4, 0xe4c888, 0xc49c58], 2.2)),
+  inside: withBlueberries(crumbFace([0xfce4b4, 0xf0d098, 0xd0a464], 2.2)),
 };
 
 export const BURGER_BUN: Round = {
   radius: 48,
-  height: 44,
+  height: 52,
   shoulder: 43,
   tuck: 5,
   ragged: 0.35,
   outline: wavy(0.05),
   crust: seedy(ovenCrust(0.54, 0.3), [[0xecd8a8, 3.8, 0.4]], onTop),
-  inside: crumbFace([0xdcc8a0, 0xc8ac84, 0x9c7c54, 0x74583c], 3.6),
+  inside: crumbFace([0xecd4ac, 0xd8b890, 0xac885c, 0x80603c], 3.6),
 };
 
 /** Dropped from a spoon, so that its crags brown before the hollows do. */
@@ -105,12 +88,12 @@ export const dropBiscuit = (flecks: Fleck[]): Round => ({
   height: 31,
   shoulder: 26,
   tuck: 3,
-  ragged: 3.4,
+  ragged: 2.6,
   step: 0.55,
   outline: wavy(0.14, 2),
   relief: (x, y, _fromEdge, seed) => 5 * noise(x / 16 + seed, y / 16),
   crust: flecked(ovenCrust(0.3, 0.45, 0.34), flecks),
-  inside: flecked(crumbFace([0xf0dca4, 0xe8c880, 0xc49c58], 2.6), flecks.slice(0, 1)),
+  inside: flecked(crumbFace([0xfce0a8, 0xf4cc88, 0xd0a05c], 2.6), flecks.slice(0, 1)),
 });
 
 export const CHEDDAR_SHREDS: Fleck = [0xd8841c, 7, 2.4, 0.6];
@@ -122,20 +105,20 @@ export const CHEESE_PUFF: Round = {
   tuck: 7,
   ragged: 0.7,
   outline: wavy(0.08),
-  crust: flecked(torn(ovenCrust(0.24, 0.25), 15), [[0xb86c1c, 3.6, 1.1, 0.55]]),
+  crust: flecked(torn(ovenCrust(0.3, 0.4), 26), [[0xc88028, 4.2, 1.2, 0.5]]),
   inside: crumbFace([0xf2e0ac, 0xe8cc88, 0xc8a050], 4.5),
 };
 
 export const CLOUD_BREAD: Round = {
-  radius: 50,
-  height: 15,
+  radius: 48,
+  height: 19,
   shoulder: 26,
   tuck: 2,
   ragged: 0.7,
   outline: wavy(0.1, 1.8),
   relief: (x, y, fromEdge, seed) =>
     smoothstep(0, 12, fromEdge) * 4 * abs(noise(x / 26 + seed + noise(x / 20, y / 20), y / 15)),
-  crust: torn(ovenCrust(0.34, 0.1, 0.2), 16),
+  crust: (surface) => ovenCrust(0.08 + 0.34 * smoothstep(0, 20, surface.w), 0.1, 0.2)(surface),
 };
 
 const SCONE_BASE: Round = {
@@ -145,15 +128,15 @@ const SCONE_BASE: Round = {
   crust: ovenCrust(0.24, 0, 0.16),
 };
 
-export const SCONE_TOP: Round = {
+const SCONE_TOP: Round = {
   ...SCONE_BASE,
   height: 17,
   shoulder: 6,
   relief: (x, y) => domeAt(x, y, 32, 3),
-  crust: torn(ovenCrust(0.46, 0.7, 0.14), 26),
+  crust: ovenCrust(0.46, 0.7, 0.14),
 };
 
-const whipped = plain([0xf0e8d4, 0xe8dcc0], 0.5, 0.2, 0.8, 0.1);
+export const whipped = plain([0xfcf4e4, 0xf8ecd4], 0.5, 0.2, 0.8, 0.1);
 
 export function filledScone(random: Random): Mesh[] {
   const berries = [0, 1, 2, 3, 4, 5].flatMap((i) =>
@@ -196,7 +179,7 @@ export const CINNAMON_ROLL: Round = {
   tuck: 3,
   ragged: 0.5,
   step: 0.55,
-  outline: (angle, seed) => wavy(0.06)(angle, seed),
+  outline: wavy(0.06),
   relief: (x, y, fromEdge) =>
     domeAt(x, y, 40, 9) + (coilAt(x, y) ** 0.6 - 1) * 5.5 * smoothstep(0, 5, fromEdge),
   crust(surface) {
@@ -211,57 +194,3 @@ export const CINNAMON_ROLL: Round = {
     surface.bump += 0.8 * smoothstep(0.04, 0.25, smear);
   },
 };
-
-/** A rope of dough through [x, y, z, radius] points. It fuses where it crosses itself. */
-function rope(random: Random, path: number[][], material: Material): Mesh {
-  const seed = random(0, 99);
-  const count = path.length * 2;
-  const balls = Array.from({ length: count + 1 }, (_, i) =>
-    [0, 1, 2, 3].map((axis) => spline(path, i / count, axis) + 1.2 * noise(i / 4 + seed, axis * 7)),
-  );
-  return sculpt(
-    [balls],
-    2,
-    1,
-    (x, y, z, nx, ny, nz) => {
-      const ridge = fbm(x / 8 + seed, y / 8, z / 8, 3);
-      return vertex(x + nx * ridge * 0.5, y + ny * ridge * 0.5, z + nz * ridge * 0.5, nz, ridge);
-    },
-    material,
-  );
-}
-
-const everything = seedy(
-  ovenCrust(0.5, 0.7),
-  [SESAME_SEEDS, [0x28262c, 1.7, 0.3]],
-  (surface) => onTop(surface) * (0.85 + 0.5 * grain(surface, 18)),
-);
-
-export const bagel = (random: Random): Mesh =>
-  rope(
-    random,
-    Array.from({ length: 11 }, (_, i) => [
-      31 * cos((i * TAU) / 10),
-      31 * sin((i * TAU) / 10),
-      0,
-      16,
-    ]),
-    everything,
-  );
-
-// prettier-ignore
-const KNOT = [[-33, -8, 0, 7], [-16, -3, -1, 9], [3, 5, 0, 9], [17, 0, 6, 9.5], [12, -13, 12, 10], [-4, -10, 17, 10], [-14, 5, 13, 10],
-  [-8, 19, 4, 9.5], [6, 17, 8, 9], [9, 6, 18, 8.5], [21, 6, 16, 8], [34, 10, 4, 7]];
-
-export const garlicKnot = (random: Random): Mesh => rope(random, KNOT, ovenCrust(0.4, 1));
-
-// prettier-ignore
-const PRETZEL = [[-33, -33, 10, 6.5], [-17, -13, 5, 6], [4, 3, 9, 5.5], [5, 16, 2, 5.5], [-14, 35, 0, 6], [-41, 37, 0, 7], [-57, 9, 0, 8],
-  [-41, -25, 0, 9], [0, -40, 1, 10.5], [41, -25, 0, 9], [57, 9, 0, 8], [41, 37, 0, 7], [14, 35, 3, 6], [-5, 16, 10, 5.5], [-4, 3, 1, 5.5],
-  [17, -13, 4, 6], [33, -33, 10, 6.5]];
-
-export const pretzel = (random: Random): Mesh =>
-  rope(random, PRETZEL, (surface) => {
-    ovenCrust(0.66, 1)(surface);
-    specks(surface, 0xf4f0e8, 5, 1.2, 0.5 * onTop(surface), 0.6);
-  });

@@ -1,15 +1,15 @@
 import { crumbed } from '../../materials/cooked';
-import { ALMOND_CRUMB, dusted, griddled, onTop, ovenCrust, seedy } from '../../materials/dough';
-import { crumb, layer } from '../../materials/families';
+import { dusted, flatOn, onTop, ovenCrust } from '../../materials/dough';
+import { crumb, layer, plain } from '../../materials/families';
 import { scorch } from '../../materials/seared';
-import { finish, grain, ramp, specks, stain } from '../../materials/surface';
+import { finish, grain, paint, ramp } from '../../materials/surface';
 import { findCell, noise } from '../../math/noise';
 import type { Random } from '../../math/random';
 import { abs, cos, gauss, max, min, PI, sin, smoothstep, sqrt } from '../../math/scalar';
 import type { Material, Mesh } from '../../render/scene';
 import { sheet, vertex } from '../../shapes/mesh';
 import { oblong, type Outline, type Round, wavy } from '../../shapes/round';
-import { type Fleck, flecked, setEgg } from '../eggs/beaten';
+import { setEgg } from '../eggs/beaten';
 
 /** 0..1: how deep a point is in one of a waffle's pockets, which are `pitch` mm apart. */
 function pocketAt(x: number, y: number, fromEdge: number, pitch: number): number {
@@ -44,68 +44,22 @@ export const waffle = (radius: number, pitch: number, lace: number): Round => ({
 
 export const CHAFFLE = waffle(50, 14, 1);
 
-const BURST_BLUEBERRIES: Fleck[] = [[0x382448, 23, 5.8, 0.62]];
+const BERRY_GAP = 19;
 
-export const withBlueberries = (base: Material): Material => flecked(base, BURST_BLUEBERRIES);
-
-/** Thin enough to ripple. */
-export const flatbread = (
-  radius: number,
-  height: number,
-  crust: Material,
-  outline = wavy(0.06),
-): Round => ({
-  radius,
-  height,
-  shoulder: height * 1.3,
-  ragged: 0.25,
-  step: 0.9,
-  outline,
-  relief: (x, y, fromEdge, seed) =>
-    (1 + noise(x / 22 + seed, y / 22)) * (1 + 1.5 * gauss(fromEdge / 14)) +
-    height * 0.5 * max(0, noise(x / 14, y / 14, seed)),
-  crust,
-});
-
-export const TORTILLA = flatbread(65, 2.6, griddled([0xe8d4a4, 0xdcc088], 15, 0.8));
-
-export const COCONUT_FLATBREAD = flatbread(
-  80,
-  3,
-  griddled([0xdcc8a4, 0xccb088], 24, 0.95, 0.25),
-  wavy(0.09, 2),
-);
-
-const teardrop: Outline = (angle, seed) =>
-  oblong(0.68, 2.1, 0.12)(angle, seed) + 0.3 * gauss((angle - PI) / 0.55);
-
-export const NAAN = flatbread(68, 7, griddled([0xecd8a8, 0xe4c480], 21, 1.15, 0.8), teardrop);
-
-const zaatar = seedy(
+/** Berries baked in, each bleeding a purple halo into the batter. */
+export const withBlueberries =
+  (base: Material): Material =>
   (surface) => {
-    ramp(
-      surface,
-      [0x34300e, 0x5c5418, 0x8c7424],
-      0.5 + 0.6 * grain(surface, 1.2, 2) + 0.4 * grain(surface, 9, 2),
-    );
-    surface.bump = 0.3 * grain(surface, 1.2, 2);
-    finish(surface, 0.4, 0.7, 0.15);
-    specks(surface, 0x68200f, 2.2, 0.6, 0.4);
-  },
-  [[0xdcc088, 3.2, 0.3]],
-);
-
-export const MANAKISH: Round = {
-  ...flatbread(62, 6, (surface) => {
-    ovenCrust(0.36, 0.3, 0.2)(surface);
-    const spread = surface.w + 4 * grain(surface, 11, 3);
-    stain(surface, 0xd8b840, 0.6 * smoothstep(8, 12, spread));
-    layer(surface, zaatar, smoothstep(11, 13.5, spread));
-  }),
-  relief: (x, y, fromEdge, seed) =>
-    (4 + 2 * noise(x / 15, y / 15, seed)) * gauss((fromEdge - 6) / 6) +
-    1.5 * noise(x / 11 + seed, y / 11),
-};
+    base(surface);
+    // Top-ness changes smoothly where the slope does not, so no berry is broken up.
+    const [a, b] = flatOn({ ...surface, up: surface.u });
+    const { id, distance } = findCell(a / BERRY_GAP + surface.seed, b / BERRY_GAP, 4);
+    if (id > 0.72) return;
+    const reach = (distance * BERRY_GAP) / (3.6 + 2.6 * id) + 0.16 * grain(surface, 4, 2);
+    paint(surface, 0x805068, 0.65 * smoothstep(1.75 + 0.5 * grain(surface, 6), 0.9, reach));
+    layer(surface, plain([0x24202e, 0x3c2838], 0.3, 0.9, 0.1, 0.12), smoothstep(1.05, 0.92, reach));
+    surface.bump += 1.6 * max(0, 1 - reach * reach) - 0.4 * gauss((reach - 1.1) / 0.2);
+  };
 
 const crepe = dusted((surface) => {
   const veins = 1 - abs(grain(surface, 7, 3)) * 2.6;
@@ -146,7 +100,7 @@ const triangle: Outline = (angle, seed) =>
     (-1 / 12) *
   wavy(0.03, 3)(angle, seed);
 
-const toastCrumb = crumb(ALMOND_CRUMB, 2.4);
+const toastCrumb = crumb([0xf8e4b4, 0xe8cc94, 0xc09454, 0x94642c], 3.4);
 
 /** The cut side of a bread, browned in a pan wherever it stood proud. */
 const toasted =
@@ -157,8 +111,7 @@ const toasted =
     if (surface.u > 0.7) [surface.y, surface.z] = [-surface.x * 1.6, y];
     toastCrumb(surface);
     [surface.y, surface.z] = [y, z];
-    const contact =
-      0.55 * grain(surface, 15, 3) + 0.25 * grain(surface, 3, 2) + 0.45 * surface.bump;
+    const contact = 0.55 * grain(surface, 15, 3) + 0.25 * grain(surface, 3, 2) + 0.9 * surface.bump;
     scorch(
       surface,
       (level + 0.6 * contact + 0.2 * gauss((surface.w - 3) / 3)) * onTop(surface) - 0.15,
@@ -178,13 +131,13 @@ export const FRENCH_TOAST: Round = {
 
 export const TOASTED_ROUND: Round = {
   radius: 47,
-  height: 15,
+  height: 17,
   shoulder: 3,
   tuck: 2,
-  ragged: 0.6,
+  ragged: 0.9,
   step: 0.6,
   outline: wavy(0.035),
-  crust: toasted(0.4, 0.15),
+  crust: toasted(0.36, 0.3),
 };
 
 export const HASH_BROWN: Round = {

@@ -1,5 +1,13 @@
-import { MIXED_SEEDS, onTop, ovenCrust, type Seed, seedy } from '../../materials/dough';
-import { grain, ramp } from '../../materials/surface';
+import {
+  acrossJoint,
+  alongJoint,
+  MIXED_SEEDS,
+  onTop,
+  ovenCrust,
+  type Seed,
+  seedy,
+} from '../../materials/dough';
+import { grain, paint, ramp } from '../../materials/surface';
 import { fbm, noise } from '../../math/noise';
 import { abs, smoothstep } from '../../math/scalar';
 import type { Joint } from '../../shapes/joint';
@@ -39,8 +47,9 @@ export const tinLoaf = ({ height, level, crumb, flecks = [], seeds = [] }: Loaf)
     },
     seeds,
     (surface) => smoothstep(34, 14, abs(surface.y)) * onTop(surface),
+    alongJoint,
   ),
-  inside: flecked(crumbFace(crumb, 2.4), flecks),
+  inside: flecked(crumbFace(crumb, 2.4), flecks, acrossJoint),
 });
 
 /** It does not rise, and is little but seeds. */
@@ -52,6 +61,14 @@ export const SEED_LOAF: Joint = {
   squareness: [9, 6],
   ends: 14,
   ragged: 1,
-  crust: seedy(ovenCrust(0.66, 0.2), MIXED_SEEDS),
-  inside: seedy(crumbFace([0xb89860, 0xa07c48, 0x745430], 2), MIXED_SEEDS),
+  crust: seedy(ovenCrust(0.66, 0.2), MIXED_SEEDS, () => 0.8, alongJoint),
+  inside(surface) {
+    seedy(
+      crumbFace([0xdcb878, 0xc49c5c, 0x946c3c], 2),
+      MIXED_SEEDS,
+      () => 0.62,
+      acrossJoint,
+    )(surface);
+    paint(surface, 0x5c3010, 0.85 * smoothstep(3.5, 1, surface.v));
+  },
 };

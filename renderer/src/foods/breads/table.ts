@@ -1,11 +1,11 @@
 import { cooked, crumbed, HERB_RUB } from '../../materials/cooked';
 import { ALMOND_CRUMB, ovenCrust } from '../../materials/dough';
-import { ROAST } from '../../materials/families';
+import { plain, ROAST } from '../../materials/families';
 import { patty } from '../../shapes/cuts';
 import { mergeTables, type Table } from '../../tables';
+import { flecked } from '../eggs/beaten';
 import { CRISP, cut, FLAT, type Food, modelled, sliced, wholeBake } from '../food';
 import {
-  bagel,
   BLUEBERRY_MUFFIN,
   BURGER_BUN,
   CHEDDAR_SHREDS,
@@ -14,27 +14,24 @@ import {
   CLOUD_BREAD,
   dropBiscuit,
   filledScone,
-  garlicKnot,
-  pretzel,
 } from './buns';
+import { openedCalzone } from './calzone';
+import { COCONUT_FLATBREAD, MANAKISH, NAAN, TORTILLA } from './flatbreads';
 import {
   CHAFFLE,
-  COCONUT_FLATBREAD,
   DUTCH_BABY,
   foldedCrepe,
   FRENCH_TOAST,
   HASH_BROWN,
-  MANAKISH,
-  NAAN,
   TOASTED_ROUND,
-  TORTILLA,
   waffle,
   withBlueberries,
 } from './griddle';
 import { SEED_LOAF, tinLoaf } from './loaf';
 import { pancake } from './pancake';
 import { pizza, TOMATO_BASE } from './pizza';
-import { CALZONE, FLAX_FOCACCIA, SEED_CRACKER, SKILLET_BREAD, squareOf } from './slabs';
+import { bagel, garlicKnot, pretzel } from './ropes';
+import { FLAX_FOCACCIA, SEED_CRACKER, SKILLET_BREAD, squareOf } from './slabs';
 
 const NUT_FLOUR = 'almond-flour|coconut-flour';
 
@@ -67,7 +64,7 @@ const LOAVES: Table<Food> = {
     3,
   ),
   'seed-loaf': sliced('pumpkin-seed sunflower-seed sesame-seed flaxseed', SEED_LOAF, 5),
-  focaccia: wholeBake('flax-meal rosemary*', squareOf(FLAX_FOCACCIA, 68), 6),
+  focaccia: wholeBake('flax-meal rosemary*', squareOf(FLAX_FOCACCIA, 100, 52), 6),
   'skillet-bread': wholeBake('almond-flour cheddar chile-jalapeno', SKILLET_BREAD, 7),
 };
 
@@ -76,13 +73,6 @@ const GRIDDLED: Table<Food> = {
     'almond-flour egg blueberry',
     patty(100, 12, 0.5, 0.6),
     withBlueberries(pancake),
-    5,
-    FLAT,
-  ),
-  pancake: cut(
-    'almond-flour|coconut-flour|cream-cheese egg|egg-white',
-    patty(108, 11.5, 0.5, 0.6),
-    pancake,
     5,
     FLAT,
   ),
@@ -103,7 +93,6 @@ const GRIDDLED: Table<Food> = {
 const BUNS: Table<Food> = {
   'blueberry-muffin': wholeBake('almond-flour blueberry', BLUEBERRY_MUFFIN, 6),
   'burger-bun': wholeBake('almond-flour sesame-seed', BURGER_BUN, 4),
-  biscuit: wholeBake(NUT_FLOUR, dropBiscuit([]), 2),
   'cheddar-biscuit': wholeBake(
     'almond-flour cheddar parsley*',
     dropBiscuit([CHEDDAR_SHREDS, [0x44601c, 6, 1.2, 0.4]]),
@@ -117,6 +106,11 @@ const BUNS: Table<Food> = {
   'garlic-knot': modelled(NUT_FLOUR, garlicKnot, 9, CRISP),
   pretzel: modelled(NUT_FLOUR, pretzel, 3, CRISP),
 };
+
+const sausageInSauce = flecked(plain(TOMATO_BASE, 0.35, 0.9, 0.4, 0.3), [
+  [0x845030, 8, 3.8, 0.8],
+  [0xe8c880, 10, 2, 0.4],
+]);
 
 const PIZZAS: Table<Food> = {
   'pepperoni-pizza': wholeBake(
@@ -145,7 +139,19 @@ const PIZZAS: Table<Food> = {
     }),
     8,
   ),
-  calzone: wholeBake('almond-flour ham ricotta basil-fresh', CALZONE, 5),
+  'crustless-pizza': wholeBake(
+    'sausage* mushroom* pepperoni mozzarella* tomato*',
+    pizza({
+      rim: sausageInSauce,
+      rimHeight: 1.5,
+      sauce: TOMATO_BASE,
+      cheese: 'blanket',
+      pepperoni: 13,
+      filling: sausageInSauce,
+    }),
+    8,
+  ),
+  calzone: modelled('almond-flour ham ricotta basil-fresh', openedCalzone, 1, CRISP),
 };
 
 export const BREADS_FOODS: Table<Food> = mergeTables([LOAVES, GRIDDLED, BUNS, PIZZAS]);

@@ -1,19 +1,32 @@
 import { cooked, crumbed, HERB_RUB } from '../../materials/cooked';
 import { ovenCrust } from '../../materials/dough';
-import { layer, plain, PORK } from '../../materials/families';
-import { scorch } from '../../materials/seared';
-import { finish, grain, paint, ramp } from '../../materials/surface';
+import { browned, layer, plain, PORK } from '../../materials/families';
+import { scorch, seared } from '../../materials/seared';
+import { grain, paint } from '../../materials/surface';
 import { noise } from '../../math/noise';
 import type { Random } from '../../math/random';
-import { cos, gauss, hypot, max, sin, smoothstep, spline, TAU } from '../../math/scalar';
+import {
+  cos,
+  GOLDEN_ANGLE,
+  hypot,
+  max,
+  sin,
+  smoothstep,
+  spline,
+  sqrt,
+  TAU,
+} from '../../math/scalar';
 import type { Material, Mesh } from '../../render/scene';
-import { chunk, halved } from '../../shapes/bits';
-import { patty } from '../../shapes/cuts';
+import { SAUSAGE_GRAVY } from '../../sauces/breakfast';
+import { chunk } from '../../shapes/bits';
+import { ball, patty } from '../../shapes/cuts';
 import { type Piece, tube, vertex } from '../../shapes/mesh';
 import { oblong, type Round, wavy, wholeRound } from '../../shapes/round';
 import { meshesOf, move, warp } from '../../shapes/transform';
-import { CHAFFLE, flatbread, TOASTED_ROUND } from '../breads/griddle';
-import { addYolk, eggWhite, FRIED_EGG, POACHED_EGG } from '../eggs/whole';
+import { dropBiscuit } from '../breads/buns';
+import { flatbread } from '../breads/flatbreads';
+import { CHAFFLE, TOASTED_ROUND } from '../breads/griddle';
+import { eggWhite, FRIED_EGG, POACHED_EGG } from '../eggs/whole';
 import { ham } from '../meat/sausages';
 import { friedHam } from '../pork/ham';
 
@@ -26,7 +39,7 @@ const layerAt = (random: Random, round: Round, z: number): Mesh[] =>
 const drooping = (piece: Piece, radius: number, fall: number): Mesh[] =>
   warp(meshesOf(piece), (x, y, z) => [x, y, z - fall * (max(0, hypot(x, y) - radius) / 10) ** 1.6]);
 
-const hollandaise = plain([0xf0cc58, 0xecbc40], 0.26, 0.9, 0.7, 0.01);
+const hollandaise = plain([0xf0d068, 0xeabc48], 0.26, 0.9, 0.7, 0.01);
 
 /** Sauce over a poached egg: it follows the egg, then runs on in tongues. */
 function blanket(random: Random): Mesh {
@@ -37,8 +50,9 @@ function blanket(random: Random): Mesh {
     240,
     70,
     (angle, t) => {
-      const tongue = smoothstep(0.05, 0.5, noise(cos(angle) * 2.4 + seed, sin(angle) * 2.4));
-      const along = t * (0.31 + 0.62 * tongue ** 2 + 0.1 * noise(cos(angle) + seed, sin(angle), 5));
+      const tongue = max(0, sin(angle * 4 + 3 * noise(cos(angle) + seed, sin(angle))));
+      const along =
+        t * (0.38 + 0.24 * tongue ** 0.7 + 0.2 * noise(cos(angle) + seed, sin(angle), 5));
       const edge = 2.5 * smoothstep(0.93, 1, t);
       const r = max(0, spline(profile, along, 0) - edge * 0.6);
       const [x, y] = [r * cos(angle), r * sin(angle)];
@@ -49,9 +63,17 @@ function blanket(random: Random): Mesh {
 }
 
 export const eggBenedict = (random: Random): Mesh[] => [
-  ...layerAt(random, { ...TOASTED_ROUND, radius: 44, crust: ovenCrust(0.6, 0, 0.2) }, 0),
+  ...layerAt(
+    random,
+    { ...TOASTED_ROUND, radius: 46, height: 19, crust: ovenCrust(0.7, 0, 0.2) },
+    -4,
+  ),
   ...[15, 18].flatMap((z) =>
-    drooping(layerAt(random, flatbread(47, 2.5, friedHam, wavy(0.16, 2.4)), z - 1), 38, 3),
+    drooping(
+      layerAt(random, flatbread(45, 2.5, seared(ham, 0.42, 16), wavy(0.1, 2)), z - 1),
+      38,
+      3,
+    ),
   ),
   ...move(wholeRound({ ...POACHED_EGG, outline: wavy(0.07) }, random(0, 99)), 0, 0, 21),
   blanket(random),
@@ -61,17 +83,24 @@ export const sausagePatty = cooked({ colours: PORK, level: 0.6, char: 0.15, rub:
 
 const meltedSwiss = plain([0xecd488, 0xf0e0a8], 0.3, 0.8, 0.8, 0.02);
 
+/** Fried on both sides with its yolk broken. */
+const brokenEgg: Material = (surface) => {
+  eggWhite(surface);
+  paint(surface, 0xecb030, smoothstep(0.05, 0.2, grain(surface, 26, 2)));
+  scorch(surface, 0.7 * grain(surface, 6, 3) - 0.35);
+};
+
 export const breakfastSandwich = (random: Random): Mesh[] => [
   ...layerAt(random, CHAFFLE, 0),
   ...move(patty(104, 15, 0, 1.8)(random, sausagePatty), 0, 0, 19),
   ...drooping(layerAt(random, flatbread(45, 2, meltedSwiss, oblong(1, 7)), 26), 47, 6),
-  ...drooping(layerAt(random, { ...FRIED_EGG, radius: 52, height: 8, shoulder: 5 }, 30), 42, 1.5),
+  ...drooping(layerAt(random, flatbread(53, 7, brokenEgg, wavy(0.14, 2)), 30), 42, 1.5),
   ...layerAt(random, CHAFFLE, 41),
 ];
 
 const cheeseCrisp = flatbread(
-  57,
-  2,
+  55,
+  4,
   crumbed(0.4),
   (angle, seed) => wavy(0.08)(angle, seed) * wavy(0.05, 10)(angle, seed),
 );
@@ -89,43 +118,15 @@ export function huevoRanchero(random: Random): Mesh[] {
       lump,
       reach * cos(bearing),
       reach * sin(bearing),
-      random(9.5, 12) + (i % 9 ? 0 : 3),
+      random(11.5, 14) + (i % 9 ? 0 : 3),
       random(0, TAU),
     );
   });
   return [
     ...layerAt(random, cheeseCrisp, 0),
-    ...layerAt(random, { ...FRIED_EGG, radius: 43 }, 3),
+    ...layerAt(random, { ...FRIED_EGG, radius: 43 }, 5),
     ...spoonfuls.flat(),
   ];
-}
-
-const AVOCADO_FLESH = [0x2c2c14, 0x587420, 0x94ac3c, 0xc4c860, 0xd8cc78];
-
-/** 1 at the edge of the hollow that holds the egg. */
-const hollowAt = (x: number, y: number): number =>
-  hypot((x - 2) / 30, y / 25) + 0.07 * noise(x / 9, y / 9);
-
-/** The neck points to +x, and the yolk lies `NECK` mm the other way. */
-export function avocadoEgg(random: Random): Mesh[] {
-  const NECK = 8;
-  const face = (x: number, y: number): number =>
-    0.5 * noise(x / 9, y / 9) -
-    1.4 * gauss((hollowAt(x + NECK, y) - 1) / 0.07) +
-    6 * max(0, 1 - (hypot(x + NECK, y) / 16) ** 2.2) ** 0.7;
-  const half = halved(random, 52, 37, 28, 0.24, face, (surface) => {
-    if (surface.u < 0.5) return plain([0x20200f, 0x38381a], 0.5, 0.3, 0, 0.45)(surface);
-    ramp(surface, AVOCADO_FLESH, (1 - surface.v) * 4.2 + 0.08 * grain(surface, 4, 2));
-    scorch(surface, 0.4 * grain(surface, 9, 3) - 0.22);
-    surface.bump = 0.12 * grain(surface, 2.6, 2);
-    finish(surface, 0.45, 0.35, 0.45);
-    surface.x += NECK;
-    const hollow = hollowAt(surface.x, surface.y);
-    layer(surface, eggWhite, smoothstep(1.02, 0.97, hollow));
-    paint(surface, 0xa88030, 0.5 * gauss((hollow - 1) / 0.04));
-    addYolk(surface);
-  });
-  return [half];
 }
 
 /** Ham and cheese wound together round a spear of pickle. The inner layers show at the ends. */
@@ -149,4 +150,48 @@ export function hamRollUp(random: Random): Mesh[] {
     ...sleeve(8.5, 106, meltedSwiss),
     ...sleeve(5.5, 118, plain([0x5c6824, 0x94983c], 0.3, 1, 0.6, 0.15)),
   ];
+}
+
+const BISCUIT = dropBiscuit([]);
+
+/** Sausage that has simmered in the gravy, and shows through it in patches. */
+export const inGravy: Material = (surface) => {
+  browned(PORK, 0.4)(surface);
+  paint(surface, SAUSAGE_GRAVY.film, 0.3 + 0.6 * smoothstep(-0.1, 0.3, grain(surface, 6, 2)));
+};
+
+/** A biscuit under a ladleful of gravy, which runs down its -y side and carries sausage with it. */
+export function smotheredBiscuit(random: Random): Mesh[] {
+  const gravyAt = (x: number, y: number): number =>
+    20 - hypot(x, max(0, y)) + 9 * noise(x / 15, y / 19);
+  const biscuit = wholeRound(
+    {
+      ...BISCUIT,
+      radius: 41,
+      height: 48,
+      shoulder: 24,
+      ragged: 1.7,
+      relief: (x, y) => 3 * smoothstep(-1, 4, gravyAt(x, y)),
+      crust(surface) {
+        ovenCrust(0.42, 0.3, 0.3)(surface);
+        layer(
+          surface,
+          SAUSAGE_GRAVY.material,
+          smoothstep(-0.4, 0.6, gravyAt(surface.x, surface.y)),
+        );
+      },
+    },
+    random(0, 99),
+  );
+  const crumbs = Array.from({ length: 8 }, (_, i) => {
+    const [reach, bearing] = [6.5 * sqrt(i + 0.3), i * GOLDEN_ANGLE];
+    return move(
+      ball(9, 1.6)(random, inGravy),
+      reach * cos(bearing),
+      reach * sin(bearing) - 4,
+      51,
+      random(0, TAU),
+    );
+  });
+  return [biscuit, ...crumbs.flat()];
 }

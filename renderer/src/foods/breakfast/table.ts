@@ -1,25 +1,30 @@
 import { cooked, fibrous, PAPRIKA_RUB } from '../../materials/cooked';
 import { ovenCrust, seedy } from '../../materials/dough';
 import { plain, PORK, vegetable } from '../../materials/families';
-import { seared } from '../../materials/seared';
+import { friedCurd, seared } from '../../materials/seared';
 import { chunk } from '../../shapes/bits';
-import { ball, cube, patty } from '../../shapes/cuts';
-import { morsel } from '../../shapes/flesh';
+import { ball, cube, dollop, patty } from '../../shapes/cuts';
+import { ribbon } from '../../shapes/flesh';
+import { block } from '../../shapes/produce';
 import type { Round } from '../../shapes/round';
 import { meshesOf, warp } from '../../shapes/transform';
 import type { Table } from '../../tables';
+import { whipped } from '../breads/buns';
 import { CRISP, cut, type Food, modelled, SETTLED, wholeBake } from '../food';
+import { friedBacon } from '../meat/sausages';
 import { cherryTomato } from '../vegetables/tomato';
+import { avocadoEgg } from './avocado-egg';
 import {
-  avocadoEgg,
   breakfastSandwich,
   eggBenedict,
   hamRollUp,
   huevoRanchero,
+  inGravy,
   sausagePatty,
+  smotheredBiscuit,
 } from './stacked';
 
-const toastedNuts = seedy(ovenCrust(0.55, 0.4, 0.2), [
+const toastedNuts = seedy(ovenCrust(0.42, 0.1, 0.2), [
   [0xe0c898, 5, 0.5],
   [0xd8b070, 11, 0.5],
   [0x686430, 11, 0.25],
@@ -43,7 +48,7 @@ const GRATED_DAIKON: Round = {
   crust: daikon,
 };
 
-const UPRIGHT = { tumble: 0, give: 0.02, crisp: true };
+const UPRIGHT = { tumble: 0, give: 0.004, crisp: true };
 
 export const BREAKFAST_FOODS: Table<Food> = {
   'egg-benedict': modelled('egg ham butter almond-flour', eggBenedict, 2, UPRIGHT),
@@ -54,31 +59,33 @@ export const BREAKFAST_FOODS: Table<Food> = {
     UPRIGHT,
   ),
   'huevo-ranchero': modelled('egg monterey-jack tomato* chile-serrano', huevoRanchero, 2, UPRIGHT),
+  'smothered-biscuit': modelled('almond-flour sausage* heavy-cream', smotheredBiscuit, 3, UPRIGHT),
   'avocado-egg': modelled('avocado egg', avocadoEgg, 4, UPRIGHT),
   'ham-roll-up': modelled('ham swiss-cheese pickle-dill', hamRollUp, 6, CRISP),
   'sausage-patty': cut('ground-pork|sausage*', patty(70, 14, 1.5, 2.2), sausagePatty, 8, SETTLED),
   'turkey-lump': cut(
     'ground-turkey',
-    ball(25, 3),
-    cooked({ colours: PORK, level: 0.48, rub: [PAPRIKA_RUB] }),
+    ball(23, 2),
+    cooked({ colours: PORK, level: 0.42, rub: [PAPRIKA_RUB] }),
     26,
   ),
   'corned-beef-dice': cut(
     'beef-corned*',
     cube(14),
-    seared(fibrous([0xb86454, 0x943c30, 0x682418], 0.45), 0.55),
+    seared(fibrous([0xb46c50, 0x8c442c, 0x602814], 0.45), 0.78),
     60,
   ),
   'radish-dice': cut(
     'radish',
     cube(13),
-    seared(vegetable([0xe8d4b8, 0xe4c4ac], [0xc86868, 0xd88c84], 0.8), 0.62),
+    seared(vegetable([0xf0dcb0, 0xe8c898], [0xd08870, 0xe0b090], 0.9), 0.6),
     90,
   ),
   'tofu-curd': cut(
     'tofu* turmeric',
-    morsel(17),
-    seared(plain([0xecd078, 0xe0b848], 0.5, 0.5, 0.5, 0.3), 0.42),
+    (random, material) =>
+      chunk(random, random(5, 12), random(4, 8), random(3, 5), 0.8, 3, material, 0.8),
+    seared(plain([0xecd078, 0xe0b848], 0.5, 0.5, 0.5, 0.3), 0.3),
     130,
     { tumble: 0.6, give: 0.25 },
   ),
@@ -89,6 +96,11 @@ export const BREAKFAST_FOODS: Table<Food> = {
     toastedNuts,
     70,
   ),
+  'gravy-sausage': cut('sausage* heavy-cream', ball(11, 2), inGravy, 40),
+  'bacon-piece': cut('bacon*', ribbon(34, 22, 2), friedBacon, 20, SETTLED),
+  'fried-halloumi': cut('halloumi', block(68, 38, 10), friedCurd(0.42), 4, SETTLED),
+
+  'spooned-cream': cut('heavy-cream', dollop(58, 32), whipped, 1, UPRIGHT),
   'fried-tomato': modelled('tomato', friedTomato, 1),
   'grated-daikon': wholeBake('daikon', GRATED_DAIKON, 1),
 };

@@ -1,13 +1,13 @@
-import { flatOn } from '../../materials/dough';
+import { flatOn, type Plane } from '../../materials/dough';
 import { crumb } from '../../materials/families';
 import { scorch } from '../../materials/seared';
 import { blackPepper, brighten, finish, grain, paint, ramp } from '../../materials/surface';
 import { fbm, findCell, noise } from '../../math/noise';
-import { gauss, min, smoothstep } from '../../math/scalar';
+import { abs, gauss, min, smoothstep } from '../../math/scalar';
 import type { Material } from '../../render/scene';
 import { chunk } from '../../shapes/bits';
 import type { Shape } from '../../shapes/cuts';
-import { oblong, type Round } from '../../shapes/round';
+import { oblong, type Round, wavy } from '../../shapes/round';
 import { warp } from '../../shapes/transform';
 
 const BEATEN = [0xf0dc94, 0xecca60, 0xe4b43c];
@@ -35,6 +35,24 @@ export const curd: Shape = (random, material) => {
   ]);
 };
 
+/** A heap of curds that cling together, billowing at three sizes. */
+export const scrambled = (flecks: Fleck[]): Round => ({
+  radius: 72,
+  height: 13,
+  shoulder: 16,
+  tuck: 3,
+  ragged: 1.6,
+  step: 0.5,
+  outline: (angle, seed) => wavy(0.12, 2)(angle, seed) * wavy(0.07, 7)(angle, seed),
+  relief(x, y, fromEdge, seed) {
+    const [a, b] = [x + 6 * noise(x / 13, y / 13, seed), y + 6 * noise(x / 13, y / 13, 5)];
+    const billow = (size: number): number => abs(noise(a / size + seed, (b / size) * 1.35)) ** 0.75;
+    const curds = 12 * billow(23) + 5 * billow(10) + 1.2 * billow(4.5);
+    return 15 * smoothstep(0, 65, fromEdge) + (curds - 5) * smoothstep(-6, 10, fromEdge);
+  },
+  crust: flecked(setEgg(0, 1), flecks),
+});
+
 export const ROLLED_OMELETTE: Round = {
   radius: 92,
   height: 24,
@@ -57,11 +75,11 @@ export type Fleck = [number, number, number, number];
 
 /** Chopped things set in a batter, seen on its top, its walls and its cut faces alike. */
 export const flecked =
-  (base: Material, flecks: Fleck[]): Material =>
+  (base: Material, flecks: Fleck[], plane: Plane = flatOn): Material =>
   (surface) => {
     base(surface);
     const rough = grain(surface, 2.5, 2);
-    const [a, b] = flatOn(surface);
+    const [a, b] = plane(surface);
     for (const [colour, gap, size, density] of flecks) {
       const cell = findCell(
         a / gap + 0.3 * grain(surface, gap * 0.7),
@@ -85,7 +103,7 @@ const SPINACH: Fleck[] = [
 
 /** The cut face of baked egg. Reads v = millimetres under the crust. */
 export const eggCrumb: Material = (surface) => {
-  crumb([0xf0dc98, 0xe8c870, 0xd0a448], 4)(surface);
+  crumb([0xfce0a0, 0xf4cc7c, 0xdca850], 4)(surface);
   scorch(surface, 0.2 - surface.v * 0.3);
   finish(surface, 0.45, 0.4, 0.6);
 };

@@ -1,16 +1,15 @@
+import { underCheese } from '../../materials/dough';
 import { layer, plain } from '../../materials/families';
-import { meltedCheese } from '../../materials/ingredients';
-import { blackPepper, brighten, grain, paint } from '../../materials/surface';
+import { seared } from '../../materials/seared';
+import { blackPepper, grain, paint } from '../../materials/surface';
 import { stoneware } from '../../materials/tableware';
-import { fbm, findCell, noise } from '../../math/noise';
+import { fbm, noise } from '../../math/noise';
 import type { Random } from '../../math/random';
-import { abs, atan2, cos, gauss, hypot, PI, sin, smoothstep, spline, TAU } from '../../math/scalar';
+import { abs, cos, gauss, hypot, sin, smoothstep, spline } from '../../math/scalar';
 import { GLAZES } from '../../plating/look';
 import type { Mesh } from '../../render/scene';
-import { cutJoint, type Joint } from '../../shapes/joint';
 import { tube, vertex } from '../../shapes/mesh';
 import { type Round, wavy } from '../../shapes/round';
-import { warp } from '../../shapes/transform';
 import { lathe } from '../../vessels/round';
 import { CHEDDAR_SHREDS } from '../breads/buns';
 import { halfMoon } from '../breads/slabs';
@@ -21,22 +20,14 @@ const BACON_BITS: Fleck = [0x943c20, 11, 3.4, 0.55];
 const HERBS: Fleck = [0x44641e, 7, 1.8, 0.45];
 const SWEET_PEPPER: Fleck = [0xc43c18, 11, 2.8, 0.5];
 
-/** Grilled cheese in patches over the top of a bake. */
-const underCheese = (bake: Round, cover: number): Round => ({
+const gratinated = (bake: Round, cover: number): Round => ({
   ...bake,
-  crust(surface) {
-    bake.crust(surface);
-    const { u, v, w } = surface;
-    const cheese = smoothstep(0, 0.25, grain(surface, 14, 3) + cover) * smoothstep(3, 12, w);
-    [surface.u, surface.v] = [0, 1];
-    layer(surface, meltedCheese, cheese * 0.85);
-    [surface.u, surface.v] = [u, v];
-  },
+  crust: underCheese(bake.crust, cover),
 });
 
-export const QUICHE_LORRAINE = underCheese(eggBake(104, 28, 0.5, [BACON_BITS]), 0.05);
+export const QUICHE_LORRAINE = gratinated(eggBake(104, 28, 0.5, [BACON_BITS]), 0.05);
 
-export const SAUSAGE_CASSEROLE = underCheese(
+export const SAUSAGE_CASSEROLE = gratinated(
   eggBake(110, 32, 0.4, [
     [0x80502c, 12, 4.6, 0.7],
     [0x587828, 12, 2.8, 0.45],
@@ -71,25 +62,24 @@ export const MASALA_OMELETTE: Round = {
     smoothstep(0, 2.5, 95 - hypot(x, y - 42) + 7 * fbm(x / 18, y / 18, seed, 3)) *
     smoothstep(-4, 8, fromEdge) *
     (8 + 3 * noise(x / 16 + seed, y / 16)),
-  crust: flecked(setEgg(0.85, 0.6), [[0x904858, 10, 2, 0.5], HERBS, [0xcc4424, 14, 2.8, 0.5]]),
+  crust: flecked(setEgg(0.58, 0.6), [[0x904858, 10, 2, 0.5], HERBS, [0xcc4424, 14, 2.8, 0.5]]),
 };
 
-/** It fills a deep bowl and billows over the rim. */
+/** The part that billows above the rim of a deep bowl. */
 export const STEAMED_EGG: Round = {
-  radius: 79,
-  height: 76,
-  shoulder: 44,
-  tuck: 0,
-  ragged: 2.2,
-  waist: (down) => 46 * down,
+  radius: 81,
+  height: 27,
+  shoulder: 30,
+  tuck: 4,
+  ragged: 2,
   relief: (x, y, fromEdge, seed) =>
     smoothstep(0, 10, fromEdge) * (8 + 9 * abs(noise(x / 27 + seed, y / 27)) ** 0.7),
   crust: flecked(setEgg(0, 0.8), [[0x6c9030, 14, 1.8, 0.35]]),
 };
 
-const steamedPork = flecked(plain([0xb49474, 0xccb08c, 0xdcc49c], 0.45, 0.5, 0.4, 0.25), [
+const steamedPork = flecked(plain([0xc8a070, 0xdcbc88, 0xe8d098], 0.45, 0.5, 0.4, 0.25), [
   [0xe4d8c0, 4.5, 1.1, 0.5],
-  [0x3c2818, 7, 1.9, 0.5],
+  [0x54381c, 8, 1.9, 0.4],
 ]);
 
 export const EGG_MEATLOAF: Round = {
@@ -101,7 +91,7 @@ export const EGG_MEATLOAF: Round = {
   relief: (x, y, _fromEdge, seed) => 1.2 * noise(x / 13 + seed, y / 13),
   crust(surface) {
     steamedPork(surface);
-    const glaze = plain([0xecb430, 0xe49c1c], 0.36, 0.6, 0.5, 0.07);
+    const glaze = seared(plain([0xecc050, 0xdc9c28], 0.36, 0.6, 0.5, 0.1), 0.05, 16);
     layer(surface, glaze, smoothstep(27.5, 29, surface.z + 2.5 * grain(surface, 8, 2)));
     blackPepper(surface, 0.1);
   },
@@ -111,60 +101,8 @@ export const EGG_MEATLOAF: Round = {
   },
 };
 
-export const TAMAGOYAKI: Joint = {
-  length: 165,
-  width: 58,
-  height: 38,
-  slice: 18,
-  squareness: [3.4, 3],
-  ends: 16,
-  ragged: 0.35,
-  crust: setEgg(0.42, 0.5),
-  inside(surface) {
-    const { y, z } = surface;
-    setEgg(0, 0.5)(surface);
-    const turns = hypot(y / 1.55, z) / 4.4 + 0.3 * grain(surface, 9, 2) + atan2(z, y) / TAU;
-    const seam = gauss(sin(turns * PI) / 0.3) * (0.75 + 0.6 * grain(surface, 6));
-    paint(surface, 0xb87c28, seam * 0.75);
-    surface.bump = surface.bump * 0.4 - 0.5 * seam;
-  },
-};
-
-const chorizo = plain([0x7c2810, 0xa8441c, 0xc46428], 0.4, 0.9, 0.3, 0.5);
-
-const BURRITO: Joint = {
-  length: 200,
-  width: 62,
-  height: 52,
-  slice: 100,
-  squareness: [2.6, 2.2],
-  ends: 5,
-  ragged: 0.5,
-  crust: setEgg(0.5, 0.45),
-  inside(surface) {
-    const lump = findCell(surface.y / 5, surface.z / 5);
-    chorizo(surface);
-    brighten(surface, 1.15 - 0.6 * lump.distance);
-    surface.bump += 1.8 * (0.5 - lump.distance);
-    const avocado = 9.5 - hypot((surface.y - 6) / 1.3, surface.z + 4) + 3 * grain(surface, 10);
-    layer(surface, plain([0xd0cc68, 0x90ac3c], 0.42, 0.4, 0.55), smoothstep(0, 0.6, avocado));
-    const depth = surface.v + 2.5 * grain(surface, 8, 2);
-    layer(surface, plain([0xf0e0b0, 0xe8c880], 0.3, 0.9, 0.7), smoothstep(8.5, 7.5, depth));
-    layer(surface, setEgg(0), smoothstep(5, 4.4, surface.v));
-    paint(surface, 0xa86c20, 0.5 * gauss((surface.v - 4.8) / 0.5));
-  },
-};
-
-/** Cut on the slant, so that the filling faces up and towards +x. */
-export const burritoHalf = (random: Random): Mesh =>
-  warp(cutJoint(BURRITO, -100, 0, random(0, 99)), (x, y, z) => [
-    x + 50 - z * 0.65 * (1 + x / 100),
-    y,
-    z,
-  ]);
-
 const shell = plain([0xc89464, 0xd8a878], 0.55, 0.1, 0.3, 0.03);
-const eggCup = stoneware({ body: GLAZES.white, rim: 0x94764f }, 24.5);
+const eggCup = stoneware({ body: GLAZES.white, rim: GLAZES.white }, 24.5);
 
 /** In its cup, with the top sliced off. */
 export function softBoiledEgg(random: Random): Mesh[] {

@@ -1,10 +1,9 @@
 import { mergeTables, type Table } from '../../tables';
 import { squareOf } from '../breads/slabs';
-import { CRISP, cut, type Food, modelled, sliced, wholeBake } from '../food';
-import { curd, ROLLED_OMELETTE, setEgg, SPINACH_FRITTATA } from './beaten';
+import { CRISP, cut, type Food, modelled, SETTLED, sliced, wholeBake } from '../food';
+import { curd, ROLLED_OMELETTE, scrambled, setEgg, SPINACH_FRITTATA } from './beaten';
 import { eggHalf } from './boiled';
 import {
-  burritoHalf,
   EGG_MEATLOAF,
   EGG_MUFFIN,
   MASALA_OMELETTE,
@@ -12,9 +11,9 @@ import {
   SAUSAGE_CASSEROLE,
   softBoiledEgg,
   STEAMED_EGG,
-  TAMAGOYAKI,
 } from './dishes';
-import { BAKED_EGG, FRIED_EGG, POACHED_EGG } from './whole';
+import { halvedBurrito, TAMAGOYAKI } from './rolled';
+import { BAKED_EGG, BURST_EGG, FRIED_EGG, POACHED_EGG } from './whole';
 
 const BASICS: Table<Food> = {
   'egg-half': modelled('egg', eggHalf, 4),
@@ -22,7 +21,17 @@ const BASICS: Table<Food> = {
   'baked-egg': wholeBake('egg', BAKED_EGG, 4, { tumble: 0, give: 0.2, drape: 7 }),
   'poached-egg': wholeBake('egg', POACHED_EGG, 2, { tumble: 0.03, give: 0.1 }),
   'scrambled-egg': cut('egg', curd, setEgg(0, 1), 30, { tumble: 0.4, give: 0.35 }),
-  omelette: wholeBake('egg', ROLLED_OMELETTE, 1),
+  'soft-scramble': wholeBake('egg', scrambled([]), 1),
+  'tomato-scramble': wholeBake(
+    'egg tomato scallion',
+    scrambled([
+      [0xd8502c, 11, 3.2, 0.55],
+      [0x6c9030, 8, 1.8, 0.4],
+    ]),
+    1,
+  ),
+  'burst-egg': wholeBake('egg', BURST_EGG, 2, { tumble: 0.03, give: 0.1 }),
+  omelette: wholeBake('egg', ROLLED_OMELETTE, 1, SETTLED),
   'spinach-frittata': wholeBake('egg spinach*', SPINACH_FRITTATA, 6),
   'quiche-lorraine': wholeBake('egg bacon* gruyere', QUICHE_LORRAINE, 6),
   'casserole-square': wholeBake('egg sausage* cheddar', squareOf(SAUSAGE_CASSEROLE, 78), 2),
@@ -31,7 +40,7 @@ const BASICS: Table<Food> = {
   'steamed-egg': wholeBake('egg scallion', STEAMED_EGG, 1),
   'egg-meatloaf': wholeBake('egg ground-pork mushroom* shirataki', EGG_MEATLOAF, 6),
   tamagoyaki: sliced('egg', TAMAGOYAKI, 5, CRISP),
-  'burrito-half': modelled('egg chorizo* avocado monterey-jack', burritoHalf, 2, CRISP),
+  burrito: modelled('egg chorizo* avocado monterey-jack', halvedBurrito, 1, CRISP),
   'soft-boiled-egg': modelled('egg', softBoiledEgg, 2, { tumble: 0, give: 0.02 }),
 };
 

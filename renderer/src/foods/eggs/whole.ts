@@ -1,7 +1,8 @@
+import { layer, plain } from '../../materials/families';
 import { scorch } from '../../materials/seared';
 import { blackPepper, finish, grain, paint, ramp, stain } from '../../materials/surface';
 import { fbm, findCell, noise } from '../../math/noise';
-import { abs, cos, gauss, hypot, lerp, max, smoothstep } from '../../math/scalar';
+import { abs, cos, gauss, hypot, lerp, max, sin, smoothstep } from '../../math/scalar';
 import type { Material, Surface } from '../../render/scene';
 import { oblong, type Round, wavy } from '../../shapes/round';
 
@@ -91,5 +92,27 @@ export const POACHED_EGG: Round = {
     eggWhite(surface);
     paint(surface, 0xf0c060, 0.4 * smoothstep(19, 5, hypot(surface.x, surface.y) + 8 * surface.v));
     blackPepper(surface, 0.1);
+  },
+};
+
+/** Millimetres inside the yolk that runs from a poached egg's crown down its +x side. */
+const spillAt = (x: number, y: number): number =>
+  max(11 - hypot(x / 1.2, y), x > 0 ? 5 + x * 0.13 - abs(y + 3 * sin(x / 9)) : -9) +
+  2.2 * noise(x / 7, y / 7);
+
+/** A poached egg that a knife has opened. */
+export const BURST_EGG: Round = {
+  ...POACHED_EGG,
+  radius: 37,
+  height: 28,
+  step: 0.5,
+  relief: (x, y, fromEdge, seed) =>
+    (POACHED_EGG.relief?.(x, y, fromEdge, seed) ?? 0) * smoothstep(2, -1, spillAt(x, y)) -
+    2 * smoothstep(-1, 1, spillAt(x, y)),
+  crust(surface) {
+    POACHED_EGG.crust(surface);
+    const spill = spillAt(surface.x, surface.y);
+    layer(surface, plain(YOLK, 0.2, 1.2, 0.6, 0), smoothstep(-0.3, 0.6, spill));
+    surface.bump += smoothstep(0, 5, spill);
   },
 };

@@ -116,7 +116,8 @@ export const streaky =
 export const friedBacon = streaky([0xa45430, 0x7c3016, 0x48190a], [0xdcac74, 0xc08040, 0x84441a]);
 export const prosciutto = streaky([0xd88470, 0xbc5848, 0x9c4034], [0xf4dcc8, 0xecc8b0, 0xe0ac94]);
 
-const FRESH_SAUSAGE = 'sausage|sausage-italian|sausage-bratwurst|sausage-smoked|chorizo-fresh';
+const FRESH_SAUSAGE =
+  'sausage|sausage-drained|sausage-italian|sausage-bratwurst|sausage-smoked|chorizo-fresh';
 const DRAPED = { tumble: 0.1, give: 0.12, drape: 9 };
 
 export const CURED_MEATS: Table<Food> = {
