@@ -10,6 +10,7 @@ const TYPESCRIPT_PROJECTS = [
   'mobile',
   'integration',
   'e2e',
+  'bench/growth/one-build',
   '.',
 ];
 /** Tools keep what they have already checked here. */
