@@ -33,3 +33,13 @@ steps:
     uses: [basil-fresh, mozzarella, parmesan]
   - text: Bake for 25 minutes, until the top is brown and the edges bubble. Wait 15 minutes before cutting, then add the saved basil.
     uses: [basil-fresh]
+picture:
+  vessel: plate
+  layout: stack
+  main: eggplant-parmesan
+  topping: [basil x2]
+  garnish: [parmesan x200]
+  table: walnut
+  cloth: sage
+  glaze: white
+  zoom: 0.8

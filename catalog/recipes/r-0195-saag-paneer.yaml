@@ -37,3 +37,10 @@ steps:
     uses: [garlic, ginger-fresh, coriander, turmeric, salt]
   - text: Fold in the paneer, garam masala and most of the cream, and heat for 2 minutes. Swirl the last of the cream on top.
     uses: [garam-masala, heavy-cream]
+picture:
+  vessel: kadai
+  layout: nestled
+  sauce: saag
+  main: paneer-cube x15
+  table: slate
+  cloth: mustard

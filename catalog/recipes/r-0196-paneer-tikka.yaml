@@ -41,3 +41,12 @@ steps:
     uses: [ghee]
   - text: Sprinkle with the lemon juice and mint.
     uses: [lemon-juice, mint-fresh]
+picture:
+  vessel: platter
+  layout: lined
+  main: paneer-skewer x5
+  garnish: [chopped-mint]
+  props: [lemon-wedge]
+  glaze: charcoal
+  table: oak
+  cloth: mustard

@@ -41,3 +41,11 @@ steps:
     uses: [coconut-oil, turmeric]
   - text: Pour the sauce over them, add the garam masala and simmer for 5 minutes. Serve with the cilantro.
     uses: [garam-masala, cilantro]
+picture:
+  vessel: skillet
+  layout: nestled
+  sauce: curry
+  main: blistered-egg x8
+  topping: [egg-half x3]
+  garnish: [cilantro x9, mustard-seeds x110]
+  table: walnut

@@ -37,3 +37,12 @@ steps:
     uses: [garam-masala, water]
   - text: Finish with the lemon juice and cilantro.
     uses: [lemon-juice, cilantro]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: paneer-crumbs x900
+  mix: [tomato-dice x70, green-pepper-dice x36, onion-dice x30]
+  garnish: [chopped-cilantro]
+  table: marble
+  cloth: teal
+  glaze: terracotta

@@ -32,3 +32,10 @@ steps:
   - text: Spread out on parchment with space between the pieces. Bake for 30 to 35 minutes, turning once, until deep brown and hard at the tips.
   - text: Shake with the sesame oil, salt and sesame seeds while hot, and sprinkle with the chives.
     uses: [sesame-oil, salt, sesame-seed, chives]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: torn-tofu x40
+  garnish: [sesame x200, chives x46]
+  glaze: navy
+  table: oak

@@ -35,3 +35,12 @@ steps:
     uses: [garlic, ginger-fresh, red-pepper-flakes]
   - text: Return the tofu, pour in the sauce and let it boil down for 1 minute. Serve with the sesame seeds.
     uses: [sesame-seed]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: kale x70
+  mix: [bok-choy-stem x24]
+  main: tofu-cube x17 in sticky-soy
+  garnish: [sesame, chilli-flakes, ginger-shred x8]
+  table: walnut
+  glaze: white

@@ -33,3 +33,10 @@ steps:
   - text: Spoon the sauce over and between them. Simmer on medium-low for 6 minutes, basting and turning once, until just a few spoonfuls remain.
   - text: Drizzle with the sesame oil and overlap on a plate, with the sesame seeds and remaining scallion on top.
     uses: [sesame-oil, sesame-seed, scallion]
+picture:
+  vessel: plate
+  layout: overlapped
+  main: tofu-slab x8 in red-chilli-glaze
+  garnish: [spring-onion x40, sesame x200, chilli-flakes x70]
+  glaze: white
+  table: walnut

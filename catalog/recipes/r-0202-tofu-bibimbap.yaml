@@ -43,3 +43,12 @@ steps:
     uses: [egg, avocado-oil]
   - text: Arrange the toppings in wedges with an egg in the centre. Add the sauce and sesame seeds, and stir everything together at the table.
     uses: [sesame-seed]
+picture:
+  vessel: pasta-bowl
+  layout: composed
+  base: fluffy-rice x4400
+  main: baked-egg x1
+  mix: [tofu-cube x7 in red-chilli-glaze, buttered-spinach x16, bean-sprout x56, buttered-spinach x16, seared-mushroom x15]
+  garnish: [sesame x120, chilli-flakes x60]
+  glaze: charcoal
+  table: oak

@@ -35,3 +35,13 @@ steps:
     uses: [mushroom-shiitake, mushroom-oyster, tamari, sake, allulose]
   - text: Stir in the sesame oil and pile on the steaks, with the garlic chips and scallion.
     uses: [sesame-oil, scallion]
+picture:
+  vessel: plate
+  layout: lined
+  main: tofu-steak x2
+  topping: [mushroom-half x7, shiitake x5]
+  garnish: [garlic-chip x6, spring-onion x24]
+  glaze: celadon
+  table: slate
+  zoom: 0.92
+  tilt: 46

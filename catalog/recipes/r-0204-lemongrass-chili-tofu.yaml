@@ -34,3 +34,10 @@ steps:
     uses: [avocado-oil, chile-red, garlic]
   - text: Add the tamari and allulose and toss until the pan is dry and the crumbs stick to the tofu. Top with the cilantro.
     uses: [tamari, allulose, cilantro]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: lemongrass-tofu x24
+  garnish: [red-chilli x14, cilantro x8]
+  glaze: teal
+  table: walnut

@@ -42,3 +42,14 @@ steps:
     uses: [water, tamari, salt, allulose, bamboo-shoots, bell-pepper-red]
   - text: Return the tofu for 3 minutes, then take off the heat and stir in the basil.
     uses: [basil-fresh]
+picture:
+  vessel: bowl
+  layout: nestled
+  sauce: thai-red-broth
+  main: tofu-triangle x7
+  mix: [bamboo-shoot x9, seared-red-pepper x6]
+  topping: [basil x4]
+  garnish: [red-chilli x6]
+  glaze: charcoal
+  table: marble
+  cloth: sage

@@ -37,3 +37,11 @@ steps:
     uses: [hemp-hearts]
   - text: Top with the cucumber, scallion and red pepper flakes.
     uses: [cucumber, scallion, red-pepper-flakes]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: shirataki x220 in sesame-dressing
+  topping: [edamame x30, cucumber-matchstick x5]
+  garnish: [hemp-hearts, spring-onion x16, chilli-flakes x90]
+  glaze: navy
+  table: oak

@@ -35,3 +35,11 @@ steps:
   - text: Thread on to two skewers per serving with the bell pepper, and brush with the remaining oil.
     uses: [bell-pepper-green, avocado-oil]
   - text: Grill over medium heat for 10 to 12 minutes, turning and dabbing on any paste left in the bowl, until well charred.
+picture:
+  vessel: platter
+  layout: lined
+  main: tempeh-skewer x5
+  garnish: [thyme-leaves, spring-onion x20]
+  table: slate
+  cloth: mustard
+  glaze: cream

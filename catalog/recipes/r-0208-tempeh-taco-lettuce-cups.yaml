@@ -37,3 +37,11 @@ steps:
     uses: [avocado, lime-juice, salt]
   - text: Spread it down the lettuce leaves, spoon in the filling and top with the radishes and cilantro.
     uses: [lettuce-romaine, radish, cilantro]
+picture:
+  vessel: platter
+  layout: cups
+  main: lettuce-cup x3
+  mix: [tempeh-crumbs x330, avocado-cube x9]
+  garnish: [radish-slice x6, chopped-cilantro]
+  table: marble
+  glaze: charcoal

@@ -29,3 +29,12 @@ steps:
   - text: Lower the heat to medium-high and grill the cheese for 90 seconds a side, until it is marked and gives when pressed.
   - text: Lay it over the zucchini and add the pepper and remaining mint. Eat while the cheese is hot; it needs no salt.
     uses: [black-pepper, mint-fresh]
+picture:
+  vessel: platter
+  layout: sheaf
+  main: zucchini-plank x18
+  mix: [halloumi x4]
+  garnish: [mint x9, chilli-flakes, lemon-zest]
+  glaze: navy
+  table: marble
+  take: 2

@@ -33,3 +33,10 @@ steps:
     uses: [halloumi, olive-oil]
   - text: Spread the sauce in half the caps and stack with the arugula, cheese and tomato. Top with the other caps and hold each burger together with a skewer.
     uses: [arugula, tomato]
+picture:
+  vessel: side-plate
+  layout: stack
+  main: portobello-burger
+  table: oak
+  cloth: rust
+  tilt: 66

@@ -31,3 +31,14 @@ steps:
   - text: Bake for 18 minutes, until the tomatoes have slumped and the cheese yields to a spoon. It will soften without melting.
   - text: Broil for 2 minutes to brown the corners, scatter with the parsley and serve from the dish with all its juices.
     uses: [parsley-fresh]
+picture:
+  vessel: pasta-bowl
+  layout: tossed
+  base: blistered-tomato x44
+  mix: [green-olive x12]
+  main: baked-feta
+  garnish: [oregano x160, chilli-flakes x40, parsley x40]
+  glaze: cream
+  table: walnut
+  cloth: blue
+  zoom: 0.92

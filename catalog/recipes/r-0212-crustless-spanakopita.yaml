@@ -33,3 +33,12 @@ steps:
   - text: Level it in the dish and sprinkle with the sesame seeds.
     uses: [sesame-seed]
   - text: Bake for 30 to 35 minutes, until the centre is firm and the edges are golden. Cool for 10 minutes before cutting.
+picture:
+  vessel: platter
+  layout: dotted
+  main: spanakopita x4
+  garnish: [sesame x420]
+  glaze: teal
+  table: marble
+  cloth: blue
+  tilt: 46

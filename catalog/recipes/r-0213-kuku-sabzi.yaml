@@ -37,3 +37,13 @@ steps:
     uses: [olive-oil]
   - text: Cool a little, cut into two wedges per serving and serve with the sumac and radishes.
     uses: [sumac, radish]
+picture:
+  vessel: plate
+  layout: cut-round
+  main: kuku x6
+  props: [radish-slice x5]
+  garnish: [sumac]
+  glaze: white
+  table: walnut
+  cloth: rust
+  zoom: 0.92

@@ -41,3 +41,13 @@ steps:
   - text: Shape four plump patties per serving. Fry in batches in the oil over medium heat for 3 to 4 minutes a side, until dark brown and firm.
     uses: [olive-oil]
   - text: Drain briefly and serve with the sauce.
+picture:
+  vessel: plate
+  layout: piled
+  main: falafel x10
+  mix: [dip-bowl in tahini-sauce]
+  topping: [falafel-half x2]
+  garnish: [parsley x50]
+  glaze: cream
+  table: oak
+  zoom: 1.08

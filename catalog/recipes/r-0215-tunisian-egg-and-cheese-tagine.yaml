@@ -36,3 +36,11 @@ steps:
   - text: Beat the eggs with the salt and pepper. Fold in the greens and Gruyère and pour into the dish.
     uses: [egg, salt, black-pepper, gruyere]
   - text: Bake for 25 to 28 minutes, until risen and golden and a knife comes out clean. Cut into two squares per serving once it is just warm.
+picture:
+  vessel: plate
+  layout: piled
+  main: egg-tagine x7
+  garnish: [parsley x50]
+  glaze: navy
+  table: marble
+  cloth: mustard

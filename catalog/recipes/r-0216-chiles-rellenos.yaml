@@ -39,3 +39,12 @@ steps:
     uses: [avocado-oil]
   - text: Drain, pull out the toothpicks and serve in a pool of the sauce with the cilantro.
     uses: [cilantro]
+picture:
+  vessel: pasta-bowl
+  layout: nestled
+  sauce: marinara
+  main: chile-relleno x2
+  garnish: [cilantro x5]
+  glaze: cream
+  table: walnut
+  cloth: teal

@@ -36,3 +36,9 @@ steps:
   - text: In a very clean bowl, whip the whites with the cream of tartar until they stand in firm, glossy peaks. Stir a quarter into the base, then fold in the rest lightly.
     uses: [cream-of-tartar]
   - text: Scrape into the dish and run your thumb round the inside rim. Bake for 28 to 32 minutes without opening the door, until high and brown with only a slight wobble.
+picture:
+  vessel: round-board
+  layout: stack
+  main: souffle
+  table: slate
+  zoom: 0.95

@@ -34,3 +34,13 @@ steps:
     uses: [egg, gruyere]
   - text: Bake for 10 to 13 minutes, until the whites are opaque and the yolks still tremble. Grind the pepper over the top.
     uses: [black-pepper]
+picture:
+  vessel: gratin-dish
+  layout: nestled
+  sauce: spinach-dip
+  main: baked-egg x4
+  mix: [spinach x70]
+  garnish: [cracked-pepper]
+  glaze: navy
+  table: oak
+  zoom: 1.25

@@ -36,3 +36,12 @@ steps:
   - text: Scatter the Gruyère and mushrooms in the crust and pour in the custard. Bake for 25 to 30 minutes, until just set, covering the rim with foil if it gets dark.
     uses: [gruyere]
   - text: Cool for 15 minutes before unmoulding, as the crust is tender while hot.
+picture:
+  vessel: round-board
+  layout: cut-round
+  main: mushroom-tart x6
+  mix: [seared-mushroom x26]
+  garnish: [thyme-leaves]
+  table: marble
+  cloth: sage
+  zoom: 0.93

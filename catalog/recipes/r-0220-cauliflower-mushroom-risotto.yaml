@@ -37,3 +37,11 @@ steps:
     uses: [mascarpone, butter, parmesan]
   - text: Fold in half the mushrooms and spoon the others on top, with the pepper, parsley and last of the cheese.
     uses: [black-pepper, parsley-fresh, parmesan]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: fluffy-rice in risotto-cream
+  main: seared-mushroom x15
+  garnish: [parsley x60, parmesan x300, cracked-pepper]
+  glaze: charcoal
+  table: walnut

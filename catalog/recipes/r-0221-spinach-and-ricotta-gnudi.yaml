@@ -32,3 +32,13 @@ steps:
   - text: Bake for 15 to 18 minutes, until set and springy with hardly any colour. Do not boil them, as they would fall apart.
   - text: Cook the butter and sage in a skillet over medium heat for 3 minutes, until the leaves are crisp. Turn the gnudi in it and serve with the remaining cheese.
     uses: [butter, sage-fresh, parmesan]
+picture:
+  vessel: side-plate
+  layout: dotted
+  main: gnudi x10
+  sauce: melted-butter
+  topping: [sage x5]
+  garnish: [parmesan x600]
+  glaze: white
+  table: slate
+  cloth: sand

@@ -33,3 +33,13 @@ steps:
   - text: Mix with the pesto away from the heat, which keeps it green.
   - text: Twirl into bowls, tear the mozzarella over and add the tomatoes, pepper and saved basil.
     uses: [tomato-cherry, black-pepper, basil-fresh]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: courgette-noodle x150 in pesto
+  mix: [courgette-noodle x90]
+  main: burrata
+  topping: [cherry-tomato x5, basil x4]
+  garnish: [pine-nut x18]
+  glaze: white
+  table: oak

@@ -28,3 +28,13 @@ steps:
     uses: [butter, egg]
   - text: Slide the eggs over the tips and pour on all the butter, which melts the cheese. Finish with the pepper and the remaining salt and Parmesan.
     uses: [black-pepper, salt, parmesan]
+picture:
+  vessel: platter
+  layout: lined
+  main: asparagus x20
+  topping: [crisp-fried-egg x2]
+  garnish: [parmesan x900, cracked-pepper]
+  glaze: white
+  table: walnut
+  cloth: teal
+  take: 3

@@ -31,3 +31,10 @@ steps:
     uses: [parmesan, pecorino, water]
   - text: Serve in hot bowls with the rest of the Pecorino.
     uses: [pecorino]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: spaghetti-squash x600
+  garnish: [parmesan x1500, cracked-pepper x700]
+  glaze: navy
+  table: marble

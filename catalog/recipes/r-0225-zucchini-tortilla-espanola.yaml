@@ -28,3 +28,10 @@ steps:
   - text: Hold a large plate firmly over the pan and turn both over, above the sink. Slide the tortilla back in and cook for 4 minutes, until set in the middle.
   - text: Rest it on a clean plate for 10 minutes, then add the parsley and cut into wedges.
     uses: [parsley-fresh]
+picture:
+  vessel: round-board
+  layout: cut-round
+  main: zucchini-tortilla x6
+  garnish: [parsley x60]
+  table: marble
+  cloth: rust

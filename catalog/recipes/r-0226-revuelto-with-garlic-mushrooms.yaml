@@ -30,3 +30,12 @@ steps:
   - text: When the whites begin to cloud, break the yolks and fold slowly for about 2 minutes, into moist curds of white and yellow.
   - text: Turn out at once and dust with the paprika and parsley.
     uses: [paprika-smoked, parsley-fresh]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: scrambled-egg x110
+  main: seared-mushroom x11
+  garnish: [paprika, parsley x70]
+  table: slate
+  glaze: white
+  cloth: rust

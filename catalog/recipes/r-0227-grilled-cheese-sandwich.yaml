@@ -29,3 +29,9 @@ steps:
     uses: [mustard-dijon, cheddar]
   - text: Fry in the remaining butter over medium-low heat for 2 to 3 minutes a side, pressing lightly, until brown and oozing. Cut corner to corner.
     uses: [butter]
+picture:
+  vessel: side-plate
+  layout: stack
+  main: grilled-cheese
+  glaze: teal
+  table: walnut

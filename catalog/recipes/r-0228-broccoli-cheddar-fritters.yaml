@@ -35,3 +35,12 @@ steps:
     uses: [olive-oil]
   - text: Stir the chives into the sour cream and serve it on the side.
     uses: [chives, sour-cream]
+picture:
+  vessel: side-plate
+  layout: stack
+  main: broccoli-fritter x4
+  topping: [sour-cream]
+  garnish: [chives x20]
+  table: oak
+  glaze: charcoal
+  zoom: 0.92

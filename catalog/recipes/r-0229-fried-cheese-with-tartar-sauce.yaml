@@ -35,3 +35,12 @@ steps:
     meanwhile: true
   - text: Heat the oil to 180°C (350°F) and fry the slabs for 45 to 60 seconds a side, until golden. Lift them out at the first sign of a leak, and serve at once with the sauce.
     uses: [avocado-oil]
+picture:
+  vessel: plate
+  layout: dotted
+  main: fried-cheese
+  mix: [dip-bowl in tartar]
+  garnish: [chives x14]
+  glaze: navy
+  table: oak
+  zoom: 1.03

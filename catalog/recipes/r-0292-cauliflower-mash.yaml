@@ -27,3 +27,10 @@ steps:
     uses: [cream-cheese, salt, black-pepper, butter]
   - text: Spoon into a warm bowl, melt the remaining butter in a hollow on top and add the chives.
     uses: [chives]
+picture:
+  vessel: bowl
+  layout: swirled
+  sauce: buttered-mash
+  garnish: [chives x36]
+  glaze: navy
+  table: oak

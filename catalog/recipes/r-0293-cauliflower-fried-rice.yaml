@@ -32,3 +32,13 @@ steps:
     uses: [cauliflower]
   - text: Pour the soy sauce round the edge of the pan. Toss in the eggs, scallion greens, sesame oil and white pepper.
     uses: [soy-sauce, sesame-oil, white-pepper]
+picture:
+  vessel: bowl
+  layout: mounded
+  base: fried-rice
+  mix: [carrot-dice x90]
+  main: egg-scrap x26
+  garnish: [spring-onion x34]
+  glaze: charcoal
+  table: marble
+  cloth: rust

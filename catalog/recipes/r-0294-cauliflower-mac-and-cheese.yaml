@@ -32,3 +32,12 @@ steps:
     uses: [cheddar]
   - text: Cover with the remaining cheese and the paprika. Bake for 10 to 12 minutes, until bubbling and spotted brown, and let it settle for 5 minutes.
     uses: [paprika]
+picture:
+  vessel: gratin-dish
+  layout: stewed
+  sauce: broiled-cheddar
+  main: cauliflower-floret x26 in broiled-cheddar
+  garnish: [paprika]
+  glaze: teal
+  table: slate
+  zoom: 1.2

@@ -28,3 +28,10 @@ steps:
     uses: [garlic, olive-oil]
   - text: Lift out with tongs, leaving any liquid behind, and add the pepper and basil.
     uses: [black-pepper, basil-fresh]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: courgette-noodle x240
+  topping: [basil x4]
+  garnish: [cracked-pepper]
+  table: slate

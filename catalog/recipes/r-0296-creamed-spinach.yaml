@@ -27,3 +27,12 @@ steps:
     uses: [heavy-cream]
   - text: Stir in the spinach, Parmesan, salt and nutmeg and cook for 2 minutes, until it holds together in soft mounds.
     uses: [parmesan, salt, nutmeg]
+picture:
+  vessel: bowl
+  layout: swirled
+  sauce: spinach-cream
+  mix: [creamed-spinach x110]
+  garnish: [parmesan x260]
+  glaze: charcoal
+  table: oak
+  cloth: cream

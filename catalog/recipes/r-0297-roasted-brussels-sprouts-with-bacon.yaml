@@ -26,3 +26,9 @@ steps:
   - text: Roast for 15 minutes, stir to coat them in the fat and roast for 8 to 10 minutes more, until dark at the edges and tender at the core.
   - text: Splash with the vinegar on the hot pan and scrape everything into a dish.
     uses: [vinegar-cider]
+picture:
+  vessel: skillet
+  layout: mounded
+  base: brussels-sprout x56
+  topping: [bacon-bits x24]
+  table: oak

@@ -26,3 +26,11 @@ steps:
   - text: Whisk the mayonnaise, vinegar, mustard, erythritol, celery seeds and pepper in a large bowl.
     uses: [mayonnaise, vinegar-cider, mustard-dijon, erythritol-powdered, celery-seed, black-pepper]
   - text: Add the vegetables and fork them through until evenly coated. Serve cold.
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: slaw-shred x300
+  mix: [carrot-shred x90, slaw-shred x200 in mayonnaise]
+  garnish: [cracked-pepper]
+  glaze: navy
+  table: marble

@@ -25,3 +25,10 @@ steps:
   - text: Cook for 4 to 5 minutes, stirring occasionally, until the steam thins and the grains are tender with a slight bite.
   - text: Add the salt only now, so that it draws no water, and fluff in the parsley.
     uses: [salt, parsley-fresh]
+picture:
+  vessel: bowl
+  layout: mounded
+  base: fluffy-rice
+  garnish: [parsley x90]
+  glaze: terracotta
+  table: slate

@@ -25,3 +25,11 @@ steps:
     uses: [olive-oil, salt, black-pepper]
   - text: Roast for 8 to 12 minutes, depending on thickness, until a knife tip meets only slight resistance. Finish with the lemon zest and juice.
     uses: [lemon-zest, lemon-juice]
+picture:
+  vessel: platter
+  layout: sheaf
+  main: asparagus x26
+  garnish: [lemon-zest, flaky-salt]
+  tucked: [lemon-half]
+  table: walnut
+  glaze: teal

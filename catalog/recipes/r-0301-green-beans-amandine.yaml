@@ -27,3 +27,10 @@ steps:
     uses: [shallot, lemon-juice, water]
   - text: Toss the beans in it with the salt until hot, and spoon the almonds on top.
     uses: [salt]
+picture:
+  vessel: platter
+  layout: sheaf
+  main: slender-bean x70
+  garnish: [flaked-almond x60]
+  table: marble
+  cloth: blue

@@ -35,3 +35,12 @@ steps:
   - text: Rub the remaining butter into the almond flour, Parmesan and onion powder and crumble it on top.
     uses: [almond-flour, parmesan, onion-powder]
   - text: Bake for 18 to 20 minutes, until the crumb is golden and the sauce bubbles round it.
+picture:
+  vessel: baking-dish
+  layout: swirled
+  sauce: cream
+  mix: [cut-bean x130, cut-bean x90 in cream, seared-mushroom x24]
+  garnish: [almond-crumb]
+  glaze: teal
+  table: walnut
+  zoom: 0.85

@@ -28,3 +28,11 @@ steps:
     uses: [butter, garlic]
   - text: Toss with the parsley and pepper and serve with all the butter from the pan.
     uses: [parsley-fresh, black-pepper]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: mushroom-half x44
+  mix: [button-mushroom x14]
+  garnish: [minced-garlic, parsley x150]
+  table: walnut
+  glaze: cream

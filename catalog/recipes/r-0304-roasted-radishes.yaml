@@ -26,3 +26,10 @@ steps:
     uses: [olive-oil, rosemary-fresh, salt, black-pepper]
   - text: Roast for 20 minutes, turn and roast for 10 minutes more, until wrinkled, browned and soft right through. Sprinkle with the parsley.
     uses: [parsley-fresh]
+picture:
+  vessel: skillet
+  layout: mounded
+  base: roasted-radish x80
+  garnish: [parsley x90]
+  table: marble
+  cloth: sage

@@ -29,3 +29,11 @@ steps:
     uses: [salt, water]
   - text: Uncover, add the remaining oil, the garlic and the red pepper flakes and toss for 1 minute. Take off the heat and add the lemon zest and juice.
     uses: [garlic, red-pepper-flakes, lemon-zest, lemon-juice]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: charred-broccoli x44
+  topping: [garlic-chip x14]
+  garnish: [lemon-zest, chilli-flakes]
+  props: [lemon-half]
+  table: walnut

@@ -23,3 +23,11 @@ steps:
     uses: [olive-oil, garlic, red-pepper-flakes]
   - text: Add the greens and salt and cook over medium heat for 6 minutes, turning with tongs, until limp and soaked in the oil.
     uses: [salt]
+picture:
+  vessel: platter
+  layout: sheaf
+  main: broccoli-rabe x26
+  mix: [garlic-chip x16]
+  garnish: [chilli-flakes x70]
+  table: oak
+  cloth: rust

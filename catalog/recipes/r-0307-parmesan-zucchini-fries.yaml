@@ -29,3 +29,10 @@ steps:
   - text: Dip the sticks in the egg, let the excess drip off and press them into the cheese. Space them well apart on the pan.
     uses: [egg]
   - text: Bake for 18 to 20 minutes, turning once, until deep gold. Give them 2 minutes to harden before lifting them off.
+picture:
+  vessel: parchment
+  layout: sheaf
+  main: zucchini-fry x26
+  garnish: [parmesan x250]
+  table: slate
+  zoom: 0.85

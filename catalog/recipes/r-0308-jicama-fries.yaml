@@ -28,3 +28,10 @@ steps:
     uses: [avocado-oil, chili-powder, cumin, salt]
   - text: Bake for 35 to 40 minutes, turning halfway, until shrunken and brown at the tips. Sprinkle with the lime juice and cilantro.
     uses: [lime-juice, cilantro]
+picture:
+  vessel: plate
+  layout: sheaf
+  main: jicama-fry x64
+  garnish: [chopped-cilantro]
+  props: [lime-wedge x2]
+  glaze: teal

@@ -31,3 +31,12 @@ steps:
   - text: Shingle the slices in the dish with half the Gruyère between the layers. Pour on the cream, press down and top with the remaining cheese.
     uses: [gruyere]
   - text: Bake for 40 to 45 minutes, until a knife drops through easily and the top is brown. Rest for 10 minutes so that the cream thickens.
+picture:
+  vessel: gratin-dish
+  layout: shingled
+  sauce: cream
+  main: turnip-slice
+  garnish: [thyme-leaves]
+  glaze: navy
+  table: oak
+  zoom: 1.22

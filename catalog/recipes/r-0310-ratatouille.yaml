@@ -31,3 +31,11 @@ steps:
     uses: [onion, bell-pepper-red, garlic, thyme-fresh, tomato]
   - text: Return the browned vegetables and simmer uncovered for 25 minutes, stirring gently, until soft and no longer watery. Tear in the basil.
     uses: [basil-fresh]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: eggplant-cube x30 in tomato-juices
+  mix: [zucchini-half-moon x8 in tomato-juices, zucchini-half-moon x13, red-pepper-chunk x10, onion-slice x10 in tomato-juices, tomato-dice x60 in marinara]
+  topping: [basil x4]
+  garnish: [thyme-leaves]
+  glaze: white

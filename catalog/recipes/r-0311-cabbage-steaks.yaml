@@ -28,3 +28,9 @@ steps:
   - text: Roast for 18 minutes, turn with a broad spatula and roast for 12 minutes more, until the core is tender and the edges are dark.
   - text: Sprinkle with the vinegar and parsley while hot.
     uses: [vinegar-cider, parsley-fresh]
+picture:
+  vessel: sheet-pan
+  layout: dotted
+  main: cabbage-steak x4
+  garnish: [parsley x70, paprika]
+  zoom: 0.92

@@ -29,3 +29,12 @@ steps:
     uses: [broth-chicken, salt]
   - text: Cover and simmer over low heat for 1 hour, until olive green and completely tender. Stir in the vinegar and hot sauce.
     uses: [vinegar-cider, hot-sauce]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: braised-greens x100
+  main: bacon-bits x22
+  garnish: [onion-dice x12, chilli-flakes x24]
+  glaze: cream
+  table: walnut
+  cloth: rust

@@ -37,3 +37,10 @@ steps:
   - text: Whisk the broth with the egg. Fold gently with the bread, the sausage mixture and most of the parsley, and pile into the baking dish.
     uses: [broth-chicken, binding-egg, parsley-fresh]
   - text: Bake for 25 to 30 minutes, until crusty on top and 74°C (165°F) in the centre. Scatter with the remaining parsley.
+picture:
+  vessel: gratin-dish
+  layout: mounded
+  base: toasted-bread-cube x76
+  mix: [pork-mince x130, celery-slice x34, onion-dice x30]
+  garnish: [parsley x70]
+  glaze: terracotta

@@ -28,3 +28,11 @@ steps:
     uses: [water, salt]
   - text: Uncover, let the liquid boil away and toss with the soy sauce and sesame oil.
     uses: [soy-sauce, sesame-oil]
+picture:
+  vessel: plate
+  layout: lined
+  main: bok-choy x4
+  garnish: [minced-garlic x70]
+  table: slate
+  glaze: celadon
+  zoom: 1.08

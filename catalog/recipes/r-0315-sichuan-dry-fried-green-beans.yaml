@@ -30,3 +30,10 @@ steps:
     uses: [garlic, ginger-fresh, scallion, red-pepper-flakes, sichuan-pepper]
   - text: Add the soy sauce and salt and toss until the pan is dry again.
     uses: [soy-sauce, salt]
+picture:
+  vessel: plate
+  layout: sheaf
+  main: blistered-bean x62
+  garnish: [minced-garlic x90, chilli-flakes x110, spring-onion x14]
+  table: walnut
+  cloth: rust

@@ -26,3 +26,11 @@ steps:
     uses: [soy-sauce, sesame-oil, garlic, scallion, salt]
   - text: Crush the sesame seeds lightly and sprinkle them over.
     uses: [sesame-seed]
+picture:
+  vessel: side-plate
+  layout: heaped
+  base: buttered-spinach x50
+  mix: [spinach x40]
+  garnish: [sesame x240, spring-onion x10]
+  glaze: white
+  table: oak

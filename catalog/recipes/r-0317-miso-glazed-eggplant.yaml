@@ -29,3 +29,10 @@ steps:
     meanwhile: true
   - text: Turn the halves over and spread the glaze into the cuts. Broil for 2 to 3 minutes, watching closely, until it bubbles and browns. Top with the sesame seeds and scallion.
     uses: [sesame-seed, scallion]
+picture:
+  vessel: platter
+  layout: lined
+  main: glazed-eggplant x4
+  garnish: [sesame x220, spring-onion x30]
+  glaze: celadon
+  table: slate

@@ -34,3 +34,11 @@ steps:
     uses: [tomato, coriander, turmeric, cayenne, salt]
   - text: Fold in the okra and cook uncovered for 3 minutes. Finish with the garam masala, lemon juice and cilantro.
     uses: [garam-masala, lemon-juice, cilantro]
+picture:
+  vessel: kadai
+  layout: mounded
+  base: masala-okra x140
+  mix: [tomato-dice x40 in curry, onion-dice x30 in curry]
+  garnish: [chopped-cilantro]
+  table: oak
+  cloth: rust

@@ -30,3 +30,11 @@ steps:
   - text: Stir in the cabbage and salt and bury the coconut mixture in the middle. Cover and cook over low heat for 5 minutes.
     uses: [cabbage-green, salt]
   - text: Uncover, raise the heat and toss for 2 minutes, until dry and still a little crunchy.
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: turmeric-cabbage
+  mix: [grated-coconut x400]
+  garnish: [grated-coconut x120, mustard-seeds x110, jalapeno x3]
+  glaze: charcoal
+  table: oak

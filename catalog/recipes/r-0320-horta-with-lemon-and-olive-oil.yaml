@@ -23,3 +23,11 @@ steps:
   - text: Lift the greens into a dish with tongs, still a little wet, and leave for 5 minutes.
   - text: Season with the salt, pour on the oil and add the lemon juice only as you serve.
     uses: [salt, olive-oil, lemon-juice]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: braised-greens x60
+  mix: [pale-greens x34, kale x30]
+  tucked: [lemon-wedge x2]
+  table: marble
+  cloth: blue

@@ -30,3 +30,10 @@ steps:
     meanwhile: true
   - text: Drizzle the sauce over the cauliflower and scatter with the mint.
     uses: [mint-fresh]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: harissa-cauliflower x32
+  drizzle: tahini-sauce
+  garnish: [mint x8]
+  glaze: teal

@@ -22,3 +22,11 @@ steps:
     uses: [olive-oil]
   - text: Toss and cook for 3 to 4 minutes more, until slumped and charred in patches. Tip onto a plate and sprinkle with the salt.
     uses: [salt]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: padron-pepper x26
+  garnish: [flaky-salt x200]
+  glaze: terracotta
+  table: oak
+  cloth: cream

@@ -31,3 +31,11 @@ steps:
     uses: [tomato, oregano-dried, salt]
   - text: Scatter with the queso fresco, cover for 1 minute off the heat to soften it and add the cilantro.
     uses: [queso-fresco, cilantro]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: zucchini-dice x80
+  mix: [zucchini-dice x50 in tomato-juices, tomato-dice x70, green-pepper-dice x30]
+  garnish: [feta-crumbs x60, chopped-cilantro]
+  cloth: mustard
+  glaze: terracotta

@@ -26,3 +26,12 @@ steps:
     uses: [vinegar-white, water, allulose, white-pepper]
   - text: Pour over the cucumber, add the dill and chill for 30 minutes. Lift out with a fork to serve.
     uses: [dill-fresh]
+picture:
+  vessel: bowl
+  layout: mounded
+  base: pressed-cucumber x70
+  garnish: [chopped-dill]
+  topping: [dill]
+  glaze: white
+  table: slate
+  cloth: blue

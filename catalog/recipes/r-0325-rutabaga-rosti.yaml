@@ -31,3 +31,10 @@ steps:
   - text: Turn it out onto a plate, melt the remaining butter and slide it back in. Cook uncovered for 10 minutes, until crisp outside and tender within.
   - text: Cut into wedges and serve with the sour cream and chives.
     uses: [sour-cream, chives]
+picture:
+  vessel: plate
+  layout: cut-round
+  main: rosti x5
+  topping: [sour-cream]
+  garnish: [chives x40]
+  glaze: navy

@@ -25,3 +25,11 @@ steps:
   - text: Rinse the hearts of palm and dry them well. Split any thick ones lengthwise and brush with the remaining oil.
     uses: [hearts-of-palm]
   - text: Grill over high heat for 2 to 3 minutes a side, moving them only once they have clear marks. Spoon the dressing on while they are hot.
+picture:
+  vessel: platter
+  layout: lined
+  main: heart-of-palm x8
+  sauce: chimichurri
+  garnish: [parsley x70, chilli-flakes x24]
+  glaze: charcoal
+  table: oak

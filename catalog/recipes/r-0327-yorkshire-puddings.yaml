@@ -28,3 +28,10 @@ steps:
     meanwhile: true
   - text: Whisk the batter again and, working quickly and carefully, half fill the cups. It should sizzle.
   - text: Bake for 18 to 20 minutes without opening the door, until puffed and a rich brown. Turn off the oven and leave them inside for 5 minutes to set their shape.
+picture:
+  vessel: plate
+  layout: dotted
+  main: yorkshire-pudding x6
+  table: oak
+  glaze: navy
+  tilt: 44

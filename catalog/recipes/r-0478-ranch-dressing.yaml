@@ -30,3 +30,11 @@ steps:
     uses: [water]
   - text: Stir in the chives, dill and parsley, and chill for 15 minutes while the powders soften.
     uses: [chives, dill-fresh, parsley-fresh]
+picture:
+  vessel: jar
+  layout: swirled
+  sauce: ranch
+  side: spoon in ranch
+  garnish: [chives x14]
+  props: [parsley-leaf x4, chives x40]
+  table: slate

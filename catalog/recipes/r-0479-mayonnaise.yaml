@@ -24,3 +24,10 @@ steps:
   - text: Stand the blender on the bottom, over the yolk, and run it without moving for 20 seconds, until the lower half is white and thick.
   - text: Raise it very slowly, tilting it to draw in the last of the oil.
   - text: If it stays thin, put a spoonful of warm water in a clean jar and blend in the mixture, drop by drop at first.
+picture:
+  vessel: jar
+  layout: swirled
+  sauce: mayonnaise
+  side: spoon in mayonnaise
+  props: [lemon-half, egg-in-shell]
+  table: walnut

@@ -27,3 +27,11 @@ steps:
   - text: Move the bowl onto a damp cloth and whisk in the butter, in drips at first and then a thin stream. If it looks greasy, beat in a few drops of cold water.
   - text: Season with the lemon juice, salt and cayenne.
     uses: [lemon-juice, salt, cayenne]
+picture:
+  vessel: jug
+  layout: swirled
+  sauce: hollandaise
+  garnish: [paprika x30]
+  props: [lemon-half, egg-in-shell]
+  glaze: navy
+  table: marble

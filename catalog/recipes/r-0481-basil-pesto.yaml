@@ -28,3 +28,10 @@ steps:
     uses: [basil-fresh, olive-oil]
   - text: Stir in the Parmesan, Pecorino and remaining oil by hand.
     uses: [parmesan, pecorino]
+picture:
+  vessel: mortar
+  layout: swirled
+  sauce: pesto
+  topping: [pine-nut x12]
+  props: [basil x5, pine-nut x24]
+  table: oak

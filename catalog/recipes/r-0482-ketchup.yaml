@@ -28,3 +28,10 @@ steps:
     uses: [vinegar-white, allulose, salt, onion-powder, garlic-powder, allspice, cloves]
   - text: Simmer on low for 15 minutes, half covered against spatters and stirring often, until a blob on a saucer holds its shape.
   - text: Cool for 30 minutes before you judge it, since the vinegar is much sharper when hot.
+picture:
+  vessel: small-bowl
+  layout: swirled
+  sauce: ketchup
+  side: spoon in ketchup
+  glaze: white
+  table: slate

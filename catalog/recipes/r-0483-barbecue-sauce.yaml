@@ -31,3 +31,10 @@ steps:
   - text: Add the paprika, onion powder, garlic powder, cayenne and salt. Simmer gently for 15 minutes, until dark and thick enough to cling to a brush.
     uses: [paprika-smoked, onion-powder, garlic-powder, cayenne, salt]
   - text: When grilling, put it on only near the end, because it burns quickly.
+picture:
+  vessel: jar
+  layout: swirled
+  sauce: barbecue
+  side: wooden-spoon in barbecue
+  table: oak
+  cloth: rust

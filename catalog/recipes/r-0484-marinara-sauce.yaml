@@ -26,3 +26,13 @@ steps:
     uses: [tomato-canned, oregano-dried, salt, basil-fresh]
   - text: Simmer for 20 to 25 minutes, crushing with a masher, until thick and beads of oil gather on top.
   - text: Fish out the stems and tear in the leaves.
+picture:
+  vessel: bowl
+  layout: swirled
+  sauce: marinara
+  mix: [tomato-dice x50 in marinara]
+  side: wooden-spoon in marinara
+  topping: [basil x3]
+  props: [garlic-bulb]
+  glaze: white
+  zoom: 0.9

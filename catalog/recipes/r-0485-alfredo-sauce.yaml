@@ -18,6 +18,7 @@ ingredients:
   - { food: parmesan, amount: 85, unit: g, prep: finely grated from the block }
   - { food: black-pepper, amount: 0.25, unit: tsp }
   - { food: nutmeg, amount: 1, unit: pinch }
+  - { food: parsley-fresh, amount: 1, unit: tbsp, prep: finely chopped }
 steps:
   - text: Let the garlic soften in the butter over medium-low heat for 1 minute, keeping it pale.
     uses: [garlic, butter]
@@ -25,5 +26,16 @@ steps:
     uses: [heavy-cream]
   - text: Remove from the heat and whisk in the Parmesan a handful at a time. Boiling it now would make it clump.
     uses: [parmesan]
-  - text: Add the pepper and nutmeg and use while hot.
-    uses: [black-pepper, nutmeg]
+  - text: Add the pepper and nutmeg, sprinkle with the parsley and use while hot.
+    uses: [black-pepper, nutmeg, parsley-fresh]
+picture:
+  vessel: small-bowl
+  layout: swirled
+  sauce: alfredo
+  side: wooden-spoon in alfredo
+  garnish: [parmesan x260, parsley x34, cracked-pepper x30]
+  props: [garlic-bulb, parmesan-shaving x4]
+  glaze: navy
+  table: walnut
+  cloth: sage
+  zoom: 0.93

@@ -32,3 +32,11 @@ steps:
     uses: [avocado-oil, olive-oil]
   - text: Stir in the Parmesan and pepper. It should just drop from the spoon.
     uses: [parmesan, black-pepper]
+picture:
+  vessel: jug
+  layout: swirled
+  sauce: caesar
+  garnish: [cracked-pepper x30]
+  props: [lemon-half, garlic-bulb]
+  glaze: teal
+  table: walnut

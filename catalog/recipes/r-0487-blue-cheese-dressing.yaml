@@ -26,3 +26,13 @@ steps:
     uses: [mayonnaise, vinegar-white-wine, black-pepper, water]
   - text: Fold in the remaining crumbles and top with the chives.
     uses: [chives]
+picture:
+  vessel: small-bowl
+  layout: swirled
+  sauce: blue-cheese-dressing
+  mix: [blue-cheese x22]
+  garnish: [chives x20, blue-cheese x9]
+  side: spoon in blue-cheese-dressing
+  props: [blue-cheese x18]
+  glaze: navy
+  table: oak

@@ -25,3 +25,10 @@ steps:
     uses: [vinegar-red-wine, garlic, oregano-dried, basil-dried, red-pepper-flakes, salt]
   - text: Add the mustard and oil, screw on the lid and shake for 20 seconds, until cloudy and slightly thick.
     uses: [mustard-dijon, olive-oil]
+picture:
+  vessel: jar
+  layout: swirled
+  sauce: vinaigrette
+  garnish: [oregano x40, chilli-flakes x10]
+  props: [spoon in vinaigrette, garlic-bulb]
+  table: marble

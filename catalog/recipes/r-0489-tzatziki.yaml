@@ -25,3 +25,14 @@ steps:
     uses: [yogurt-greek, garlic, vinegar-red-wine, dill-fresh, olive-oil]
   - text: Wring the cucumber dry in your fists and stir it in.
   - text: Swirl into a bowl and finish with the rest of the oil and dill.
+picture:
+  vessel: bowl
+  layout: swirled
+  sauce: tzatziki-with-oil
+  topping: [dill]
+  garnish: [chopped-dill]
+  props: [cucumber-slice x5]
+  glaze: terracotta
+  table: marble
+  cloth: blue
+  zoom: 0.86

@@ -27,3 +27,12 @@ steps:
     uses: [parsley-fresh, garlic, vinegar-red-wine]
   - text: Stir in the oil last and let it stand for 15 minutes before spooning over meat.
     uses: [olive-oil]
+picture:
+  vessel: small-bowl
+  layout: swirled
+  sauce: chimichurri
+  mix: [parsley x420, chilli-flakes x60, minced-garlic x16]
+  side: wooden-spoon in chimichurri
+  props: [parsley-leaf x5, garlic-bulb]
+  glaze: white
+  table: walnut

@@ -26,3 +26,12 @@ steps:
     uses: [cilantro, salt, water]
   - text: Rinse the onion under the cold tap to tame it, shake dry and stir in.
     uses: [onion]
+picture:
+  vessel: mortar
+  layout: swirled
+  sauce: salsa-verde
+  mix: [minced-garlic x40, chopped-cilantro]
+  topping: [cilantro x2]
+  props: [jalapeno x5, cilantro x5]
+  table: walnut
+  cloth: mustard

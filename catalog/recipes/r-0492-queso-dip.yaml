@@ -31,3 +31,13 @@ steps:
     uses: [monterey-jack, cheddar]
   - text: Pour into a hot bowl and serve with the bell peppers.
     uses: [bell-pepper-green]
+picture:
+  vessel: ramekin
+  layout: swirled
+  sauce: queso
+  mix: [green-pepper-dice x5 in queso]
+  topping: [jalapeno x3]
+  props: [green-pepper-strip x6, green-pepper-strip x5, green-pepper-strip x4]
+  glaze: terracotta
+  table: slate
+  zoom: 1.25

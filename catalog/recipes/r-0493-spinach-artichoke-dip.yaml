@@ -32,3 +32,12 @@ steps:
     uses: [parmesan, mozzarella]
   - text: Bake for 20 to 25 minutes, until bubbling at the sides and spotted brown. Let it cool a little, then serve with the endive.
     uses: [endive]
+picture:
+  vessel: gratin-dish
+  layout: swirled
+  sauce: spinach-dip
+  mix: [creamed-spinach x40, artichoke-quarter x7 in spinach-dip]
+  props: [endive-leaf x4]
+  glaze: navy
+  table: walnut
+  zoom: 0.82

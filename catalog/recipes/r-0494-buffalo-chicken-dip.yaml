@@ -29,3 +29,11 @@ steps:
   - text: Bake for 12 to 15 minutes, until it is bubbling in the middle as well as at the rim.
   - text: Scatter with the blue cheese and scallion and set out with the celery.
     uses: [blue-cheese, scallion, celery]
+picture:
+  vessel: skillet
+  layout: baked
+  sauce: buffalo-cheese
+  mix: [pulled-chicken x40 in buffalo-cheese]
+  garnish: [blue-cheese x30, spring-onion x44]
+  props: [celery-stick x5]
+  zoom: 1.08

@@ -29,3 +29,12 @@ steps:
     uses: [garlic, lemon-juice, tahini, salt, olive-oil]
   - text: Spread in a shallow bowl, pool the remaining oil on top and add the parsley and sumac. Serve with the cucumber.
     uses: [parsley-fresh, sumac, cucumber]
+picture:
+  vessel: bowl
+  layout: swirled
+  sauce: baba-ghanoush
+  garnish: [sumac, parsley x50]
+  props: [cucumber-baton x6]
+  glaze: navy
+  table: walnut
+  zoom: 0.88

@@ -25,3 +25,12 @@ steps:
     uses: [olive-black]
   - text: Add the lemon juice and oil and pulse two or three more times, until it just holds together.
     uses: [lemon-juice, olive-oil]
+picture:
+  vessel: small-bowl
+  layout: swirled
+  sauce: tapenade
+  mix: [capers x8]
+  side: spoon in tapenade
+  props: [kalamata x7, thyme x2]
+  glaze: cream
+  table: oak

@@ -29,3 +29,11 @@ steps:
   - text: Grind the nuts coarsely, then add the tomato, peppers, paprika, vinegar and salt.
     uses: [roasted-red-pepper, paprika-smoked, vinegar-red-wine, salt]
   - text: Run the machine while you pour in the rest of the oil, stopping while the sauce is still a little gritty.
+picture:
+  vessel: small-bowl
+  layout: swirled
+  sauce: romesco
+  props: [almond x8]
+  side: wooden-spoon in romesco
+  glaze: charcoal
+  table: marble

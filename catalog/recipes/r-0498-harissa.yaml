@@ -31,3 +31,11 @@ steps:
     uses: [garlic, roasted-red-pepper, lemon-juice, salt]
   - text: Blend in most of the oil to make a thick paste. Spoon into a jar and cover with the rest.
     uses: [olive-oil]
+picture:
+  vessel: jar
+  layout: swirled
+  sauce: harissa
+  side: spoon in harissa
+  props: [garlic-bulb, lemon-wedge]
+  table: marble
+  cloth: teal

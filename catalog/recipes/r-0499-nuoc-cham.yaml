@@ -25,3 +25,12 @@ steps:
     uses: [fish-sauce]
   - text: Add the garlic and chile at the end, so that they float.
     uses: [garlic, chile-red]
+picture:
+  vessel: small-bowl
+  layout: swirled
+  sauce: nuoc-cham
+  mix: [red-chilli x16, minced-garlic x60]
+  props: [lime-wedge x2]
+  glaze: white
+  table: slate
+  zoom: 0.92

@@ -29,3 +29,12 @@ steps:
   - text: Remove the thyme and blend with the mustard and pepper, dusting in the xanthan gum while the blades turn.
     uses: [mustard-dijon, black-pepper, xanthan]
   - text: Simmer for 2 minutes, until it coats a spoon. Do not be tempted to add more gum, which turns it slippery.
+picture:
+  vessel: jug
+  layout: swirled
+  sauce: gravy
+  props: [spoon in gravy, thyme x2]
+  glaze: white
+  table: walnut
+  take: 2
+  zoom: 0.92

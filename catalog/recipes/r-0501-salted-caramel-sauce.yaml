@@ -26,3 +26,11 @@ steps:
   - text: Simmer for 4 minutes, until it falls from the spoon in a thread, and add the vanilla and salt.
     uses: [vanilla, salt]
   - text: Cool for 15 minutes. It looks thin at first and thickens as it stands.
+picture:
+  vessel: jar
+  layout: swirled
+  sauce: caramel
+  garnish: [flaky-salt x40]
+  side: spoon in caramel
+  table: slate
+  cloth: cream

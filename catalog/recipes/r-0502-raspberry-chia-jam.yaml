@@ -23,3 +23,11 @@ steps:
   - text: Take it off the stove and stir in the chia seeds and lemon juice. Stir again after 5 minutes to break up clumps.
     uses: [chia-seed, lemon-juice]
   - text: Spoon into a clean jar and chill for 1 hour, until spreadable.
+picture:
+  vessel: jar
+  layout: swirled
+  sauce: chia-jam
+  side: wooden-spoon in chia-jam
+  props: [raspberry x4, raspberry x3]
+  table: oak
+  cloth: rose

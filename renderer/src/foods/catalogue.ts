@@ -1,4 +1,5 @@
 import { mergeTables } from '../tables';
+import { BEEF_AND_LAMB } from './beef/table';
 import { BREADS_FOODS } from './breads/table';
 import { BREAKFAST_FOODS } from './breakfast/table';
 import { COOKED_VEGETABLES } from './cooked-vegetables/table';
@@ -16,12 +17,15 @@ import { SALAD_FOODS } from './salads/table';
 import { SEAFOOD_FOODS } from './seafood/table';
 import { SNACKS_FOODS } from './snacks/table';
 import { SPOONS } from './spoons';
+import { STUFFED_AND_LAYERED } from './stuffed/table';
 import { SWEETS_FOODS } from './sweets/table';
 import { LARDER } from './vegetables/larder';
 import { VEGETABLES_FOODS } from './vegetables/table';
 import { VEGETARIAN_FOODS } from './vegetarian/table';
 
 export const FOODS = mergeTables([
+  STUFFED_AND_LAYERED,
+  BEEF_AND_LAMB,
   SALAD_FOODS,
   BREAKFAST_FOODS,
   VEGETARIAN_FOODS,

@@ -12,7 +12,7 @@ import { type Food, modelled } from './food';
 const olivewood = wood([0x7c5430, 0xb08450, 0xd0ac78], 900);
 
 /** Nothing is mirrored in this renderer, so bands that follow the slope stand in for reflections. */
-export const steel: Material = (surface) => {
+const steel: Material = (surface) => {
   const band = 0.5 + 0.5 * sin(surface.up * 9 + 2 * grain(surface, 26));
   ramp(surface, [0x4c4a48, 0x8c8a84, 0xc8c6c0], 0.2 + 0.7 * band);
   finish(surface, 0.28, 0.7, 0);

@@ -5,7 +5,7 @@ import { blisterAt, ROAST } from './families';
 import { finish, grain, ramp, stain } from './surface';
 
 /** Pale gold to black: what a hot pan does to anything that is not meat. */
-export const SCORCH = [0xc8923c, 0x9c5c1e, 0x66320e, 0x2c180a];
+const SCORCH = [0xc8923c, 0x9c5c1e, 0x66320e, 0x2c180a];
 
 /** Browns the surface as it stands. `heat` below 0 only gilds it, and 1 is black. */
 export function scorch(surface: Surface, heat: number): void {

@@ -1,4 +1,5 @@
 import { mergeTables } from '../tables';
+import { BLENDED_SOUPS } from './blended-soups';
 import { BREAKFAST_SAUCES } from './breakfast';
 import { BROTHS } from './broths';
 import { CONDIMENTS } from './condiments';
@@ -16,6 +17,7 @@ import { STEWS } from './stews';
 import { SWEET_SAUCES } from './sweet';
 
 export const SAUCES = mergeTables([
+  BLENDED_SOUPS,
   SPREADS,
   STEWS,
   BROTHS,

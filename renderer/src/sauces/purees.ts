@@ -105,7 +105,7 @@ export const PUREES: Table<Sauce> = {
     bits: [[0xa02c0c, 3.4, 0.6, 0.35]],
   }),
   'risotto-cream': thickSauce('parmesan mascarpone', {
-    colours: [0xf0e0b4, 0xe8d4a0, 0xdcc080],
+    colours: [0xfcf0cc, 0xfce8bc, 0xf0d8a0],
     body: 1,
     pulp: 0.04,
   }),
@@ -118,11 +118,21 @@ export const PUREES: Table<Sauce> = {
     }),
     0.15,
   ),
-  'tomato-juices': clearSauce('tomato*', 0xf8a068),
+  'tomato-juices': clearSauce('tomato*', 0xfcbc88),
   'sesame-dressing': thickSauce('tahini tamari|soy-sauce', {
     colours: [0xf0cc88, 0xe0b068, 0xc89048],
     body: 1,
     pulp: 0.02,
+  }),
+  'spinach-cream': thickSauce('spinach* heavy-cream', {
+    colours: [0xe8e0b0, 0xccd094, 0x9cac68],
+    body: 2.5,
+    swirl: 1,
+    pulp: 0.2,
+    bits: [
+      [0x446420, 6, 3, 0.75],
+      [0x2c4c14, 7.5, 3.4, 0.7],
+    ],
   }),
   tapenade: thickSauce('olive-black', {
     colours: [0x5c4028, 0x3c2820, 0x241618],

@@ -1,22 +1,10 @@
 import { fbm, noise } from '../math/noise';
 import type { Random } from '../math/random';
-import {
-  abs,
-  atan2,
-  clamp,
-  cos,
-  gauss,
-  hypot,
-  max,
-  min,
-  sin,
-  smoothstep,
-  spline,
-} from '../math/scalar';
+import { atan2, clamp, cos, gauss, hypot, max, min, sin, smoothstep, spline } from '../math/scalar';
 import type { Material, Mesh } from '../render/scene';
 import { chunk } from './bits';
 import type { Shape } from './cuts';
-import { tube, vertex } from './mesh';
+import { solid, tube, vertex } from './mesh';
 
 // Shapes for vegetables and cheese. Like those in cuts.ts, they set u = top-ness and w = 0..1 out to the skin.
 
@@ -101,7 +89,8 @@ export const roundSlice =
 export function furrowAt(x: number, y: number, pitch: number, seed: number): number {
   const r = hypot(x, y);
   const wander = 3 * noise(x / (5 * pitch) + seed, y / (5 * pitch));
-  return abs(sin(atan2(y, x) + r / pitch + wander)) ** 0.75 * smoothstep(0, 2 * pitch, r);
+  // A crest with no rounding at all would glint as a dotted line.
+  return hypot(sin(atan2(y, x) + r / pitch + wander), 0.22) ** 0.75 * smoothstep(0, 2 * pitch, r);
 }
 
 /** A soft heap with the swoops that a spoon leaves. Sets v = how deep a point lies in a furrow. */
@@ -125,3 +114,15 @@ export const mound =
       material,
     );
   };
+
+/** A whole egg, lying with its narrow end towards +x. */
+export const wholeEgg = (material: Material): Mesh =>
+  solid(
+    27,
+    20.5,
+    20.5,
+    1,
+    0.9,
+    (x, y, z, _nx, _ny, nz) => vertex(x, y * (1 - x / 190), z * (1 - x / 190), nz),
+    material,
+  );

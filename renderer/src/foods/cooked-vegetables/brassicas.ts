@@ -109,12 +109,12 @@ const outerLeaves: Material = seared(
       1,
       sin(atan2(surface.y, surface.x + 19) * 17 + grain(surface, 5)),
     );
-    ramp(surface, [0x3c5c18, 0x648428, 0x94a840], 0.15 + 0.6 * (lap % 1) + 0.3 * grain(surface, 8));
+    ramp(surface, [0x405418, 0x687c28, 0x98a040], 0.15 + 0.6 * (lap % 1) + 0.3 * grain(surface, 8));
     paint(surface, 0xb8c478, vein * 0.5);
     surface.bump = 0.9 * (lap % 1) + 0.2 * vein;
     finish(surface, 0.36, 0.9, 0.4);
   },
-  0.45,
+  0.58,
   13,
 );
 

@@ -108,7 +108,3 @@ export const softGreenPepper = seared(
   vegetable([0xa8b050, 0x7c9430], [0x3c5c14, 0x5c7c1e], 0.7),
   0.32,
 );
-export const softYellowPepper = seared(
-  vegetable([0xf0c850, 0xe8b028], [0xdc9c14, 0xecb420], 0.7),
-  0.3,
-);

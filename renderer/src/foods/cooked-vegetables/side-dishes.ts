@@ -1,70 +1,22 @@
 import { crumbed, HERB_RUB, PAPRIKA_RUB, TURMERIC } from '../../materials/cooked';
-import { crumb, layer, plain, ROAST, seeded, vegetable } from '../../materials/families';
-import { carrot } from '../../materials/ingredients';
+import { crumb, layer, plain, ROAST } from '../../materials/families';
 import { scorch, seared } from '../../materials/seared';
-import { finish, grain, paint, ramp, specks, stain } from '../../materials/surface';
-import { fbm, noise } from '../../math/noise';
-import { pick, type Random } from '../../math/random';
+import { finish, grain, ramp, specks, stain } from '../../materials/surface';
+import { noise } from '../../math/noise';
+import { pick } from '../../math/random';
 import { abs, PI, sin, smoothstep } from '../../math/scalar';
-import type { Shows } from '../../plating/shows';
-import type { Material, Mesh } from '../../render/scene';
-import { chunk } from '../../shapes/bits';
-import { baton, cube, pip, pod, type Shape, shard } from '../../shapes/cuts';
-import { solid } from '../../shapes/mesh';
-import { block, roundSlice, sliver } from '../../shapes/produce';
+import type { Material } from '../../render/scene';
+import { baton, cube, pod, type Shape, shard } from '../../shapes/cuts';
+import { block, roundSlice } from '../../shapes/produce';
 import { move, warp } from '../../shapes/transform';
 import type { Table } from '../../tables';
-import { curd, setEgg } from '../eggs/beaten';
 import { CRISP, cut, type Food, modelled, SETTLED } from '../food';
 import { charredStalk } from '../vegetables/stalks';
 import { cauliflower, cauliflowerFloret } from './brassicas';
-import { PIECES, TANGLED } from './habits';
-import { DARK_GREENS, wilted } from './leaves';
-import { softOnion } from './onions';
+import { heartOfPalm, zucchiniFlesh, zucchiniPlank } from './grilled';
+import { PIECES } from './habits';
 import { okraSlice } from './pieces';
-import {
-  broccoliRabe,
-  cabbageSteak,
-  glazedEggplant,
-  heartOfPalm,
-  padronPepper,
-  zucchiniFlesh,
-  zucchiniPlank,
-} from './whole';
-
-const grainOf: Shape = (random, material) =>
-  chunk(random, random(1.5, 3), random(1.1, 1.9), 1.2, 0.7, 0.6, material, 1.6);
-
-/** Riced cauliflower. Each grain takes its own place along `colours`, and most are at the pale end. */
-const rice = (colours: number[]): Food =>
-  cut(
-    'cauliflower',
-    grainOf,
-    (surface) => {
-      ramp(
-        surface,
-        colours,
-        (0.5 + 0.5 * sin(surface.seed * 7)) ** 3 * 0.8 + 0.12 + 0.25 * grain(surface, 3),
-      );
-      surface.bump = 0.12 * grain(surface, 1.1);
-      finish(surface, 0.45, 0.4, 0.7);
-    },
-    4400,
-    { tumble: 0.8, give: 0.45 },
-  );
-
-const greens = (
-  shows: Shows,
-  length: number,
-  colours: number[],
-  vein: number,
-  count: number,
-): Food =>
-  modelled(shows, (random) => wilted(random, length, colours, vein), count, {
-    tumble: 0.45,
-    give: 0.22,
-    drape: 14,
-  });
+import { broccoliRabe, cabbageSteak, glazedEggplant, padronPepper } from './whole';
 
 const puckeredBean: Material = (surface) => {
   ramp(surface, [0x748428, 0x54701c, 0x3c5416], 0.5 + 0.5 * grain(surface, 12, 2));
@@ -118,22 +70,6 @@ const toastedBread: Material = (surface) => {
   scorch(surface, -0.12 + 0.6 * grain(surface, 12, 3) + 0.3 * surface.up + 0.3 * surface.v);
 };
 
-const pickledCucumber = seeded(
-  vegetable([0xc4cc8c, 0xc8d494, 0xa0b860], [0x344c18, 0x506c24], 0.96),
-  0xb0b870,
-  0xe8e8c0,
-);
-
-/** So thin that it folds. */
-const limpSlice: Shape = (random, material) => {
-  const seed = random(0, 99);
-  return warp(roundSlice(40, 1.4)(random, material), (x, y, z) => [
-    x,
-    y,
-    z + 5 * noise(x / 24 + seed, y / 11),
-  ]);
-};
-
 const inMasala =
   (base: Material): Material =>
   (surface) => {
@@ -147,53 +83,10 @@ const inMasala =
     );
   };
 
-function creamedLeaf(random: Random): Mesh {
-  const blade = wilted(random, 27, DARK_GREENS, 0x587c28);
-  const material: Material = (surface) => {
-    blade.material(surface);
-    const cream =
-      fbm(surface.worldX / 9, surface.worldY / 9, surface.worldZ / 5, 3) + 0.5 * surface.up - 0.42;
-    paint(surface, 0xece0ac, 0.08 + 0.8 * smoothstep(-0.12, 0.3, cream));
-  };
-  return { ...blade, material };
-}
-
 const LONG = { tumble: 0.05, give: 0.12 };
 
 export const SIDE_DISHES: Table<Food> = {
-  'fluffy-rice': rice([0xfcf0d0, 0xf6e4b8, 0xe0bc78]),
-  'curried-rice': rice([0xf8dc80, 0xecc050, 0xd09c30]),
-  'fried-rice': rice([0xf4dca0, 0xe4bc70, 0xb07c38]),
-  'carrot-dice': cut('carrot', block(6, 6, 5), carrot, 40),
-  'egg-scrap': cut(
-    'egg',
-    (random, m) => warp(curd(random, m), (x, y, z) => [x * 0.6, y * 0.6, z * 0.6]),
-    setEgg(0.2),
-    24,
-    { tumble: 0.4, give: 0.35 },
-  ),
-  'buttered-spinach': greens('spinach*', 42, [0x4c7822, 0x305c18, 0x1c400e], 0x6c9838, 110),
-  'creamed-spinach': modelled('spinach* heavy-cream', creamedLeaf, 200, {
-    tumble: 0.35,
-    give: 0.3,
-    drape: 10,
-  }),
-  'braised-greens': greens(
-    'collard-greens|kale|chard|escarole',
-    48,
-    [0x5c6424, 0x404c1a, 0x2c3812],
-    0x848848,
-    100,
-  ),
-  'pale-greens': greens('escarole|cabbage*', 56, [0xb0b860, 0x809838, 0x547422], 0xccd08c, 30),
   'broccoli-rabe': modelled('broccoli-rabe', broccoliRabe, 24, { ...LONG, give: 0.25, drape: 12 }),
-  'bok-choy-stem': cut(
-    'bok-choy',
-    baton(36, 19, 5, 0.15, 0.35),
-    vegetable([0xdce4b4, 0xc8d894], [0xa8c470, 0xc0d488], 0.9, 0.16),
-    18,
-    PIECES,
-  ),
   'blistered-bean': cut('green-beans', pod(92, 7.2), puckeredBean, 50, LONG),
   'slender-bean': cut('green-beans', pod(98, 7), charredStalk(false, 0.15), 54, LONG),
   'cut-bean': cut('green-beans', pod(46, 8), charredStalk(false, 0.2), 40, PIECES),
@@ -219,37 +112,6 @@ export const SIDE_DISHES: Table<Food> = {
     plain([0xf0e2b8, 0xf6ecd0], 0.4, 0.7, 0.7),
     40,
     SETTLED,
-  ),
-  'eggplant-slice': cut(
-    'eggplant',
-    roundSlice(62, 8),
-    seared(vegetable([0xc8a860, 0xb89450], [0x24101c, 0x3c1c30], 0.93), 0.5, 14),
-    8,
-    SETTLED,
-  ),
-  'pressed-cucumber': cut('cucumber', limpSlice, pickledCucumber, 70, {
-    ...TANGLED,
-    give: 0.12,
-    drape: 9,
-  }),
-  'turmeric-cabbage': cut(
-    'cabbage* turmeric',
-    sliver(20, 4, 1.2, 1.2, 0.8),
-    softOnion([0xf8e898, 0xecc858, 0xa8b448]),
-    1300,
-    { tumble: 0.5, give: 0.16 },
-  ),
-  'grated-coconut': cut(
-    'coconut-shredded',
-    shard(3),
-    plain([0xf0e4bc, 0xf8f0d8], 0.6, 0.2, 0.7),
-    400,
-  ),
-  'mustard-seeds': cut(
-    'mustard-seed',
-    (_random, m) => solid(1, 1, 1, 1, 1, null, m),
-    plain([0x24140c, 0x48281a], 0.35, 0.7, 0),
-    120,
   ),
   'garlic-chip': cut(
     'garlic',
@@ -285,11 +147,4 @@ export const SIDE_DISHES: Table<Food> = {
     { tumble: 1, give: 0.2 },
   ),
   'heart-of-palm': modelled('hearts-of-palm', heartOfPalm, 9, LONG),
-  edamame: cut(
-    'edamame',
-    pip(14, 6.5),
-    plain([0x7ca43c, 0x9cbc54], 0.36, 0.7, 0.5, 0.02),
-    36,
-    SETTLED,
-  ),
 };

@@ -6,10 +6,11 @@ import { block, mound, roundSlice, sliver } from '../../shapes/produce';
 import { mergeTables, type Table } from '../../tables';
 import { cut, type Food, LIMP, modelled, SETTLED } from '../food';
 import { brusselsSprout, cauliflower, cauliflowerFloret, charredBroccoli } from './brassicas';
+import { zucchiniFlesh } from './grilled';
 import { PIECES, TANGLED } from './habits';
 import { bokChoy, DARK_GREENS, wilted } from './leaves';
 import { buttonMushroom, mushroomHalf, searedMushroom, shiitakeSlice } from './mushrooms';
-import { GOLDEN_ONION, onionWedge, RED_ONION, softOnion } from './onions';
+import { GOLDEN_ONION, softOnion } from './onions';
 import {
   beanSprout,
   blisteredTomato,
@@ -18,10 +19,9 @@ import {
   roastedRadish,
   softGreenPepper,
   softRedPepper,
-  softYellowPepper,
 } from './pieces';
+import { RICE_AND_GREENS } from './rice-and-greens';
 import { SIDE_DISHES } from './side-dishes';
-import { zucchiniFlesh } from './whole';
 
 const ONION = 'onion|onion-red|shallot';
 const CABBAGE = 'cabbage-green|cabbage-savoy|cabbage-napa|sauerkraut';
@@ -51,8 +51,6 @@ const COMMON: Table<Food> = {
     50,
     TANGLED,
   ),
-  'onion-wedge': modelled(ONION, onionWedge(GOLDEN_ONION), 5, SETTLED),
-  'red-onion-wedge': modelled('onion-red|shallot', onionWedge(RED_ONION), 5, SETTLED),
   'seared-red-pepper': cut(RED_PEPPER, PEPPER_STRIP, softRedPepper, 14, LIMP),
   'seared-green-pepper': cut(GREEN_PEPPER, PEPPER_STRIP, softGreenPepper, 14, LIMP),
   'mixed-peppers': cut(
@@ -62,7 +60,6 @@ const COMMON: Table<Food> = {
     60,
     LIMP,
   ),
-  'seared-yellow-pepper': cut('bell-pepper-yellow', PEPPER_STRIP, softYellowPepper, 14, LIMP),
   'red-pepper-chunk': cut(RED_PEPPER, PEPPER_CHUNK, softRedPepper, 10, PIECES),
   'green-pepper-chunk': cut(GREEN_PEPPER, PEPPER_CHUNK, softGreenPepper, 10, PIECES),
   'button-mushroom': modelled('mushroom*', buttonMushroom, 10, { tumble: 1.1, give: 0.1 }),
@@ -111,13 +108,6 @@ const COMMON: Table<Food> = {
   }),
   'charred-broccoli': modelled('broccoli', charredBroccoli, 9, { tumble: 1.1, give: 0.2 }),
   'brussels-sprout': modelled('brussels-sprouts', brusselsSprout, 12, PIECES),
-  'zucchini-coin': cut(
-    SUMMER_SQUASH,
-    roundSlice(36, 7),
-    seared(softZucchini, 0.42, 15),
-    12,
-    PIECES,
-  ),
   'zucchini-half-moon': cut(
     SUMMER_SQUASH,
     roundSlice(38, 8, 0),
@@ -166,4 +156,4 @@ const COMMON: Table<Food> = {
   okra: modelled('okra', okraSlice, 16, PIECES),
 };
 
-export const COOKED_VEGETABLES: Table<Food> = mergeTables([COMMON, SIDE_DISHES]);
+export const COOKED_VEGETABLES: Table<Food> = mergeTables([COMMON, RICE_AND_GREENS, SIDE_DISHES]);

@@ -1,10 +1,9 @@
 import { cooked, LACQUER } from '../../materials/cooked';
-import { plain, vegetable } from '../../materials/families';
-import { barMark, scorch } from '../../materials/seared';
+import { plain } from '../../materials/families';
 import { finish, grain, paint, ramp } from '../../materials/surface';
 import { fbm, noise } from '../../math/noise';
 import type { Random } from '../../math/random';
-import { abs, clamp, cos, gauss, hypot, max, min, sin, smoothstep, sqrt } from '../../math/scalar';
+import { abs, clamp, cos, gauss, hypot, min, sin, smoothstep, sqrt } from '../../math/scalar';
 import type { Material, Mesh } from '../../render/scene';
 import { halved, strand } from '../../shapes/bits';
 import { solid, tube, vertex } from '../../shapes/mesh';
@@ -78,21 +77,20 @@ export function padronPepper(random: Random): Mesh[] {
   const [length, r, bend, seed] = [random(48, 64), random(10.5, 13), random(-7, 7), random(0, 99)];
   const skin: Material = (surface) => {
     const blister =
-      smoothstep(-0.05, 0.6, grain(surface, 14, 3) + 0.4 * surface.v) *
+      smoothstep(-0.4, 0.62, grain(surface, 14, 3) + 0.4 * surface.v) *
       smoothstep(0.2, 0.8, surface.up);
     ramp(
       surface,
-      [0x446418, 0x608424, 0x889c34],
+      [0x405e18, 0x5c8024, 0x849834],
       0.5 + 0.4 * grain(surface, 16, 2) + 0.25 * sin(surface.seed),
     );
     ramp(
       surface,
-      [0x9ca058, 0x84702c, 0x40280e, 0x1c140a],
+      [0x98984c, 0x80642c, 0x48300e, 0x20160a],
       blister ** 2 * (0.9 + 0.5 * grain(surface, 2.5, 2)),
-      smoothstep(0, 0.4, blister) * 0.9,
+      smoothstep(0.15, 0.7, blister) * 0.9,
     );
-    surface.bump =
-      0.3 * blister + 0.22 * noise(surface.x / 1.6 + surface.seed, surface.y / 5, surface.z / 5);
+    surface.bump = 0.3 * blister + 0.3 * grain(surface, 4.5, 2);
     finish(surface, 0.32, 1 - 0.4 * blister, 0.35);
   };
   const body = tube(
@@ -124,78 +122,6 @@ export function padronPepper(random: Random): Mesh[] {
     ...move(strand(random, 26, 1.5, random(-1.2, 1.2), green), -length / 2 - 11),
   ];
 }
-
-/** Grilled, and cut on the slant to show its rings. */
-export function heartOfPalm(random: Random): Mesh {
-  const [half, r, seed] = [random(42, 50), random(10, 12.5), random(0, 99)];
-  return tube(
-    40,
-    90,
-    (angle, t) => {
-      const out = min(1, t * 12, (1 - t) * 12);
-      const x = half * clamp((2 * t - 1) * 1.2, -1, 1);
-      const reach = r * out * (1 + 0.06 * noise(x / 16, seed, cos(angle)));
-      return vertex(
-        x + 0.25 * reach * cos(angle),
-        reach * cos(angle),
-        reach * 0.85 * sin(angle),
-        sin(angle),
-        0,
-        out,
-      );
-    },
-    (surface) => {
-      const fibre = noise(surface.x / 30 + surface.seed, surface.y / 0.9, surface.z / 0.9);
-      ramp(surface, [0xf4e8c4, 0xe4d0a0], 0.4 + 0.3 * fibre + 0.4 * sin(surface.w * 22));
-      scorch(
-        surface,
-        -0.14 +
-          0.45 * grain(surface, 12, 3) +
-          0.75 * barMark(surface) * smoothstep(0.35, 0.85, surface.u),
-      );
-      surface.bump = 0.1 * fibre;
-      finish(surface, 0.36, 0.8, 0.6);
-    },
-  );
-}
-
-/** Cut lengthwise and grilled until floppy. */
-export function zucchiniPlank(random: Random): Mesh {
-  const [rx, ry, seed] = [random(56, 68), random(15, 19), random(0, 99)];
-  return solid(
-    rx,
-    ry,
-    2.4,
-    0.5,
-    0.9,
-    (x, y, z, _nx, _ny, nz) => {
-      const taper = (1 - 0.75 * (x / rx) ** 6) * (1 + (0.12 * x) / rx);
-      return vertex(
-        x,
-        y * taper + 4 * noise(x / 50, seed),
-        z,
-        nz,
-        0,
-        max(abs(y / ry), (x / rx) ** 2),
-      );
-    },
-    (surface) => {
-      zucchiniFlesh(surface);
-      scorch(
-        surface,
-        -0.3 +
-          0.4 * grain(surface, 14, 3) +
-          0.95 * barMark(surface) * smoothstep(0.5, 0.9, surface.u),
-      );
-    },
-  );
-}
-
-export const zucchiniFlesh = vegetable(
-  [0xd8c87c, 0xe0d490, 0xdcd488, 0xb4bc54],
-  [0x284814, 0x48681e],
-  0.95,
-);
 
 /** A thin stalk with leaves along it and a loose head of buds. */
 export function broccoliRabe(random: Random): Mesh[] {

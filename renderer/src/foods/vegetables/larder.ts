@@ -5,9 +5,8 @@ import type { Random } from '../../math/random';
 import { abs, atan2, sin } from '../../math/scalar';
 import type { Mesh } from '../../render/scene';
 import { baton } from '../../shapes/cuts';
-import { solid, vertex } from '../../shapes/mesh';
 import { leaf } from '../../shapes/plants';
-import { turned } from '../../shapes/produce';
+import { turned, wholeEgg } from '../../shapes/produce';
 import { move, warp } from '../../shapes/transform';
 import type { Table } from '../../tables';
 import { cut, FLAT, type Food, modelled } from '../food';
@@ -32,16 +31,7 @@ function garlicBulb(random: Random): Mesh[] {
   return move(lobed, 0, 0, 0, 0, 0.45);
 }
 
-const eggInShell = (): Mesh =>
-  solid(
-    28,
-    21.5,
-    21.5,
-    1,
-    1,
-    (x, y, z) => vertex(x, y * (1 - x / 170), z * (1 - x / 170)),
-    plain([0xd0a078, 0xd8ac88], 0.6, 0.05, 0.3, 0.02),
-  );
+const eggInShell = (): Mesh => wholeEgg(plain([0xd0a078, 0xd8ac88], 0.6, 0.05, 0.3, 0.02));
 
 const endiveLeaf = (random: Random): Mesh =>
   leaf(random, random(88, 102), random(16, 19), {

@@ -63,7 +63,7 @@ const bakedFeta: Material = (surface) => {
   const crack = gauss(noise(surface.x / 21, surface.y / 15, surface.seed) / 0.035);
   ramp(surface, [0xf8f0dc, 0xeee0bc], 0.3 + 0.5 * grain(surface, 3, 3) + crack);
   stain(surface, 0xe4cc58, 0.6 * smoothstep(0, 0.4, grain(surface, 17, 2)));
-  scorch(surface, -0.36 + 0.75 * edge + 0.65 * grain(surface, 11, 3) + 0.15 * grain(surface, 1.5));
+  scorch(surface, -0.2 + 0.45 * edge + 0.65 * grain(surface, 11, 3) + 0.15 * grain(surface, 1.5));
   surface.bump = 0.3 * grain(surface, 2, 3) - 0.8 * crack;
   finish(surface, 0.5, 0.5, 0.6);
 };
@@ -121,5 +121,9 @@ export const CURDS: Table<Food> = {
   ),
   'tempeh-skewer': modelled('tempeh allspice bell-pepper-green', jerkSkewer, 5, SETTLED),
   'tempeh-crumbs': cut('tempeh', crumbs, browned(LACQUER, 0.42, 0.6), 240),
-  'baked-feta': cut('feta', block(100, 76, 36), bakedFeta, 1, SETTLED),
+  'baked-feta': cut('feta', (random, m) => chunk(random, 46, 35, 18, 0.4, 2.4, m), bakedFeta, 1, {
+    tumble: 0,
+    give: 0.1,
+    sink: 15,
+  }),
 };

@@ -11,26 +11,21 @@ import type { Table } from '../../tables';
 import { eggBake, eggCrumb, type Fleck, flecked, setEgg } from '../eggs/beaten';
 import { CRISP, type Food, modelled, wholeBake } from '../food';
 
-const choppedHerbs: Material = (surface) => {
-  ramp(surface, [0x2c4814, 0x48681c, 0x688428, 0x9ca040], 0.55 + 0.75 * grain(surface, 2, 2));
-  surface.bump = 0.3 * grain(surface, 1.8, 2);
-  finish(surface, 0.5, 0.45, 0.4);
-};
+const herbBatter = flecked(plain([0x7c9030, 0xa8a840], 0.45, 0.5, 0.4, 0.2), [
+  [0x4c7020, 4.6, 2.6, 0.85],
+  [0x2c4c14, 6.5, 2.8, 0.65],
+]);
 
 const KUKU: Round = {
-  ...eggBake(94, 26, 0, []),
-  relief: (x, y, _fromEdge, seed) => 1.5 * noise(x / 14 + seed, y / 14),
+  ...eggBake(94, 28, 0, []),
+  shoulder: 10,
   crust(surface) {
-    choppedHerbs(surface);
-    const fried =
-      0.3 +
-      0.4 * smoothstep(22, 0, surface.w) +
-      0.6 * grain(surface, 24, 3) +
-      0.25 * surface.v +
-      0.4 * grain(surface, 2, 2);
-    ramp(surface, [0x847c24, 0x845c1c, 0x54340e], fried, 0.7 * smoothstep(0, 0.7, fried));
+    herbBatter(surface);
+    const lace = 0.6 * grain(surface, 17, 3) + 0.25 * grain(surface, 2.5, 2) + 0.25 * surface.v;
+    const fried = 0.2 + 0.4 * smoothstep(22, 0, surface.w) + lace;
+    ramp(surface, [0xa08828, 0x845418, 0x4c2c0c], fried, 0.8 * smoothstep(0, 0.6, fried));
   },
-  inside: flecked(choppedHerbs, [[0xc0b470, 9, 1.8, 0.3]]),
+  inside: herbBatter,
 };
 
 const ZUCCHINI: Fleck[] = [
@@ -85,8 +80,6 @@ const square =
   (size: number, height: number, top: Material, filling: Material): Food['make'] =>
   (random) =>
     chunk(random, size / 2, size / 2, height / 2, 0.16, 1.5, (surface) => {
-      // Flecks are laid out for the cut of a round bake, and would be drawn out along these walls.
-      if (surface.u < 0.5) [surface.x, surface.z] = [surface.x * 1.6, surface.z * 0.7];
       filling(surface);
       layer(surface, top, smoothstep(0.2, 0.6, surface.u + 0.2 * grain(surface, 4)));
     });

@@ -9,10 +9,12 @@ import type { Material, Mesh } from '../../render/scene';
 import { chunk, halved, strand } from '../../shapes/bits';
 import { ball, patty } from '../../shapes/cuts';
 import { sheet, solid, vertex } from '../../shapes/mesh';
+import { wholeEgg } from '../../shapes/produce';
 import { move } from '../../shapes/transform';
 import type { Table } from '../../tables';
 import { softGreenPepper } from '../cooked-vegetables/pieces';
-import { CRISP, cut, type Food, modelled, SETTLED } from '../food';
+import { FRIED_EGG } from '../eggs/whole';
+import { CRISP, cut, type Food, modelled, SETTLED, wholeBake } from '../food';
 
 /** Herbs showing green wherever the crust is thin. */
 const herbCrust =
@@ -153,23 +155,15 @@ function friedCheese(random: Random): Mesh[] {
 /** Boiled, slit, and fried in turmeric until it blisters. */
 function blisteredEgg(random: Random): Mesh {
   const seed = random(0, 99);
-  return solid(
-    27,
-    20.5,
-    20.5,
-    1,
-    0.9,
-    (x, y, z, _nx, _ny, nz) => vertex(x, y * (1 - x / 190), z * (1 - x / 190), nz),
-    (surface) => {
-      const slit =
-        gauss((abs(surface.y + noise(surface.x / 12, seed)) - 6) / 0.7) *
-        smoothstep(18, 10, abs(surface.x));
-      const blister = smoothstep(-0.1, 0.5, grain(surface, 13, 2)) * surface.up;
-      ramp(surface, TURMERIC, 0.14 + blister * (0.42 + 0.5 * grain(surface, 2, 2)) + 0.4 * slit);
-      surface.bump = 0.35 * blister * grain(surface, 2, 2) - 0.7 * slit;
-      finish(surface, 0.35, 0.8, 0.5);
-    },
-  );
+  return wholeEgg((surface) => {
+    const slit =
+      gauss((abs(surface.y + noise(surface.x / 12, seed)) - 6) / 0.7) *
+      smoothstep(18, 10, abs(surface.x));
+    const blister = smoothstep(-0.1, 0.5, grain(surface, 13, 2)) * surface.up;
+    ramp(surface, TURMERIC, 0.14 + blister * (0.42 + 0.5 * grain(surface, 2, 2)) + 0.4 * slit);
+    surface.bump = 0.35 * blister * grain(surface, 2, 2) - 0.7 * slit;
+    finish(surface, 0.35, 0.8, 0.5);
+  });
 }
 
 export const FRIED_AND_BAKED: Table<Food> = {
@@ -196,5 +190,7 @@ export const FRIED_AND_BAKED: Table<Food> = {
     1,
     CRISP,
   ),
+  // Stiffer than `fried-egg`, so that it bridges spears instead of sagging between them.
+  'crisp-fried-egg': wholeBake('egg', FRIED_EGG, 2, { tumble: 0, give: 0, drape: 16 }),
   'blistered-egg': modelled('egg turmeric', blisteredEgg, 6, SETTLED),
 };

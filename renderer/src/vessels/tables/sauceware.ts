@@ -75,7 +75,7 @@ export const SAUCEWARE: Table<VesselEntry> = {
     kind: 'deep',
     set(stage, { accent }) {
       add(stage, bowl(62, 44, stoneware(accent, 62)));
-      return { ...forSauce(57, 38, 56, 40), margin: 1.2 };
+      return { ...forSauce(57, 38, 64, 40), margin: 1.24 };
     },
   },
   jug: {
@@ -98,7 +98,7 @@ export const SAUCEWARE: Table<VesselEntry> = {
       // prettier-ignore
       const profile = [[0, 14], [34, 20], [49, 38], [53, 52], [55, 56], [62, 56.5], [66, 54], [65, 38], [56, 16], [46, 7], [47, 0]];
       add(stage, lathe(profile, granite));
-      return { ...forSauce(53, 48, 58, 38), margin: 1.14 };
+      return { ...forSauce(53, 48, 69, 38), margin: 1.2 };
     },
   },
   'gratin-dish': {
