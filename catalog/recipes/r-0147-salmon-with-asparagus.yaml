@@ -31,3 +31,12 @@ steps:
   - text: Roast for 10 to 13 minutes, until the asparagus is tender and the fish parts into flakes when pressed, 63°C (145°F) at its thickest.
   - text: Sprinkle everything with the lemon juice and dill while it is still sizzling.
     uses: [lemon-juice, dill-fresh]
+picture:
+  vessel: plate
+  layout: fanned
+  main: salmon-fillet
+  side: asparagus x11
+  garnish: [chopped-dill x120, lemon-zest x30]
+  glaze: white
+  table: marble
+  cloth: blue

@@ -34,3 +34,11 @@ steps:
     uses: [butter, lemon-juice]
   - text: Add the zucchini and shrimp and toss over high heat for 90 seconds, until the shrimp are opaque right through. Finish with the parsley.
     uses: [parsley-fresh]
+picture:
+  vessel: pasta-bowl
+  layout: heaped
+  base: courgette-noodle
+  main: shrimp x10
+  garnish: [garlic-slice x10, parsley, chilli-flakes]
+  glaze: navy
+  table: oak

@@ -35,3 +35,11 @@ steps:
   - text: Squeeze the mixture into two patties per serving, each about 2 cm (¾ in) thick.
   - text: Fry in the oil over medium heat for 4 minutes a side, turning only once, until crusty and firm to the touch. Serve with the sauce.
     uses: [avocado-oil]
+picture:
+  vessel: plate
+  layout: overlapped
+  main: salmon-patty x5
+  mix: [dip-bowl in dill-cream]
+  garnish: [chopped-dill x80]
+  glaze: teal
+  table: oak

@@ -32,3 +32,10 @@ steps:
     uses: [celery, pickle-dill, onion-red, salt]
   - text: Divide among the lettuce leaves and snip the chives over the top.
     uses: [lettuce-romaine, chives]
+picture:
+  vessel: board
+  layout: cups
+  main: lettuce-cup x3
+  mix: [tuna-flakes x520 in mayonnaise, celery-slice x18, red-onion x24]
+  garnish: [chives x50, cracked-pepper]
+  zoom: 1.15

@@ -26,12 +26,20 @@ ingredients:
   - { food: parsley-fresh, amount: 2, unit: tbsp, prep: chopped }
   - { food: lemon, amount: 0.5, unit: each, prep: cut into wedges }
 steps:
-  - text: Heat the oven to 220°C (425°F) with a shelf near the top. Line the sheet with parchment and grease it with the oil.
+  - text: Heat the oven to 220°C (425°F) with a shelf near the top. Line the sheet with foil and grease it with half the oil.
     uses: [olive-oil]
-  - text: Blot the cod thoroughly, especially if it was frozen. Space it on the sheet and season with the salt and pepper.
+  - text: Blot the cod thoroughly, especially if it was frozen. Space it on the sheet, rub with the remaining oil and season with the salt and pepper.
     uses: [cod, salt, black-pepper]
   - text: Mash the butter with the Parmesan, garlic, lemon zest, paprika and parsley into a crumbly paste. Pat it over the top of each fillet.
     uses: [butter, parmesan, garlic, lemon-zest, paprika, parsley-fresh]
   - text: Bake for 10 to 12 minutes, until the flesh is opaque and 63°C (145°F). If the crust is still pale, broil it for 1 minute.
   - text: Spoon the butter from the sheet round the fish and serve with the lemon.
     uses: [lemon]
+picture:
+  vessel: plate
+  layout: lined
+  main: parmesan-cod x3
+  tucked: [lemon-wedge x2]
+  garnish: [parsley x60]
+  glaze: navy
+  table: marble

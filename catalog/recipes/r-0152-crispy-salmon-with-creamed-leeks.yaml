@@ -33,3 +33,12 @@ steps:
   - text: Turn and cook for 1 to 2 minutes more, to 63°C (145°F).
   - text: Stir the crème fraîche and mustard into the leeks and bubble for 2 minutes. Set the salmon on top, skin up, and add the chives.
     uses: [creme-fraiche, mustard-dijon, chives]
+picture:
+  vessel: plate
+  layout: lined
+  base: melted-leek x380
+  main: crisp-salmon x1
+  garnish: [chives x40, cracked-pepper]
+  glaze: charcoal
+  tilt: 44
+  zoom: 1.1

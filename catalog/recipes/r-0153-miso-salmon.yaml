@@ -32,3 +32,10 @@ steps:
   - text: Wipe the thick of the paste off the fish with your fingers, as it burns, and lay the fillets skin down.
   - text: Broil for 8 to 10 minutes without turning, until browned at the edges and 63°C (145°F) inside, shielding with foil if they darken early. Top with the sesame seeds and scallion.
     uses: [sesame-seed, scallion]
+picture:
+  vessel: plate
+  layout: lined
+  main: miso-salmon x3
+  garnish: [sesame x160, spring-onion x26]
+  glaze: charcoal
+  table: oak

@@ -34,3 +34,12 @@ steps:
   - text: Lift the fillets on to a towel to drain, and peel away their skin.
   - text: Serve with a spoonful of sauce and a fan of cucumber.
     uses: [cucumber]
+picture:
+  vessel: plate
+  layout: lined
+  main: poached-salmon x2
+  mix: [cucumber-slice x8]
+  sauce: dill-cream
+  garnish: [dill x3]
+  glaze: navy
+  table: marble

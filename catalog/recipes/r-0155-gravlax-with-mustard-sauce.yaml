@@ -33,3 +33,10 @@ steps:
   - text: For the sauce, whisk the mustard with the vinegar and remaining allulose. Trickle in the oil, whisking until thick, and add the saved dill.
     uses: [mustard-dijon, vinegar-white-wine, allulose, avocado-oil, dill-fresh]
   - text: The salmon is ready when it feels firm. Rinse off the cure, pat dry and cut thin, slanting slices away from the skin.
+picture:
+  vessel: round-board
+  layout: wreath
+  main: gravlax x19
+  topping: [dip-bowl in mustard-dill-sauce]
+  garnish: [dill x6]
+  table: slate

@@ -38,3 +38,11 @@ steps:
     meanwhile: true
   - text: Bed the cauliflower in bowls and arrange the salmon, avocado, cucumber and radishes on it in separate heaps. Finish with the spicy mayonnaise, sesame seeds and nori.
     uses: [avocado, cucumber, radish, sesame-seed, nori]
+picture:
+  vessel: pasta-bowl
+  layout: composed
+  base: raw-cauliflower-grain x2600
+  mix: [raw-salmon x34, avocado-slice x7, radish-slice x8, cucumber-slice x7]
+  garnish: [sesame, spring-onion x14, nori-strip x8]
+  glaze: teal
+  tilt: 26

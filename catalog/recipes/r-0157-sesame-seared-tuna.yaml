@@ -33,3 +33,12 @@ steps:
   - text: Move to a board at once and slice across the grain with long strokes of a sharp knife.
   - text: Lay the slices on the watercress and spoon the dressing round them so that the crust stays dry.
     uses: [watercress]
+picture:
+  vessel: platter
+  layout: carved
+  main: seared-tuna x8
+  sauce: soy-dressing
+  tucked: [watercress x5, watercress x5]
+  glaze: white
+  table: slate
+  zoom: 1.1

@@ -31,3 +31,10 @@ steps:
     uses: [avocado-oil]
   - text: Serve with a little mound of daikon, stained with the tamari, and the lemon.
     uses: [tamari, lemon]
+picture:
+  vessel: plate
+  layout: lined
+  main: mackerel-fillet x2
+  tucked: [grated-daikon, lemon-wedge x2]
+  glaze: cream
+  table: walnut

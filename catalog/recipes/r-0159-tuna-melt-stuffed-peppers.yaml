@@ -33,3 +33,9 @@ steps:
   - text: Tip any juice out of the peppers and fill them. Put them back under the broiler for 3 minutes to warm the filling.
   - text: Cover with the remaining cheese and broil for 2 to 3 minutes, until it runs and blisters. Scatter with the chives.
     uses: [cheddar, chives]
+picture:
+  vessel: plate
+  layout: dotted
+  main: tuna-pepper x4
+  garnish: [chives x50]
+  glaze: terracotta

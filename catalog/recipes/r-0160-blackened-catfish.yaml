@@ -34,3 +34,10 @@ steps:
   - text: Cook the fillets in batches for 2 to 3 minutes a side, until the crust is very dark brown and the flesh flakes, at 63°C (145°F). Wipe out the pan between batches.
   - text: Stir the lemon juice and parsley into the remaining butter and pour it over the fish.
     uses: [lemon-juice, parsley-fresh, butter-unsalted]
+picture:
+  vessel: plate
+  layout: lined
+  main: blackened-fillet x2
+  garnish: [parsley x70]
+  glaze: white
+  cloth: mustard

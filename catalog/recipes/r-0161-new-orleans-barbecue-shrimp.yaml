@@ -31,9 +31,17 @@ steps:
     uses: [shrimp, black-pepper, paprika, cayenne, salt]
   - text: Melt a quarter of the butter over medium-high heat with the garlic and rosemary. When it foams, add the shrimp and cook for 1 minute a side.
     uses: [butter-unsalted, garlic, rosemary-fresh]
-  - text: Add the Worcestershire sauce, lemon juice, hot sauce and water. Simmer for 2 minutes, until the shrimp are pink and opaque.
+  - text: Add the Worcestershire sauce, lemon juice, hot sauce and water. Simmer for 3 to 4 minutes, turning, until the shrimp are pink and opaque.
     uses: [worcestershire, lemon-juice, hot-sauce, water]
   - text: Turn the heat to low and shake in the remaining butter, a few cubes at a time, to make a smooth brown sauce. Do not let it boil.
     uses: [butter-unsalted]
   - text: Serve in shallow bowls with the parsley, and with spoons for the sauce.
     uses: [parsley-fresh]
+picture:
+  vessel: pasta-bowl
+  layout: nestled
+  sauce: peppery-butter
+  main: jumbo-shrimp x11
+  garnish: [parsley, cracked-pepper x200]
+  glaze: cream
+  table: walnut

@@ -38,3 +38,10 @@ steps:
     uses: [shrimp, paprika-smoked, cayenne, salt, garlic]
   - text: Loosen the pan with the lemon juice. Spoon the shrimp and juices over the grits and top with the bacon and scallions.
     uses: [lemon-juice, scallion]
+picture:
+  vessel: pasta-bowl
+  layout: swirled
+  sauce: cheese-grits
+  topping: [jumbo-shrimp x7]
+  garnish: [bacon-bits x20, spring-onion x22, paprika x200]
+  glaze: teal

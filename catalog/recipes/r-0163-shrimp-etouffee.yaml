@@ -44,3 +44,11 @@ steps:
     uses: [shrimp]
   - text: Discard the bay leaf and beat in the hot sauce and remaining butter. Sprinkle with the scallions and parsley.
     uses: [hot-sauce, butter, scallion, parsley-fresh]
+picture:
+  vessel: bowl
+  layout: stewed
+  sauce: peppery-butter
+  main: shrimp x9
+  mix: [green-pepper-dice x14, onion-dice x20]
+  garnish: [spring-onion x14, parsley x40]
+  glaze: white

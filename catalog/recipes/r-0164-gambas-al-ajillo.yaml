@@ -28,3 +28,13 @@ steps:
   - text: Raise the heat to medium-high and lay in the shrimp. Cook for 60 to 90 seconds a side, until pink and opaque.
   - text: Pull the pan off the heat, add the vinegar and parsley, and serve immediately, before the garlic can darken.
     uses: [vinegar-white-wine, parsley-fresh]
+picture:
+  vessel: side-plate
+  layout: piled
+  sauce: chilli-oil
+  main: shrimp x17
+  garnish: [garlic-slice x26, parsley x110, chilli-flakes x40]
+  glaze: cream
+  table: walnut
+  cloth: rust
+  zoom: 1.08

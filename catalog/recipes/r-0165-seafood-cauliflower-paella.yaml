@@ -1,6 +1,6 @@
 id: r-0165
 title: Seafood Cauliflower Paella
-summary: Saffron cauliflower rice with chunks of squid, crowned with shrimp and mussels.
+summary: Saffron cauliflower rice with rings of squid, crowned with shrimp and mussels.
 categories: [seafood]
 cuisine: spanish
 course: main
@@ -38,3 +38,10 @@ steps:
     uses: [cauliflower, salt]
   - text: Press the seafood into the top, cover with foil and leave off the heat for 3 minutes. Serve from the pan with the parsley and lemon.
     uses: [parsley-fresh, lemon]
+picture:
+  vessel: skillet
+  layout: tossed
+  base: cauliflower-rice x3800 in saffron-stock
+  mix: [mussel x7, jumbo-shrimp x6, squid-ring x5, lemon-wedge x2, pepper-strip x3]
+  garnish: [parsley]
+  tilt: 28

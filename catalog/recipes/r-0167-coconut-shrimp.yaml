@@ -34,3 +34,10 @@ steps:
   - text: Heat the oil to 165°C (330°F), no hotter, as coconut scorches quickly. Fry in batches for 90 seconds a side, until golden outside and opaque within.
     uses: [avocado-oil]
   - text: Drain on a rack and serve with the dip.
+picture:
+  vessel: plate
+  layout: dotted
+  main: coconut-shrimp x9
+  glaze: teal
+  cloth: mustard
+  zoom: 1.05

@@ -25,7 +25,7 @@ ingredients:
   - { food: bell-pepper-red, amount: 1, unit: each, prep: cut into thin strips }
   - { food: carrot, amount: 50, unit: g, prep: cut into matchsticks }
   - { food: onion, amount: 70, unit: g, prep: cut into rings }
-  - { food: chile-red, amount: 1, unit: each, prep: "Scotch bonnet if you can, seeded and sliced" }
+  - { food: chile-red, amount: 1, unit: each, prep: "Scotch bonnet if you can, seeded and sliced with gloves on" }
   - { food: olive-oil, amount: 3, unit: tbsp }
   - { food: avocado-oil, amount: 160, unit: ml, prep: for frying, eaten: 0.35 }
 steps:
@@ -38,3 +38,10 @@ steps:
   - text: Heat the avocado oil over medium-high heat. Fry the fish in batches, skin down for 4 minutes and then 2 minutes on the other side, until crisp and 63°C (145°F).
     uses: [avocado-oil]
   - text: Lay it on a deep platter, heap on the vegetables with their liquid and leave for 15 minutes before eating.
+picture:
+  vessel: platter
+  layout: lined
+  main: snapper-fillet x3
+  topping: [pepper-strip x7, onion-slice x22, carrot-shred x40, red-chilli x8, thyme x5]
+  glaze: white
+  table: walnut

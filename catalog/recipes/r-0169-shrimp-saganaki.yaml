@@ -36,3 +36,12 @@ steps:
     uses: [feta]
   - text: Trickle on the last of the oil and scatter with the parsley.
     uses: [olive-oil, parsley-fresh]
+picture:
+  vessel: skillet
+  layout: nestled
+  sauce: marinara
+  main: jumbo-shrimp x13
+  topping: [feta x9]
+  garnish: [feta-crumbs x60, parsley x130, oregano]
+  table: marble
+  cloth: blue

@@ -28,9 +28,17 @@ steps:
     uses: [branzino-whole]
   - text: Rub with a third of the oil and most of the salt. Fill the cavities with the lemon slices, thyme and garlic.
     uses: [olive-oil, salt, lemon, thyme-fresh, garlic]
-  - text: Roast on the lined sheet for 16 to 18 minutes, until the flesh in the slashes is white to the bone, 63°C (145°F). Broil for 2 minutes to blister the skin.
+  - text: Line the sheet with foil and roast the fish for 16 to 18 minutes, until the flesh in the slashes is white to the bone, 63°C (145°F). Broil for 2 minutes to blister the skin.
   - text: Meanwhile, shake the lemon juice, oregano and pepper in a jar with the remaining oil and salt until cloudy.
     uses: [lemon-juice, oregano-dried, black-pepper, olive-oil, salt]
     meanwhile: true
   - text: Pour it over the hot fish and add the parsley. To eat, slide off the top fillet and lift away the backbone, watching for small bones.
     uses: [parsley-fresh]
+picture:
+  vessel: sheet-pan
+  layout: lined
+  main: branzino x2
+  tucked: [lemon x2, lemon x2]
+  garnish: [parsley x140, thyme x4, oregano]
+  cloth: blue
+  zoom: 0.92

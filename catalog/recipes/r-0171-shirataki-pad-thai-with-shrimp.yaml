@@ -40,3 +40,11 @@ steps:
     uses: [bean-sprouts, scallion]
   - text: Serve under the peanuts and cilantro.
     uses: [peanut, cilantro]
+picture:
+  vessel: wok
+  layout: heaped
+  base: shirataki x420 in sweet-fish-sauce
+  main: jumbo-shrimp x7
+  mix: [egg-scrap x14, bean-sprout x12, scallion-shred x10]
+  garnish: [chopped-nuts x60, cilantro x9, chilli-flakes]
+  zoom: 1.15

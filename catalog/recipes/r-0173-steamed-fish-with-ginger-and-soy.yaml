@@ -33,3 +33,13 @@ steps:
     uses: [ginger-fresh]
   - text: Heat the avocado oil in a small pan until it just smokes and pour it over the pile, at arm's length. Add the sauce round the edge and top with the cilantro.
     uses: [avocado-oil, cilantro]
+picture:
+  vessel: platter
+  layout: lined
+  main: steamed-fish x2
+  sauce: soy-dressing
+  topping: [ginger-shred x50, scallion-shred x60]
+  garnish: [cilantro x12]
+  glaze: white
+  table: walnut
+  cloth: blue

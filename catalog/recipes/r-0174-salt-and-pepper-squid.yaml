@@ -36,3 +36,9 @@ steps:
     uses: [avocado-oil]
   - text: Spoon a little of the oil into a skillet and sizzle the garlic, chile and scallions for 1 minute. Toss in the squid with the rest of the spiced salt.
     uses: [garlic, chile-red, scallion]
+picture:
+  vessel: plate
+  layout: piled
+  main: fried-squid x27
+  garnish: [red-chilli x18, spring-onion x30, minced-garlic]
+  glaze: charcoal

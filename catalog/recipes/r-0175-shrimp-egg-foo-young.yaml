@@ -35,3 +35,10 @@ steps:
     uses: [avocado-oil]
   - text: Stack them, pour on the gravy and sprinkle with the rest of the scallion.
     uses: [scallion]
+picture:
+  vessel: plate
+  layout: lined
+  main: foo-young x2
+  sauce: gravy
+  garnish: [spring-onion x24]
+  glaze: celadon

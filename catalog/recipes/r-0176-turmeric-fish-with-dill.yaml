@@ -37,3 +37,8 @@ steps:
   - text: With all the fish in the pan, heap on the scallions and dill. Turn them gently in the yellow oil for 1 minute, just until they collapse.
     uses: [scallion, dill-fresh]
   - text: Take the skillet to the table and spoon a little sauce over each helping.
+picture:
+  vessel: skillet
+  layout: dotted
+  main: turmeric-fish x14
+  garnish: [dill x30, scallion-shred x30, red-chilli x8]

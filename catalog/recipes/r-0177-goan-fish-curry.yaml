@@ -41,3 +41,9 @@ steps:
     uses: [coconut-milk, water, chile-green, salt]
   - text: Slide in the fish and poach for 5 minutes, until it is opaque and 63°C (145°F). Tilt the pan to mix in the vinegar, and finish with the cilantro.
     uses: [vinegar-cider, cilantro]
+picture:
+  vessel: kadai
+  layout: nestled
+  sauce: red-coconut-broth
+  main: turmeric-fish x9
+  garnish: [cilantro x8, chopped-cilantro x60]

@@ -33,3 +33,13 @@ steps:
     uses: [sea-bass, olive-green]
   - text: Bake for 8 to 10 minutes, until the thickest part is opaque and 63°C (145°F).
   - text: Dab the fresh chermoula over the hot fish and baste with the juices from the dish.
+picture:
+  vessel: platter
+  layout: lined
+  main: chermoula-fillet x3
+  sauce: herb-oil
+  tucked: [green-olive x5, green-olive x4]
+  garnish: [cilantro x6]
+  glaze: cream
+  cloth: rust
+  zoom: 1.15

@@ -24,6 +24,7 @@ ingredients:
   - { food: red-pepper-flakes, amount: 0.5, unit: tsp }
   - { food: cilantro, amount: 15, unit: g, prep: chopped }
   - { food: sumac, amount: 0.5, unit: tsp }
+  - { food: lemon, amount: 0.5, unit: each, prep: cut into wedges }
 steps:
   - text: Heat the oven to 200°C (400°F). Rub the cod with the cumin, half the salt and half the oil, and bake it in the dish for 6 minutes.
     uses: [cod, cumin, salt, olive-oil]
@@ -33,5 +34,16 @@ steps:
   - text: Sizzle the garlic, red pepper flakes and most of the cilantro in the remaining oil for 1 minute, and stir them into the sauce.
     uses: [garlic, red-pepper-flakes, cilantro, olive-oil]
   - text: Pour the sauce over the fish and bake for 7 to 9 minutes more, until it thickens at the edges and the cod reaches 63°C (145°F).
-  - text: Dust with the sumac and add the rest of the cilantro.
-    uses: [sumac, cilantro]
+  - text: Dust with the sumac, add the rest of the cilantro and serve with the lemon.
+    uses: [lemon, sumac, cilantro]
+picture:
+  vessel: pasta-bowl
+  layout: lined
+  main: white-fish x2
+  sauce: spiced-tahini
+  tucked: [lemon-wedge x2]
+  garnish: [sumac x900, cilantro x9, chopped-cilantro, chilli-flakes x110]
+  glaze: navy
+  table: oak
+  cloth: rust
+  zoom: 1.05

@@ -36,3 +36,13 @@ steps:
     uses: [avocado-oil]
   - text: Fill each lettuce leaf with slaw, fish and avocado. Drizzle with the sauce and top with the cilantro.
     uses: [lettuce-butter, avocado, cilantro]
+picture:
+  vessel: board
+  layout: cups
+  main: lettuce-cup x3
+  mix: [red-cabbage-shred x54, spiced-fish x12, avocado-cube x9]
+  drizzle: pink-mayonnaise
+  garnish: [cilantro x9]
+  zoom: 1.1
+  table: slate
+  tilt: 32

@@ -37,3 +37,12 @@ steps:
     uses: [olive-green, capers, jalapeno-pickled]
   - text: Cover and simmer on medium-low for 6 to 8 minutes, until the fish is 63°C (145°F) and flakes. Take out the bay leaves and add the parsley.
     uses: [parsley-fresh]
+picture:
+  vessel: skillet
+  layout: nestled
+  main: white-fish x3
+  sauce: marinara
+  mix: [green-olive x18, onion-slice x10, jalapeno x5]
+  garnish: [tomato-dice x30, capers x24, parsley]
+  table: oak
+  take: 2

@@ -34,3 +34,10 @@ steps:
     uses: [cucumber, avocado, cilantro, olive-oil]
   - text: Spoon on to the lettuce in chilled bowls.
     uses: [lettuce-butter]
+picture:
+  vessel: bowl
+  layout: tossed
+  base: ceviche x110
+  mix: [avocado-cube x16, cucumber-dice x14, red-onion-ring x4]
+  garnish: [chopped-cilantro x110, jalapeno x3]
+  glaze: navy

@@ -35,3 +35,10 @@ steps:
   - text: Cover and simmer gently for 10 minutes, without stirring.
   - text: Poke the shrimp into the broth and cook for 3 minutes more, until they are opaque and the fish is 63°C (145°F). Strew with the cilantro.
     uses: [cilantro]
+picture:
+  vessel: clay-pot
+  layout: stewed
+  sauce: red-coconut-broth
+  main: white-fish-chunk x6
+  mix: [shrimp x6, pepper-strip x5, onion-slice x6]
+  garnish: [cilantro x7, chopped-cilantro, red-chilli x8]

@@ -32,3 +32,12 @@ steps:
     uses: [butter-unsalted]
   - text: Sprinkle the fish with the parsley and lemon juice and pour the butter over so that it froths. Garnish with the lemon slices.
     uses: [parsley-fresh, lemon-juice, lemon]
+picture:
+  vessel: platter
+  layout: lined
+  main: golden-fillet x2
+  sauce: brown-butter
+  topping: [lemon x2]
+  garnish: [parsley x160]
+  glaze: grey
+  table: walnut

@@ -32,3 +32,11 @@ steps:
     uses: [lemon-juice]
   - text: Spoon over the trout and scatter with the parsley.
     uses: [parsley-fresh]
+picture:
+  vessel: skillet
+  layout: lined
+  main: trout-fillet x2
+  garnish: [flaked-almond x110, parsley x110]
+  cloth: sage
+  table: marble
+  zoom: 0.88

@@ -33,3 +33,12 @@ steps:
     uses: [heavy-cream, black-pepper]
   - text: Stir in the parsley and pour the broth over the shells, holding back the last gritty spoonful.
     uses: [parsley-fresh]
+picture:
+  vessel: pasta-bowl
+  layout: filled
+  sauce: cream
+  tucked: [mussel x5, mussel x5, mussel x5, mussel x5]
+  topping: [mussel x4]
+  garnish: [parsley x130]
+  glaze: white
+  cloth: blue

@@ -33,3 +33,12 @@ steps:
     uses: [butter-unsalted]
   - text: Arrange them on the spinach. Swirl the capers and lemon juice into the pan, spoon it over and add the chives.
     uses: [capers, lemon-juice, chives]
+picture:
+  vessel: side-plate
+  layout: tossed
+  base: buttered-spinach x90
+  mix: [scallop x6]
+  garnish: [capers x14, chives]
+  glaze: white
+  tilt: 45
+  zoom: 1.15

@@ -38,3 +38,11 @@ steps:
     meanwhile: true
   - text: Fry the cakes in the oil over medium heat for 4 minutes a side, until deep gold and hot in the middle. They are fragile, so turn them between two spatulas. Serve with the sauce.
     uses: [avocado-oil]
+picture:
+  vessel: plate
+  layout: dotted
+  main: crab-cake x3
+  mix: [dip-bowl in tartar]
+  garnish: [parsley x50]
+  glaze: navy
+  tilt: 46

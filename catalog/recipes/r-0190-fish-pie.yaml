@@ -9,9 +9,9 @@ alsoCalled: [fisherman's pie, cauliflower-topped fish pie]
 standsInFor: [potato-topped fish pie]
 servings: 6
 serving: a sixth of the pie
-minutes: { handsOn: 30, total: 70 }
+minutes: { handsOn: 30, total: 80 }
 keeps: { fridgeDays: 2, freezes: false, advice: "Reheat portions in the oven, covered, until hot in the centre. The topping goes watery if frozen." }
-pan: 23 × 30 cm (9 × 12 in) baking dish
+pan: 20 × 25 cm (8 × 10 in) baking dish
 ingredients:
   - { food: cauliflower, amount: 750, unit: g, prep: in florets }
   - { food: butter, amount: 50, unit: g }
@@ -38,3 +38,11 @@ steps:
   - text: Cover with the mash, rough it up with a fork and scatter with the remaining cheese.
     uses: [cheddar]
   - text: Bake for 30 minutes, until browned, bubbling and at least 63°C (145°F) in the middle. Let it stand for 10 minutes.
+picture:
+  vessel: baking-dish
+  layout: mash-topped
+  sauce: cream
+  mix: [salmon-chunk x2, white-fish-chunk x1, small-shrimp x6]
+  garnish: [parsley]
+  glaze: navy
+  take: 2

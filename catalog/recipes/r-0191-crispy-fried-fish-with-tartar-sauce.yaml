@@ -38,3 +38,12 @@ steps:
     uses: [avocado-oil]
   - text: Drain on a rack and serve with the tartar sauce and lemon.
     uses: [lemon]
+picture:
+  vessel: plate
+  layout: lined
+  main: fried-fish x2
+  mix: [dip-bowl in tartar]
+  tucked: [lemon-wedge x2]
+  glaze: white
+  table: slate
+  zoom: 1.1

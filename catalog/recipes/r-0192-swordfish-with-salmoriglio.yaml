@@ -31,3 +31,11 @@ steps:
     uses: [swordfish, olive-oil, black-pepper, salt]
   - text: Grill for 2 to 3 minutes a side, until striped and just 63°C (145°F); any longer and it dries.
   - text: Prick the steaks with a fork on the platter, pour on the sauce and let it sink in for 2 minutes.
+picture:
+  vessel: plate
+  layout: lined
+  main: swordfish x2
+  sauce: herb-oil
+  garnish: [parsley x130, oregano]
+  glaze: cream
+  cloth: blue

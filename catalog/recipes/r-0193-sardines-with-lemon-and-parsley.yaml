@@ -31,3 +31,12 @@ steps:
   - text: Cook for 2 to 3 minutes a side, turning only when the skin releases, until charred and opaque at the backbone, 63°C (145°F).
   - text: Spoon on the dressing and serve with the lemon. The flesh pulls easily from the bones with your fingers.
     uses: [lemon]
+picture:
+  vessel: platter
+  layout: lined
+  main: sardine x5
+  tucked: [lemon-wedge x2]
+  garnish: [parsley x160, minced-garlic x30]
+  glaze: teal
+  cloth: rust
+  zoom: 0.95

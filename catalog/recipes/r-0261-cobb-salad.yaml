@@ -25,7 +25,7 @@ ingredients:
   - { food: blue-cheese, amount: 80, unit: g, prep: crumbled }
   - { food: chives, amount: 2, unit: tbsp, prep: snipped }
 steps:
-  - text: Boil the eggs for 10 minutes, chill them in cold water, then peel and chop.
+  - text: Lower the eggs into boiling water for 10 minutes, chill them in cold water, then peel and chop.
     uses: [egg]
   - text: Meanwhile, fry the bacon over medium heat for 9 minutes, until crisp. Drain off the fat and crumble.
     uses: [bacon-drained]
@@ -36,3 +36,11 @@ steps:
     uses: [chicken-cooked, tomato-cherry, avocado, blue-cheese]
   - text: Spoon on the remaining dressing and add the chives. Toss at the table.
     uses: [chives]
+picture:
+  vessel: platter
+  layout: striped
+  base: chopped-lettuce x190
+  mix: [blue-cheese x60, chicken-cube x16, cherry-tomato x13, avocado-cube x26, chopped-egg x56, bacon-bits x60]
+  garnish: [chives x50]
+  glaze: white
+  tilt: 28

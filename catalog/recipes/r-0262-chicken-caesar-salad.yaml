@@ -33,3 +33,11 @@ steps:
     uses: [anchovy, garlic, mayonnaise, lemon-juice, mustard-dijon, water]
   - text: Turn the romaine in the dressing with your hands until every leaf is coated. Top with the sliced chicken and the broken crisps.
     uses: [lettuce-romaine]
+picture:
+  vessel: pasta-bowl
+  layout: tossed
+  base: romaine x60
+  mix: [chicken-strip x7, parmesan-crisp x5]
+  drizzle: caesar
+  garnish: [parmesan x400, cracked-pepper]
+  glaze: charcoal

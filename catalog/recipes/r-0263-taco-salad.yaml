@@ -34,3 +34,11 @@ steps:
     uses: [sour-cream, salsa]
   - text: Fill bowls with the romaine and add the beef, tomatoes, avocado and Cheddar. Spoon the dressing over and scatter with the cilantro.
     uses: [lettuce-romaine, tomato-cherry, avocado, cheddar, cilantro]
+picture:
+  vessel: pasta-bowl
+  layout: composed
+  base: shredded-lettuce x240
+  mix: [beef-mince x240, grated-cheddar x200, cherry-tomato x8, avocado-cube x22]
+  topping: [sour-cream in pink-mayonnaise]
+  garnish: [cilantro x7]
+  glaze: navy

@@ -31,3 +31,10 @@ steps:
     uses: [celery, chives]
   - text: Pile into the lettuce leaves and dust with the paprika.
     uses: [lettuce-butter, paprika]
+picture:
+  vessel: round-board
+  layout: cups
+  main: lettuce-cup x3
+  mix: [chopped-egg x150, chopped-egg x90 in mayonnaise, celery-slice x9]
+  garnish: [chives x50, paprika]
+  zoom: 1.12

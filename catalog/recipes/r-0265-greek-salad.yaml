@@ -30,3 +30,13 @@ steps:
     uses: [cucumber, bell-pepper-green, olive-black, olive-oil]
   - text: Set the feta on top, pour on the remaining oil and rub the oregano over it.
     uses: [feta, oregano-dried]
+picture:
+  vessel: pasta-bowl
+  layout: tossed
+  base: cucumber-chunk x50
+  main: feta-slab
+  mix: [tomato-wedge x9, kalamata x10, red-onion-ring x6, green-pepper-ring x2]
+  garnish: [oregano x420]
+  glaze: white
+  table: oak
+  cloth: blue

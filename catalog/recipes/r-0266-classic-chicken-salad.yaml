@@ -29,3 +29,11 @@ steps:
     uses: [chicken-cooked]
   - text: Fold it into the dressing with the celery, scallions and tarragon. Taste, and serve in mounds on the lettuce.
     uses: [celery, scallion, tarragon-fresh, lettuce-butter]
+picture:
+  vessel: bowl
+  layout: tossed
+  base: chicken-cube x48 in mayonnaise
+  topping: [celery-slice x14]
+  garnish: [spring-onion x16, tarragon x16, cracked-pepper]
+  glaze: terracotta
+  table: marble

@@ -9,7 +9,7 @@ alsoCalled: [bacon lettuce and tomato salad]
 standsInFor: [BLT sandwich]
 servings: 2
 serving: 1 large bowl
-minutes: { handsOn: 15, total: 22 }
+minutes: { handsOn: 20, total: 30 }
 keeps: { fridgeDays: 0, freezes: false, advice: The bacon softens and the lettuce droops soon after they are dressed. }
 ingredients:
   - { food: bacon-drained, amount: 10, unit: slice }
@@ -21,11 +21,20 @@ ingredients:
   - { food: chives, amount: 2, unit: tbsp, prep: snipped }
   - { food: lettuce-romaine, amount: 240, unit: g, prep: cut into wide strips }
 steps:
-  - text: Cook the bacon in a large skillet over medium heat for 10 minutes, until it snaps. Drain on paper towels and break into big shards.
+  - text: Cook the bacon in a large skillet over medium heat, in batches of about 9 minutes, until it snaps. Drain on paper towels and break into big shards.
     uses: [bacon-drained]
-  - text: Sprinkle the tomatoes with the salt in a bowl and wait 5 minutes. Pour their juice into a cup.
+  - meanwhile: true
+    text: Meanwhile, sprinkle the tomatoes with the salt in a bowl and wait 5 minutes. Pour their juice into a cup.
     uses: [tomato-cherry, salt]
   - text: Whisk the juice with the mayonnaise, vinegar, pepper and half the chives.
     uses: [mayonnaise, vinegar-cider, black-pepper, chives]
   - text: Toss the romaine in the dressing, tumble in the tomatoes and bacon and finish with the remaining chives.
     uses: [lettuce-romaine]
+picture:
+  vessel: pasta-bowl
+  layout: tossed
+  base: romaine x56
+  mix: [cherry-tomato x10, bacon-bits x10, bacon-bits x10, bacon-bits x10]
+  garnish: [chives]
+  glaze: teal
+  zoom: 1.1

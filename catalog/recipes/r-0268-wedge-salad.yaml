@@ -30,3 +30,12 @@ steps:
     uses: [lettuce-iceberg]
   - text: Ladle the dressing over, then add the tomatoes, bacon, remaining cheese, chives and pepper.
     uses: [tomato-cherry, chives, black-pepper]
+picture:
+  vessel: side-plate
+  layout: dotted
+  main: iceberg-wedge in blue-cheese-dressing
+  garnish: [bacon-bits x15, blue-cheese x15, tomato-dice x12, chives]
+  glaze: navy
+  tilt: 32
+  zoom: 0.95
+  take: 2

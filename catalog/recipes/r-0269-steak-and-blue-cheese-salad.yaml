@@ -30,3 +30,12 @@ steps:
     uses: [vinegar-red-wine, mustard-dijon]
   - text: Dress the arugula, radishes and tomatoes lightly. Slice the steak thinly against the grain, lay it on top and crumble the blue cheese over.
     uses: [arugula, radish, tomato-cherry, blue-cheese]
+picture:
+  vessel: plate
+  layout: tossed
+  base: arugula x130
+  main: steak-slice x9
+  mix: [radish-slice x9, cherry-tomato x9]
+  garnish: [blue-cheese x26, cracked-pepper]
+  glaze: cream
+  zoom: 1.2

@@ -26,7 +26,7 @@ ingredients:
   - { food: anchovy, amount: 8, unit: each }
   - { food: basil-fresh, amount: 8, unit: leaf }
 steps:
-  - text: Boil the eggs for 9 minutes, dropping in the green beans for the final 4 minutes. Plunge both into cold water, then peel and quarter the eggs.
+  - text: Lower the eggs into boiling water for 9 minutes, dropping in the green beans for the final 4 minutes. Plunge both into cold water, then peel and quarter the eggs.
     uses: [egg, green-beans]
   - text: Whisk the garlic, mustard, vinegar and salt, then beat in the oil.
     uses: [garlic, mustard-dijon, vinegar-red-wine, salt, olive-oil]
@@ -34,3 +34,13 @@ steps:
     uses: [lettuce-butter, tomato, radish]
   - text: Add the tuna in large chunks with the eggs, olives and anchovies. Spoon on the rest of the dressing and tear the basil over it.
     uses: [tuna-canned, olive-black, anchovy, basil-fresh]
+picture:
+  vessel: platter
+  layout: composed
+  base: butter-lettuce x50
+  main: tuna-chunk x24
+  mix: [egg-quarter x4, slender-bean x14, tomato-wedge x4, kalamata x10, egg-quarter x3, tomato-wedge x4]
+  topping: [anchovy x4]
+  garnish: [basil x5]
+  glaze: white
+  cloth: blue

@@ -31,3 +31,12 @@ steps:
     uses: [shallot, vinegar-red-wine, mustard-dijon, olive-oil]
   - text: Scrape everything over the leaves and toss quickly. Crown with the eggs, chives and pepper.
     uses: [chives, black-pepper]
+picture:
+  vessel: plate
+  layout: tossed
+  base: escarole x70
+  mix: [lardons x16, lardons x16, lardons x16]
+  topping: [broken-egg x2]
+  garnish: [chives, cracked-pepper]
+  glaze: charcoal
+  zoom: 1.1

@@ -30,3 +30,13 @@ steps:
   - text: Bake for 6 to 7 minutes, until the nuts smell toasted and the cheese is soft but still standing.
   - text: Whisk the vinegar, mustard, salt and oil and toss with the lettuce and radicchio. Slide the hot cheese on top.
     uses: [vinegar-white-wine, mustard-dijon, salt, olive-oil, lettuce-butter, radicchio]
+picture:
+  vessel: plate
+  layout: tossed
+  base: butter-lettuce x30
+  mix: [radicchio x20]
+  topping: [crusted-goat-cheese x3]
+  garnish: [thyme-leaves x30]
+  glaze: grey
+  zoom: 1.25
+  take: 2

@@ -24,3 +24,12 @@ steps:
     uses: [tomato, salt]
   - text: Overlap them alternately on a platter, tucking the basil between. Pour the oil over and add the pepper.
     uses: [basil-fresh, olive-oil, black-pepper]
+picture:
+  vessel: plate
+  layout: wreath
+  main: tomato-slice x9
+  mix: [mozzarella-slice]
+  topping: [basil x11]
+  garnish: [cracked-pepper x220]
+  glaze: teal
+  tilt: 28

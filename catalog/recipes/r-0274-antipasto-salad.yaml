@@ -33,3 +33,13 @@ steps:
     uses: [mozzarella-fresh, artichoke-hearts, roasted-red-pepper, tomato-cherry, olive-green]
   - text: Toss in the salami, provolone, romaine and basil, lifting from the bottom to spread the dressing.
     uses: [salami, provolone, lettuce-romaine, basil-fresh]
+picture:
+  vessel: pasta-bowl
+  layout: tossed
+  base: chopped-lettuce x150
+  mix: [salami-ribbon x24, mozzarella-ball x7, cherry-tomato x8, green-olive x7, artichoke-quarter x5, provolone-cube x8]
+  garnish: [basil x4, oregano x200]
+  glaze: navy
+  table: oak
+  cloth: cream
+  zoom: 1.05

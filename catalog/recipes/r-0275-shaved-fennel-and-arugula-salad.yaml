@@ -23,3 +23,11 @@ steps:
   - text: Crisp the shavings in iced water for 10 minutes, then spin them dry.
   - text: Toss with the lemon juice and salt, then with the oil. Lift the arugula through it and top with the fronds and pepper.
     uses: [lemon-juice, salt, olive-oil, arugula, black-pepper]
+picture:
+  vessel: plate
+  layout: tossed
+  base: arugula x90
+  mix: [shaved-fennel x100]
+  garnish: [cracked-pepper]
+  glaze: terracotta
+  zoom: 1.25

@@ -22,9 +22,16 @@ ingredients:
   - { food: cilantro, amount: 15, unit: g, prep: chopped }
   - { food: avocado, amount: 2, unit: each, prep: cubed }
 steps:
-  - text: Drop the shrimp into a pan of boiling water, turn off the heat and leave for 3 minutes, until opaque right through. Cool in iced water and pat dry.
+  - text: Drop the shrimp into a large pan of boiling water, cover, turn off the heat and leave for 3 minutes, until opaque right through. Cool in iced water and pat dry.
     uses: [shrimp]
   - text: Mix the lime juice, onion, jalapeño and salt. Add the shrimp and oil and chill for 10 minutes.
     uses: [lime-juice, onion-red, chile-jalapeno, salt, olive-oil]
   - text: Fold in the cucumber, tomato and cilantro, and last of all the avocados, so that they keep their edges.
     uses: [cucumber, tomato, cilantro, avocado]
+picture:
+  vessel: pasta-bowl
+  layout: tossed
+  base: avocado-cube x90
+  mix: [poached-shrimp x14, cucumber-dice x30, tomato-dice x24]
+  garnish: [red-onion x14, chopped-cilantro]
+  glaze: teal

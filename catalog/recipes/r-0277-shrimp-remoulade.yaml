@@ -29,7 +29,17 @@ steps:
     uses: [bay-leaf, salt, shrimp]
   - text: Stir together the mayonnaise, mustard, horseradish, lemon juice, hot sauce and paprika.
     uses: [mayonnaise, mustard-dijon, horseradish, lemon-juice, hot-sauce, paprika]
-  - text: Add the celery, scallion, most of the parsley and the well-dried shrimp. Refrigerate for 15 minutes.
+  - text: Add the celery, scallion, most of the parsley and the well-dried shrimp. Refrigerate for 10 minutes.
     uses: [celery, scallion, parsley-fresh]
   - text: Heap onto the lettuce and sprinkle with the remaining parsley.
     uses: [lettuce-iceberg]
+picture:
+  vessel: side-plate
+  layout: tossed
+  base: shredded-lettuce x170
+  main: small-shrimp x30 in pink-mayonnaise
+  topping: [poached-shrimp x6]
+  drizzle: pink-mayonnaise
+  garnish: [parsley, spring-onion x10]
+  glaze: charcoal
+  zoom: 1.1

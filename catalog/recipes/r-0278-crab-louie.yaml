@@ -31,3 +31,13 @@ steps:
     uses: [crab, lettuce-romaine]
   - text: Surround with the eggs, asparagus and tomatoes, spoon the dressing over and add the chives.
     uses: [tomato-cherry, chives]
+picture:
+  vessel: plate
+  layout: composed
+  base: romaine x50
+  main: crabmeat x110
+  mix: [egg-quarter x2, cherry-tomato x4, asparagus x5, egg-quarter x2, cherry-tomato x4]
+  drizzle: pink-mayonnaise
+  garnish: [chives]
+  glaze: navy
+  zoom: 1.2

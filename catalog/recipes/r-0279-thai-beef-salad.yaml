@@ -35,3 +35,11 @@ steps:
     uses: [cucumber, tomato-cherry, shallot]
   - text: Fold in the mint and cilantro, pile onto the lettuce and top with the remaining chiles.
     uses: [mint-fresh, cilantro, lettuce-butter]
+picture:
+  vessel: plate
+  layout: tossed
+  base: butter-lettuce x26
+  mix: [steak-slice x14, cucumber-slice x5, cherry-tomato x5]
+  garnish: [red-onion-ring x4, mint x7, cilantro x7, red-chilli x14]
+  glaze: white
+  zoom: 1.2

@@ -33,3 +33,10 @@ steps:
     uses: [cabbage-green, carrot, chicken-cooked]
   - text: Mix in the mint and cilantro and shower with the fried shallot.
     uses: [mint-fresh, cilantro]
+picture:
+  vessel: pasta-bowl
+  layout: tossed
+  base: slaw-shred x300
+  mix: [pulled-chicken x90, carrot-shred x60]
+  garnish: [mint x7, cilantro x6, fried-shallot, red-chilli x9]
+  glaze: teal

@@ -25,7 +25,7 @@ ingredients:
   - { food: scallion, amount: 2, unit: each, prep: shredded }
   - { food: sesame-seed, amount: 2, unit: tsp, prep: toasted }
 steps:
-  - text: Cover the chicken and ginger with hot water and poach at a bare simmer for 12 minutes, to 74°C (165°F). Cool the meat in cold water for 5 minutes.
+  - text: Cover the chicken and ginger with hot water and poach at a bare simmer for 12 minutes, to 74°C (165°F). Keep the liquid, and cool the meat in cold water for 5 minutes.
     uses: [chicken-breast, ginger-fresh]
   - text: Meanwhile, sizzle the red pepper flakes and Sichuan pepper in the avocado oil over low heat for 1 minute, until it turns red.
     uses: [red-pepper-flakes, sichuan-pepper, avocado-oil]
@@ -36,3 +36,13 @@ steps:
     uses: [cucumber]
   - text: Pour on the sauce, then the red oil, and finish with the scallions and sesame seeds.
     uses: [scallion, sesame-seed]
+picture:
+  vessel: plate
+  layout: tossed
+  base: cucumber-matchstick x190
+  main: pulled-chicken x170 in tahini-sauce
+  drizzle: chilli-oil
+  garnish: [scallion-shred x16, sesame, chilli-flakes x200]
+  glaze: charcoal
+  table: oak
+  zoom: 1.15

@@ -26,3 +26,11 @@ steps:
     uses: [salt]
   - text: Mix the garlic, vinegar, soy sauce, sesame oil and red pepper flakes. Turn the cucumber in this dressing and sprinkle with the sesame seeds.
     uses: [garlic, vinegar-rice, soy-sauce, sesame-oil, red-pepper-flakes, sesame-seed]
+picture:
+  vessel: bowl
+  layout: tossed
+  base: smashed-cucumber x48
+  garnish: [sesame x200, chilli-flakes x200, minced-garlic x40]
+  glaze: white
+  cloth: rust
+  zoom: 1.08

@@ -28,3 +28,10 @@ steps:
     uses: [parsley-fresh, mint-fresh]
   - text: Toss the herbs with the cauliflower, tomatoes, scallions and oil.
     uses: [tomato, scallion, olive-oil]
+picture:
+  vessel: pasta-bowl
+  layout: tossed
+  base: cut-parsley x3200
+  mix: [raw-cauliflower-grain x900, tomato-dice x110]
+  garnish: [spring-onion x14, mint x2]
+  glaze: terracotta

@@ -29,3 +29,10 @@ steps:
   - text: Add the eggplant and cook for 15 minutes, mashing and stirring, until no liquid pools and the oil shows at the edges.
   - text: Stir in the lemon juice and most of the cilantro and cool for 20 minutes. Spread on a plate and finish with the remaining oil and cilantro.
     uses: [lemon-juice, cilantro]
+picture:
+  vessel: pasta-bowl
+  layout: swirled
+  sauce: zaalouk
+  mix: [eggplant-cube x40 in zaalouk, eggplant-cube x9]
+  garnish: [chopped-cilantro, cilantro x6]
+  glaze: teal

@@ -31,3 +31,11 @@ steps:
     uses: [watercress, radish, cucumber]
   - text: Break the fish over the salad in large pieces, and add the dill and the last of the dressing.
     uses: [dill-fresh]
+picture:
+  vessel: plate
+  layout: tossed
+  base: watercress x70
+  mix: [mackerel-piece x7, radish-slice x16, cucumber-slice x4]
+  garnish: [dill x4]
+  glaze: white
+  zoom: 1.2

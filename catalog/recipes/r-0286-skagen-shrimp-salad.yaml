@@ -32,3 +32,11 @@ steps:
     uses: [onion-red, dill-fresh]
   - text: Spoon high onto the lettuce and garnish with the remaining dill and a twist of lemon.
     uses: [lettuce-butter, lemon]
+picture:
+  vessel: side-plate
+  layout: cups
+  main: lettuce-cup x2
+  mix: [small-shrimp x36 in dill-cream, small-shrimp x34]
+  topping: [lemon x1]
+  garnish: [dill x4, red-onion x10]
+  glaze: navy

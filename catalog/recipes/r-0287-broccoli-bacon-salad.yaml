@@ -31,3 +31,10 @@ steps:
     uses: [mayonnaise, vinegar-cider, erythritol-powdered, salt, black-pepper, onion-red, cheddar]
   - text: Toss with the bacon and sunflower seeds just before serving.
     uses: [sunflower-seed]
+picture:
+  vessel: pasta-bowl
+  layout: tossed
+  base: broccoli x72
+  mix: [bacon-bits x10, bacon-bits x10, cheddar-cube x30, red-onion x20]
+  garnish: [sunflower-seed]
+  glaze: cream

@@ -36,3 +36,10 @@ steps:
     uses: [mayonnaise, mustard-yellow, celery, pickle-dill, onion-red, black-pepper]
   - text: Chill for 1 hour, stir again and top with the paprika and chives.
     uses: [paprika, chives]
+picture:
+  vessel: bowl
+  layout: tossed
+  base: cauliflower-floret x26 in mayonnaise
+  mix: [chopped-egg x20, celery-slice x14, red-onion x14]
+  garnish: [paprika x900, chives x50]
+  glaze: navy

@@ -28,3 +28,10 @@ steps:
     uses: [lemon-juice, garlic, red-pepper-flakes, parmesan]
   - text: Shave the rest of the cheese over the top and add the pumpkin seeds.
     uses: [pumpkin-seed]
+picture:
+  vessel: pasta-bowl
+  layout: tossed
+  base: kale-ribbon x330
+  mix: [parmesan-shaving x12]
+  garnish: [pumpkin-seed x40, parmesan x400, chilli-flakes x20]
+  glaze: cream

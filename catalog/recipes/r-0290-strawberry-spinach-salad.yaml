@@ -29,3 +29,11 @@ steps:
     uses: [vinegar-white-wine, allulose, mustard-dijon, poppy-seed, salt, avocado-oil]
   - text: Add the spinach and onion and toss until the leaves shine. Scatter with the strawberries, feta and pecans.
     uses: [spinach, onion-red, strawberry, feta]
+picture:
+  vessel: pasta-bowl
+  layout: tossed
+  base: baby-spinach x90
+  mix: [strawberry-half x11, pecan x8, red-onion-ring x3]
+  garnish: [feta-crumbs, poppy-seed]
+  glaze: white
+  cloth: rose

@@ -30,3 +30,11 @@ steps:
     uses: [mustard-dijon, black-pepper, olive-oil]
   - text: Tear in the leaves, add the chives and turn everything over gently at the moment of serving.
     uses: [chives]
+picture:
+  vessel: pasta-bowl
+  layout: tossed
+  base: butter-lettuce x30
+  topping: [watercress x12]
+  garnish: [chives x60, cracked-pepper]
+  glaze: navy
+  table: marble

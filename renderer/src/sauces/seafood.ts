@@ -1,5 +1,5 @@
-import { PEPPER, type Seasoning } from '../foods/seafood/fillet';
-import { PAPRIKA_RUB } from '../materials/cooked';
+import { PEPPER } from '../foods/seafood/fillet';
+import { PAPRIKA_RUB, type Seasoning } from '../materials/cooked';
 import { finish, paint, specks, stain } from '../materials/surface';
 import type { Shows } from '../plating/shows';
 import type { Material } from '../render/scene';
@@ -49,6 +49,12 @@ export const SEAFOOD_SAUCES: Table<Sauce> = {
     pulp: 0.13,
     bits: [[0xf4ecd0, 2.4, 0.8, 0.6]],
   }),
+  'spiced-tahini': oily(
+    'tahini cilantro red-pepper-flakes',
+    [0xecdcb8, 0xe0c898, 0xc8a468],
+    0xd0a028,
+    [CHOPPED_HERBS, [0xa02c10, 6, 1.1, 0.4]],
+  ),
   'green-sauce': oily('parsley-fresh olive-oil', [0xccc480, 0xb0b068, 0x88944c], 0xb8ac38, [
     CHOPPED_HERBS,
     [0x588028, 2.4, 0.8, 0.7],
@@ -57,18 +63,16 @@ export const SEAFOOD_SAUCES: Table<Sauce> = {
     PEPPER,
     PAPRIKA_RUB,
   ]),
-  'garlic-oil': oily('olive-oil garlic', [0xdca430, 0xc88420, 0xa45c18], 0xe0b028, [
-    [0x9c240c, 6, 1.3, 0.4],
-  ]),
+  'chilli-oil': clearFat('*-oil red-pepper-flakes', 0xec9030, [[0x941c08, 4.5, 1.3, 0.45]]),
   'red-coconut-broth': oily('coconut-milk paprika', [0xd89450, 0xc0702c, 0x9c4c1c], 0xb8400c, [
     PAPRIKA_RUB,
   ]),
   'drawn-butter': oily('butter*', [0xecc850, 0xe0b034, 0xc89428], 0xf0dc90, []),
   zaalouk: thickSauce('eggplant tomato*', {
-    colours: [0xc07838, 0x9c4c20, 0x6c2c14],
+    colours: [0xb88444, 0x98582c, 0x6c3418],
     body: 2.2,
     swirl: 0.9,
-    pulp: 0.3,
+    pulp: 0.22,
     oil: 0xd0901c,
     bits: [
       [0x341c1c, 9, 2.6, 0.3],
@@ -77,7 +81,7 @@ export const SEAFOOD_SAUCES: Table<Sauce> = {
   }),
   'brown-butter': clearFat('butter*', 0xe0a848, [[0x6c3410, 2.2, 0.5, 0.5]]),
   'herb-oil': clearFat('olive-oil parsley-fresh|oregano*', 0xe4d060, [CHOPPED_HERBS]),
-  'soy-dressing': clearFat('soy-sauce|tamari', 0xa86830, []),
+  'soy-dressing': clearFat('soy-sauce|tamari', 0x8c5c20, []),
   'saffron-stock': clearFat('saffron', 0xf4b838, [PAPRIKA_RUB]),
   'sweet-fish-sauce': clearFat('fish-sauce', 0xf0c888, []),
 };

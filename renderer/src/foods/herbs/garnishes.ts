@@ -31,19 +31,6 @@ export const sageLeaf = (random: Random): Mesh =>
     step: 0.6,
   });
 
-const bayLeaf = (random: Random): Mesh =>
-  leaf(random, random(46, 56), random(9, 11), {
-    colours: [0x7c7c38, 0x60682c, 0x485020],
-    vein: 0xa09c58,
-    ruffle: 1.1,
-    cup: 0.3,
-    pucker: 0.12,
-    wet: 0.35,
-    rib: 0.45,
-    pointed: 1,
-    step: 0.7,
-  });
-
 /** A ground spice, as many small flakes. */
 const dusting = (shows: Shows, colours: number[], largest: number, count: number): Food =>
   cut(shows, flake(0.25, largest), plain(colours, 0.8, 0, 0.2), count, FLAT);
@@ -75,7 +62,6 @@ export const GARNISHES: Table<Food> = {
   'thyme-leaves': cut('thyme*', leaflet(4, 2), thyme, 60, FLAT),
   rosemary: cut('rosemary-fresh', sprig(66, 4, 4, leaflet(16, 2.2)), rosemary, 2, LIMP),
   sage: modelled('sage-fresh', sageLeaf, 5, SETTLED),
-  'bay-leaf': modelled('bay-leaf', bayLeaf, 2, SETTLED),
   paprika: dusting('paprika*|cayenne|chili-powder', [0x982408, 0xc44414], 0.6, 500),
   sumac: dusting('sumac', [0x541018, 0x882428], 0.7, 300),
   cinnamon: dusting('cinnamon', [0x74381a, 0x9c5c2c], 0.5, 700),

@@ -1,3 +1,4 @@
+import type { Seasoning } from '../../materials/cooked';
 import { layer } from '../../materials/families';
 import { finish, grain, paint, ramp, specks } from '../../materials/surface';
 import { fbm, noise } from '../../math/noise';
@@ -59,9 +60,6 @@ export const fillet =
     };
     return solid(rx, ry, rz, 0.68, 0.6, shape, material);
   };
-
-/** Colour, gap, size and density of its specks. */
-export type Seasoning = [number, number, number, number];
 
 export const PEPPER: Seasoning = [0x24150c, 3.4, 0.62, 0.3];
 

@@ -1,5 +1,6 @@
 import { cooked, crumbed, HERB_RUB, LACQUER, PAPRIKA_RUB, TURMERIC } from '../../materials/cooked';
-import { finish, grain, ramp, specks } from '../../materials/surface';
+import { finish, grain, paint, ramp, specks, stain } from '../../materials/surface';
+import { abs, gauss, smoothstep } from '../../math/scalar';
 import type { Material } from '../../render/scene';
 import type { Shape } from '../../shapes/cuts';
 import { slab } from '../../shapes/flesh';
@@ -23,7 +24,7 @@ const WHITE = 'cod|haddock|hake|halibut|sea-bass|snapper|tilapia|catfish|sole';
 const PORTION: FilletCut = { length: 144, width: 62, thickness: 28, flake: 8.2, gape: 2.6 };
 const LOIN: FilletCut = { length: 112, width: 60, thickness: 32, flake: 10.5, gape: 3.4 };
 const SIDE: FilletCut = { length: 178, width: 76, thickness: 17, flake: 7.5, gape: 1.6, tail: 1 };
-const CHUNK: FilletCut = { length: 44, width: 32, thickness: 22, flake: 8, gape: 2.6, tail: 0.3 };
+const CHUNK: FilletCut = { length: 44, width: 32, thickness: 22, flake: 10, gape: 1.7 };
 
 /** Skin or crumbs hold the flakes together. */
 const covered = (size: FilletCut): Shape => fillet({ ...size, gape: 0.25 });
@@ -36,11 +37,22 @@ const paleFish = flaky(WHITE_FISH, 0.08);
 const skinOn = (skin: Skin): Material => crusted(flaky(WHITE_FISH, 0.2), fishSkin(skin), 0.2);
 const mackerel = skinOn({ colours: SILVER, halfWidth: 24, sear: 0.42, bars: 0.85 });
 
+const grilledFish = cooked({ colours: WHITE_FISH.colours, level: 0.34, char: 0.2, bars: 0.85 });
+
+/** A steak is cut across the fish, so it has skin round its back and a dark fan of muscle. */
+const swordfish: Material = (surface) => {
+  grilledFish(surface);
+  const { x, y } = surface;
+  const fan = gauss((abs(x - 4) - 0.5 * abs(y + 8)) / 3.5) * gauss((y + 8) / 17);
+  stain(surface, 0x8c6048, 0.8 * fan);
+  paint(surface, 0x403c38, smoothstep(0.55, 0.35, surface.u) * smoothstep(-25, 0, x - y * 0.4));
+};
+
 const chermoula: Material = (surface) => {
-  ramp(surface, [0xc89838, 0xa06820, 0x68601c, 0x3c4c18], 0.5 + 0.5 * grain(surface, 7, 3));
+  ramp(surface, [0xc89838, 0xa06820, 0x68601c, 0x3c4c18], 0.36 + 0.5 * grain(surface, 7, 3));
   surface.bump = 0.35 * grain(surface, 2.2, 2);
   finish(surface, 0.35, 0.9, 0.4);
-  specks(surface, 0x34501a, 2.8, 1.3, 0.7);
+  specks(surface, 0x3c601c, 3.6, 1.7, 0.6);
   specks(surface, ...PAPRIKA_RUB);
 };
 
@@ -88,7 +100,7 @@ export const FISH: Table<Food> = {
     2,
     FLAT,
   ),
-  'golden-fillet': cut(WHITE, fillet({ ...SIDE, thickness: 13 }), flaky(WHITE_FISH, 0.31), 2, FLAT),
+  'golden-fillet': cut(WHITE, fillet({ ...SIDE, thickness: 13 }), flaky(WHITE_FISH, 0.25), 2, FLAT),
   'blackened-fillet': cut(
     `${WHITE} paprika*`,
     fillet(SIDE),
@@ -103,7 +115,7 @@ export const FISH: Table<Food> = {
   'chermoula-fillet': cut(
     `${WHITE} cilantro cumin`,
     fillet({ ...SIDE, length: 150, width: 68, thickness: 22, tail: 0.6 }),
-    crusted(paleFish, chermoula, 0.3),
+    crusted(paleFish, chermoula, 0.62),
     3,
     FLAT,
   ),
@@ -131,9 +143,16 @@ export const FISH: Table<Food> = {
   'mackerel-fillet': cut('mackerel', covered({ ...SIDE, width: 58 }), mackerel, 2, CRISP),
   'mackerel-piece': cut(
     'mackerel',
-    covered({ ...CHUNK, length: 50, width: 36, thickness: 15, tail: 0.6 }),
+    covered({ ...CHUNK, length: 50, width: 38, thickness: 15 }),
     mackerel,
     6,
+    SETTLED,
+  ),
+  'white-fish-flake': cut(
+    WHITE,
+    fillet({ ...CHUNK, length: 25, width: 18, thickness: 9, flake: 6 }),
+    paleFish,
+    16,
     SETTLED,
   ),
   'white-fish-chunk': cut(WHITE, fillet(CHUNK), paleFish, 9, SETTLED),
@@ -151,13 +170,7 @@ export const FISH: Table<Food> = {
     9,
     SETTLED,
   ),
-  swordfish: cut(
-    'swordfish',
-    slab([70, 54, 40, 48, 62, 50, 44, 52], 17, 0.3),
-    cooked({ colours: WHITE_FISH.colours, level: 0.42, char: 0.25, bars: 0.75 }),
-    2,
-    FLAT,
-  ),
+  swordfish: cut('swordfish', slab([76, 46, 36, 48, 66, 62, 44, 48], 17, 0.35), swordfish, 2, FLAT),
   branzino: modelled(
     'branzino-whole',
     (random) => wholeFish(random, 235, { colours: SILVER, halfWidth: 36, sear: 0.46 }, 3),

@@ -1,16 +1,17 @@
-import { cooked, crumbed, fibrous, PAPRIKA_RUB } from '../../materials/cooked';
-import { ROAST } from '../../materials/families';
+import { cooked, crumbed, fibrous, PAPRIKA_RUB, type Seasoning } from '../../materials/cooked';
+import { plain, ROAST } from '../../materials/families';
 import { finish, grain, paint, ramp } from '../../materials/surface';
 import { findCell } from '../../math/noise';
 import { abs, gauss, hypot, lerp, min, PI, sin, smoothstep } from '../../math/scalar';
 import type { Material } from '../../render/scene';
+import { chunk } from '../../shapes/bits';
 import { cube, patty, type Shape } from '../../shapes/cuts';
 import { pulled, ribbon, slab } from '../../shapes/flesh';
 import type { Joint } from '../../shapes/joint';
 import { warp } from '../../shapes/transform';
 import type { Table } from '../../tables';
 import { CRISP, cut, FLAT, type Food, LIMP, SETTLED, sliced } from '../food';
-import { crusted, fillet, type Seasoning } from './fillet';
+import { crusted } from './fillet';
 
 /** Raw or cured salmon, with lines of fat `gap` mm apart. */
 const marbled =
@@ -83,7 +84,7 @@ const GREENS: Seasoning = [0x4c6c20, 7, 1.9, 0.5];
 const fishCake = (inside: number[], face: Material): Material =>
   crusted(fibrous(inside, 0.5), face, 0.2);
 
-const CANNED_TUNA = [0xe8cca4, 0xd4ac84, 0xb48860];
+const CANNED_TUNA = [0xf0d0ac, 0xdcb08c, 0xbc8864];
 
 /** A small bundle of fibres, as a fork leaves them. */
 const forked =
@@ -101,13 +102,13 @@ export const PREPARED_FISH: Table<Food> = {
   ceviche: cut(
     'snapper|sea-bass|halibut lime*',
     cube(15),
-    fibrous([0xf0e8d0, 0xecdcc0, 0xe8ccac], 0.45),
+    plain([0xfcf4dc, 0xf8ecd0, 0xf4dcc0], 0.35, 0.9, 0.7, 0.16),
     50,
   ),
   'tuna-chunk': cut(
     'tuna-canned',
-    fillet({ length: 34, width: 24, thickness: 15, flake: 5, gape: 2.2 }),
-    fibrous(CANNED_TUNA, 0.4),
+    (random, material) => chunk(random, random(9, 16), random(7, 11), 5.5, 0.3, 2.6, material),
+    fibrous(CANNED_TUNA, 0.35),
     12,
   ),
   'tuna-flakes': cut('tuna-canned', forked(0.42, 0.95), fibrous(CANNED_TUNA, 0.45), 300),

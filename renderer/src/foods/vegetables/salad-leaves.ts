@@ -22,7 +22,7 @@ const TENDER: LeafStyle = {
 };
 
 /** A leaf with a curl of its own, so that a heap of them has air in it. */
-export function saladLeaf(
+function saladLeaf(
   random: Random,
   length: number,
   halfWidth: number,
