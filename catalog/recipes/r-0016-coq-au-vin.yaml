@@ -40,3 +40,12 @@ steps:
     uses: [xanthan]
   - text: Ladle over the chicken and add the parsley.
     uses: [parsley-fresh]
+picture:
+  vessel: skillet
+  layout: stewed
+  sauce: red-wine-sauce
+  main: drumstick x5
+  mix: [button-mushroom x10, lardons x24]
+  garnish: [parsley x130]
+  table: marble
+  cloth: rose

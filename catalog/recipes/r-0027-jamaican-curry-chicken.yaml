@@ -37,3 +37,12 @@ steps:
   - text: Add the water, chayote, thyme and the unbroken chile. Cover and simmer for 30 minutes, until the chayote is soft and the chicken at least 74°C (165°F).
     uses: [water, chayote, thyme-fresh, chile-red]
   - text: Fish out the chile and thyme stems. Crush some chayote against the side and boil for 8 minutes, to a gravy, then top with the remaining scallions.
+picture:
+  vessel: wok
+  layout: nestled
+  sauce: yellow-braise
+  main: chicken-thigh x3
+  mix: [turnip-chunk x16 in yellow-braise]
+  garnish: [spring-onion x30]
+  topping: [thyme x3]
+  zoom: 1.08

@@ -5,9 +5,9 @@ import { noise } from '../../math/noise';
 import { abs, clamp, cos, gauss, max, PI, sin, smoothstep, sqrt } from '../../math/scalar';
 import type { Material } from '../../render/scene';
 import { halved } from '../../shapes/bits';
-import { cube, type Shape } from '../../shapes/cuts';
+import type { Shape } from '../../shapes/cuts';
 import { fleshy, ribbon } from '../../shapes/flesh';
-import { tube, vertex } from '../../shapes/mesh';
+import { tube } from '../../shapes/mesh';
 import { warp } from '../../shapes/transform';
 import type { Table } from '../../tables';
 import { cut, FLAT, type Food, SETTLED } from '../food';
@@ -44,22 +44,17 @@ export const link =
     );
   };
 
-/** Coarse meat with flecks of fat, as a sausage shows where it is cut. */
-const forcemeat =
-  (colours: number[], fat: number, fleck: number): Material =>
-  (surface) => {
-    ramp(
-      surface,
-      colours,
-      0.35 + 0.5 * grain(surface, 9, 2) + 0.2 * sin(surface.seed) + 0.45 * surface.v ** 4,
-    );
-    const marbling = grain(surface, fleck, 2);
-    paint(surface, fat, 0.6 * smoothstep(0.2, 0.5, marbling));
-    surface.bump = 0.18 * marbling;
-    finish(surface, 0.4, 0.75, 0.35);
-  };
+/** Coarse meat with flecks of fat, browned where the cut face met the pan. */
+const searedFace: Material = (surface) => {
+  const browning =
+    0.35 + 0.5 * grain(surface, 9, 2) + 0.2 * sin(surface.seed) + 0.45 * surface.v ** 4;
+  ramp(surface, [0xc48450, 0x9c5026, 0x703014, 0x401a0c], browning);
+  const marbling = grain(surface, 1.6, 2);
+  paint(surface, 0xc08044, 0.6 * smoothstep(0.2, 0.5, marbling));
+  surface.bump = 0.18 * marbling;
+  finish(surface, 0.4, 0.75, 0.35);
+};
 
-const searedFace = forcemeat([0xc48450, 0x9c5026, 0x703014, 0x401a0c], 0xc08044, 1.6);
 const smokedSkin = cooked({ colours: LACQUER, level: 0.6 });
 
 const sausageSlice: Shape = (random, material) =>
@@ -67,23 +62,6 @@ const sausageSlice: Shape = (random, material) =>
     halved(random, 19, 14, 7, 0, (x, y) => 1.4 - (x * x + y * y) / 220, material),
     (x, y, z) => [x, y, max(z, -6)],
   );
-
-/** A thin slice, dropped so that it falls in soft folds. */
-const ruffled =
-  (radius: number): Shape =>
-  (random, material) => {
-    const seed = random(0, 99);
-    return tube(
-      110,
-      radius,
-      (angle, t) => {
-        const ruffle = sin(angle * 3 + seed + 2 * noise(cos(angle) + seed, sin(angle)));
-        const r = radius * t * (1 - 0.07 * ruffle);
-        return vertex(r * cos(angle), r * sin(angle), radius * 0.16 * t * t * (1 + ruffle), 1, t);
-      },
-      material,
-    );
-  };
 
 export const ham: Material = (surface) => {
   const muscle = grain(surface, 16, 3);
@@ -114,7 +92,6 @@ export const streaky =
   };
 
 export const friedBacon = streaky([0xa45430, 0x7c3016, 0x48190a], [0xdcac74, 0xc08040, 0x84441a]);
-export const prosciutto = streaky([0xd88470, 0xbc5848, 0x9c4034], [0xf4dcc8, 0xecc8b0, 0xe0ac94]);
 
 const FRESH_SAUSAGE =
   'sausage|sausage-drained|sausage-italian|sausage-bratwurst|sausage-smoked|chorizo-fresh';
@@ -128,13 +105,6 @@ export const CURED_MEATS: Table<Food> = {
     3,
     FLAT,
   ),
-  'grilled-sausage': cut(
-    FRESH_SAUSAGE,
-    link(140, 29),
-    cooked({ colours: PORK, level: 0.45, bars: 0.9 }),
-    4,
-    FLAT,
-  ),
   'sausage-slice': cut(
     'sausage*|chorizo*',
     sausageSlice,
@@ -143,14 +113,4 @@ export const CURED_MEATS: Table<Food> = {
     SETTLED,
   ),
   'bacon-rasher': cut('bacon*', ribbon(135, 27, 2.4), friedBacon, 3, DRAPED),
-  prosciutto: cut('prosciutto', ribbon(70, 30, 5, 0.8), prosciutto, 4, DRAPED),
-  'ham-slice': cut('ham', ruffled(38), ham, 3, SETTLED),
-  'ham-dice': cut('ham', cube(11), ham, 24),
-  salami: cut(
-    'salami|pepperoni|chorizo-cured',
-    ruffled(22),
-    forcemeat([0xb84c3c, 0x9c3428, 0x7c241c], 0xecc4ac, 2),
-    6,
-    SETTLED,
-  ),
 };

@@ -24,7 +24,7 @@ import { clubWrapHalf } from './club-wrap';
 import { breast, cutlet, drumstick, liver, tender, wholeLeg, wing } from './pieces';
 import { quesadillaWedge } from './quesadilla';
 
-export const BONELESS = 'chicken-breast|chicken-thigh*|chicken-cooked|turkey-breast|turkey-cooked';
+const BONELESS = 'chicken-breast|chicken-thigh*|chicken-cooked|turkey-breast|turkey-cooked';
 const CRUMBS = 'pork-rinds|almond-flour';
 
 const roasted = cooked({ colours: ROAST, level: 0.58, char: 0.15, rub: [PAPRIKA_RUB] });
@@ -98,7 +98,6 @@ export const CHICKEN_CUTS: Table<Food> = {
   ),
   'chicken-wing': cut('chicken-wing', wing, roasted, 12, SETTLED),
   drumstick: cut('chicken-drumstick|chicken-leg', drumstick(), roasted, 6, SETTLED),
-  'chicken-leg': cut('chicken-leg|duck-leg', wholeLeg(false), roasted, 3, FLAT),
   'chicken-tender': cut(`chicken-breast ${CRUMBS}`, tender, crumbed(0.5), 8, CRISP),
   'chicken-skewer': modelled(BONELESS, skewer([onSticks(charred)], 6), 4),
   'tandoori-leg': cut(

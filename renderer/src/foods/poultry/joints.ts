@@ -15,7 +15,6 @@ import type { Joint } from '../../shapes/joint';
 import type { Table } from '../../tables';
 import { CRISP, type Food, sliced } from '../food';
 import { ham } from '../meat/sausages';
-import { BONELESS } from './cuts';
 
 const whiteMeat = carvedFace(WHITE_MEAT);
 
@@ -97,11 +96,6 @@ const DUCK = boneless(
 const THIGHS = 'chicken-thigh*|chicken-leg';
 
 export const POULTRY_JOINTS: Table<Food> = {
-  'carved-chicken': sliced(
-    BONELESS,
-    boneless(cooked({ colours: ROAST, level: 0.45, bars: 1, rub: [HERB_RUB] })),
-    8,
-  ),
   'carved-thigh': sliced(
     THIGHS,
     thigh(cooked({ colours: ROAST, level: 0.58, char: 0.6, rub: [[0xc8b060, 3, 0.7, 0.3]] })),
