@@ -77,7 +77,7 @@ export const ingredientSchema = z.object({
 });
 export type Ingredient = z.infer<typeof ingredientSchema>;
 
-export const MINERALS = ['sodiumMg', 'potassiumMg', 'magnesiumMg'] as const;
+const MINERALS = ['sodiumMg', 'potassiumMg', 'magnesiumMg'] as const;
 
 export const nutritionSchema = z.object({
   kcal: figure,

@@ -9,7 +9,7 @@ export interface Figures {
   proteinG: number;
 }
 
-export const NOTHING: Figures = { netCarbsG: 0, kcal: 0, proteinG: 0 };
+const NOTHING: Figures = { netCarbsG: 0, kcal: 0, proteinG: 0 };
 
 export function plus(sum: Figures, serving: Figures, portion: number): Figures {
   return {

@@ -14,7 +14,7 @@ export function recipeOf({ dish }: MealEntry, recipes: RecipesById): RecipeOutli
   return typeof dish === 'string' ? recipes.get(dish) : undefined;
 }
 
-export function inEatingOrder<Entry extends MealEntry>(meals: readonly Entry[]): Entry[] {
+function inEatingOrder<Entry extends MealEntry>(meals: readonly Entry[]): Entry[] {
   return [...meals].sort(
     (a, b) => daysBetween(b.date, a.date) || MEALS.indexOf(a.slot) - MEALS.indexOf(b.slot),
   );

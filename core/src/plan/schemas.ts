@@ -19,15 +19,13 @@ function within({ min, max }: { min: number; max: number }): z.ZodNumber {
   return z.number().min(min).max(max);
 }
 
+/** Food eaten elsewhere, with the figures that the cook gave it. */
 const outsideFoodSchema = z.object({
   name: nameSchema,
   netCarbsG: upTo(500),
   kcal: upTo(5000),
   proteinG: upTo(500),
 });
-
-/** Food eaten elsewhere, with the figures that the cook gave it. */
-export type OutsideFood = z.infer<typeof outsideFoodSchema>;
 
 /** "3.5" or "3,5", as keypads differ. "1,200" could be either, so a mark takes at most two digits. */
 function typed(figure: z.ZodNumber, whenBlank = NaN): z.ZodType<number, string> {
