@@ -26,3 +26,12 @@ steps:
     uses: [mayonnaise, mustard-dijon, vinegar-cider, salt]
   - text: Pipe or spoon into the whites, heaping it high. Finish with the paprika and chives.
     uses: [paprika, chives]
+picture:
+  vessel: plate
+  layout: in-rows
+  main: deviled-egg x10
+  garnish: [chives x40]
+  table: oak
+  cloth: cream
+  glaze: navy
+  zoom: 0.98

@@ -27,3 +27,10 @@ steps:
   - text: Stretch a piece of bacon round each and set them seam down on the rack, so that the fat drains away.
     uses: [bacon-drained]
   - text: Roast for 22 to 25 minutes, until the bacon is crisp and the chiles are tender. Wait 5 minutes, as the filling is scalding.
+picture:
+  vessel: parchment
+  layout: in-rows
+  main: jalapeno-popper x8
+  table: slate
+  cloth: none
+  tilt: 40

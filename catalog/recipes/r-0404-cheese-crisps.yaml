@@ -22,3 +22,12 @@ steps:
     uses: [cheddar, parmesan, paprika-smoked]
   - text: Bake for 6 to 8 minutes, until the bubbling slows and they are gold right to the middle. Dark brown tastes bitter.
   - text: Leave for 5 minutes to harden, then lift onto paper towel.
+picture:
+  vessel: plate
+  layout: batch
+  main: cheese-crisp x9
+  table: oak
+  cloth: sand
+  glaze: charcoal
+  tilt: 38
+  zoom: 1.05

@@ -29,3 +29,13 @@ steps:
     uses: [lime-juice]
   - text: Serve soon, with the radishes and cucumber for scooping.
     uses: [radish, cucumber]
+picture:
+  vessel: mortar
+  layout: swirled
+  sauce: guacamole
+  mix: [avocado-cube x6]
+  topping: [cilantro x3]
+  props: [radish-slice x5, cucumber-slice x4, lime-wedge x1]
+  table: oak
+  cloth: rust
+  zoom: 1.1

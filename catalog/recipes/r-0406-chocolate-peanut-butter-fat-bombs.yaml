@@ -28,3 +28,12 @@ steps:
   - text: Stand the mould on a tray and fill one hollow per serving, stirring between pours. Sprinkle with the peanuts.
     uses: [peanut]
   - text: Freeze for 45 minutes, until solid, and push them out.
+picture:
+  vessel: side-plate
+  layout: in-rows
+  main: fat-bomb x7
+  garnish: [chopped-nuts x42]
+  table: marble
+  cloth: sand
+  glaze: celadon
+  tilt: 52

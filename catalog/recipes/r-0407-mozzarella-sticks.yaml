@@ -32,3 +32,13 @@ steps:
   - text: Heat the oil to 180°C (355°F). Brush off any frost and fry a few sticks at a time for 60 to 90 seconds, until golden, lifting them out at the first sign of cheese.
     uses: [avocado-oil]
   - text: Rest on paper for 1 minute, while the heat reaches the centre, and serve with the sauce.
+picture:
+  vessel: plate
+  layout: piled
+  main: mozzarella-stick x12
+  mix: [dip-bowl in marinara]
+  take: 2
+  table: walnut
+  cloth: teal
+  glaze: white
+  zoom: 1.15

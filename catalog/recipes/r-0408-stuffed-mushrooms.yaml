@@ -31,3 +31,11 @@ steps:
   - text: Mix with the cream cheese and half each of the Parmesan and parsley. Mound into the caps and top with the rest of the Parmesan.
     uses: [cream-cheese, parmesan, parsley-fresh]
   - text: Bake for 15 minutes, until browned, and scatter with the remaining parsley.
+picture:
+  vessel: plate
+  layout: in-rows
+  main: stuffed-mushroom x10
+  garnish: [parsley x90]
+  table: slate
+  cloth: flax
+  glaze: cream

@@ -30,3 +30,12 @@ steps:
     uses: [butter, hot-sauce]
   - text: Mash the blue cheese into the sour cream and serve with the hot florets and the celery.
     uses: [blue-cheese, sour-cream, celery]
+picture:
+  vessel: plate
+  layout: piled
+  main: roasted-cauliflower x26 in buffalo-glaze
+  mix: [dip-bowl in blue-cheese-dressing]
+  table: slate
+  cloth: blue
+  glaze: grey
+  zoom: 1.05

@@ -24,3 +24,10 @@ steps:
     uses: [olive-oil, nutritional-yeast, salt]
   - text: Lay out with no overlaps and bake for 18 to 20 minutes, swapping the sheets halfway. Stop when the leaves are stiff but still green.
   - text: Let them sit for 2 minutes to finish crisping.
+picture:
+  vessel: bowl
+  layout: mounded
+  base: kale-chip x40
+  table: oak
+  cloth: mustard
+  glaze: white

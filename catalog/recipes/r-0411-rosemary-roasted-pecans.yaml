@@ -24,3 +24,13 @@ steps:
   - text: Roast for 7 minutes, then stir in the rosemary.
     uses: [rosemary-fresh]
   - text: Roast for 5 to 6 minutes more, until a broken nut is tan inside. Slide them off the hot sheet, and they will crisp as they cool.
+picture:
+  vessel: bowl
+  layout: mounded
+  base: pecan x110
+  topping: [rosemary x1]
+  garnish: [flaky-salt x40]
+  table: marble
+  cloth: sage
+  glaze: cream
+  zoom: 1.15

@@ -27,3 +27,13 @@ steps:
   - text: Turn the heat to low, add the lime mixture and stir for 2 minutes, until the pan is dry again.
   - text: Toss with the zest and cool on a plate for 10 minutes.
     uses: [lime-zest]
+picture:
+  vessel: small-bowl
+  layout: mounded
+  base: spiced-pumpkin-seed
+  garnish: [lime-zest x16]
+  props: [lime-wedge x1, lime-wedge x1]
+  table: oak
+  cloth: cream
+  glaze: teal
+  zoom: 1.15

@@ -28,3 +28,15 @@ steps:
   - text: Stir in the olives for 2 minutes, then remove from the heat and add the vinegar.
     uses: [vinegar-red-wine]
   - text: Leave to steep for 20 minutes and serve just warm.
+picture:
+  vessel: small-bowl
+  layout: mounded
+  base: green-olive x34
+  mix: [kalamata x18]
+  topping: [orange-peel x3, thyme x2]
+  garnish: [chilli-flakes x25]
+  take: 2
+  table: walnut
+  cloth: blue
+  glaze: white
+  zoom: 1.2

@@ -26,3 +26,12 @@ steps:
   - text: Space them out on the sheet and roast for 10 to 12 minutes, turning once, until the prosciutto is tight and crisp and the spears bend slightly.
   - text: Serve with the lemon to squeeze over.
     uses: [lemon]
+picture:
+  vessel: plate
+  layout: lined
+  main: wrapped-asparagus x10
+  props: [lemon-wedge x2]
+  table: marble
+  cloth: flax
+  glaze: charcoal
+  zoom: 1.05

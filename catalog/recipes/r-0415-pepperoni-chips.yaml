@@ -22,3 +22,12 @@ steps:
   - text: Bake for 3 to 4 minutes more, until shrunken and brick red.
   - text: Move to fresh paper and crumble the oregano over. They turn brittle within 3 minutes.
     uses: [oregano-dried]
+picture:
+  vessel: bowl
+  layout: mounded
+  base: pepperoni-chip x26
+  garnish: [oregano x120]
+  table: marble
+  cloth: charcoal
+  glaze: white
+  zoom: 1.1

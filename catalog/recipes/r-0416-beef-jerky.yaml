@@ -28,3 +28,9 @@ steps:
   - text: Heat the oven to 150°C (300°F). Put the beef and marinade in a covered dish and bake for 35 to 45 minutes, stirring twice, until the strips reach 71°C (160°F). Drying alone does not make them safe.
   - text: Lower the oven to 80°C (175°F). Discard the marinade, pat the strips dry and arrange them on the racks without touching.
   - text: Dry for 3 to 4 hours, turning once and opening the door now and then to let out moisture. A cooled strip should bend and fray without snapping.
+picture:
+  vessel: parchment
+  layout: sheaf
+  main: jerky x18
+  table: walnut
+  cloth: none

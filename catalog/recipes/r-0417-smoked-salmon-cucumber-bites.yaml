@@ -27,3 +27,12 @@ steps:
     uses: [dill-fresh, cream-cheese, horseradish, lemon-zest]
   - text: Cut the salmon into ribbons and fold one loosely onto each. Add a tuft of the remaining dill and the pepper.
     uses: [salmon-smoked, black-pepper]
+picture:
+  vessel: plate
+  layout: in-rows
+  main: salmon-bite x12
+  table: marble
+  cloth: blue
+  glaze: charcoal
+  tilt: 50
+  zoom: 1.1

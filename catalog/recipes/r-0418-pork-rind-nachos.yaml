@@ -29,3 +29,11 @@ steps:
   - text: Bake for 4 to 5 minutes, only until melted, since the rinds scorch easily.
   - text: Add the tomato, avocado, sour cream and cilantro at the table.
     uses: [tomato, avocado, sour-cream, cilantro]
+picture:
+  vessel: sheet-pan
+  layout: heaped
+  base: cheesy-rind x70
+  topping: [sour-cream]
+  garnish: [jalapeno x11, tomato-dice x36, avocado-cube x10, chopped-cilantro x60]
+  table: oak
+  cloth: rust

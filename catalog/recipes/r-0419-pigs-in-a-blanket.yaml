@@ -32,3 +32,13 @@ steps:
     uses: [sesame-seed]
   - text: Bake for 14 to 16 minutes, until puffed and brown, and serve with the mustard.
     uses: [mustard-yellow]
+picture:
+  vessel: plate
+  layout: in-rows
+  main: pig-in-blanket x10
+  side: dip-bowl in yellow-mustard
+  garnish: [sesame x150]
+  table: walnut
+  cloth: cream
+  glaze: grey
+  zoom: 0.95

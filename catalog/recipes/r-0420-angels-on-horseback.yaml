@@ -26,3 +26,13 @@ steps:
   - text: Broil on the rack, 10 cm (4 in) from the heat, for 3 minutes a side, until the bacon is crisp and the oysters are firm, opaque and curled at the edges.
   - text: Sprinkle with the parsley and hand round the lemon.
     uses: [parsley-fresh, lemon]
+picture:
+  vessel: plate
+  layout: in-rows
+  main: angel-on-horseback x12
+  tucked: [lemon-wedge x2]
+  garnish: [parsley x70]
+  table: slate
+  cloth: blue
+  glaze: white
+  zoom: 1.02

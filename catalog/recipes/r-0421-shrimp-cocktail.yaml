@@ -28,3 +28,12 @@ steps:
     uses: [salt, bay-leaf, shrimp]
   - text: Leave for 3 to 4 minutes, until pink, opaque throughout and curled into a loose C.
   - text: Drain and plunge into iced water for 5 minutes. Dry well and serve round the sauce, with the rest of the lemon in wedges.
+picture:
+  vessel: dessert-glass
+  layout: hooked
+  sauce: ketchup
+  main: poached-shrimp x8
+  table: slate
+  cloth: blue
+  tilt: 52
+  zoom: 0.95

@@ -28,3 +28,12 @@ steps:
   - text: Peel with care and put in a small bag with the marinade, squeezing out the air so they are surrounded. Refrigerate for 6 hours.
   - text: Drain, halve and top with the scallion and sesame seeds.
     uses: [scallion, sesame-seed]
+picture:
+  vessel: side-plate
+  layout: in-rows
+  main: soy-egg x6
+  garnish: [spring-onion x12, sesame x70]
+  table: oak
+  cloth: blue
+  glaze: charcoal
+  tilt: 42

@@ -21,3 +21,12 @@ steps:
     uses: [sesame-oil, avocado-oil, nori, salt]
   - text: Heat a wide dry skillet over medium heat. Toast each sheet for 10 to 15 seconds a side, pressing with a spatula, until it puckers and turns greener.
   - text: Restack and cut each sheet into six with scissors.
+picture:
+  vessel: plate
+  layout: in-rows
+  main: seaweed-stack x4
+  table: oak
+  cloth: rust
+  glaze: cream
+  tilt: 50
+  zoom: 0.95

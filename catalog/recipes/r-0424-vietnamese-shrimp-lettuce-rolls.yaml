@@ -32,3 +32,12 @@ steps:
   - text: Lay the shrimp, cucumber, daikon, mint and cilantro across the base of each leaf.
     uses: [shrimp-cooked, cucumber, daikon, mint-fresh, cilantro]
   - text: Roll up snugly, tie round the middle with a chive and serve with the dip.
+picture:
+  vessel: plate
+  layout: in-rows
+  main: lettuce-roll x4
+  side: dip-bowl in nuoc-cham
+  table: oak
+  cloth: flax
+  glaze: charcoal
+  zoom: 0.92

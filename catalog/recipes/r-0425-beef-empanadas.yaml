@@ -33,3 +33,10 @@ steps:
   - text: Roll between parchment to 3 mm (⅛ in) and chill for 10 minutes. Cut one round per serving, rerolling the scraps.
   - text: Spoon the filling onto one side of each, fold over and seal with a fork. Prick the tops and brush with the remaining egg.
   - text: Bake on the lined sheet for 16 to 20 minutes, until richly golden.
+picture:
+  vessel: round-board
+  layout: in-rows
+  main: empanada x6
+  table: slate
+  cloth: rust
+  tilt: 40

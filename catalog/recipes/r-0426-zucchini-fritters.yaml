@@ -32,3 +32,13 @@ steps:
     uses: [olive-oil]
   - text: Fry for 3 to 4 minutes a side, not turning until the underside is deep brown. Cook the rest in the remaining oil and serve with the yogurt.
     uses: [yogurt-greek]
+picture:
+  vessel: round-board
+  layout: in-rows
+  main: zucchini-fritter x6
+  side: dip-bowl in thick-yogurt
+  garnish: [chopped-dill x50]
+  table: marble
+  cloth: cream
+  tilt: 38
+  zoom: 1.05

@@ -29,3 +29,12 @@ steps:
   - text: Heat the oil to 180°C (355°F). Fry in batches for about 1 minute a side, until golden, watching for spits.
     uses: [avocado-oil]
   - text: Drain on a rack and serve with the dip.
+picture:
+  vessel: plate
+  layout: piled
+  main: fried-pickle x21
+  mix: [dip-bowl in pink-mayonnaise, pickle x3]
+  table: walnut
+  cloth: flax
+  glaze: navy
+  zoom: 1.08

@@ -26,3 +26,10 @@ steps:
     uses: [cheddar, pimento]
   - text: Pull any coarse strings from the celery, dry it and cut each stalk in three. Pack the grooves generously.
     uses: [celery]
+picture:
+  vessel: board
+  layout: in-rows
+  main: stuffed-celery x9
+  table: marble
+  cloth: teal
+  tilt: 44

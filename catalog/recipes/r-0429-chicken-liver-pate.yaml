@@ -33,3 +33,13 @@ steps:
     uses: [heavy-cream, salt, black-pepper]
   - text: Melt the last of the butter, pour it over and lay the other thyme sprigs in it. Chill for 3 hours and serve with the endive.
     uses: [endive]
+picture:
+  vessel: plate
+  layout: in-rows
+  main: pate-on-endive x4
+  side: dip-bowl in liver-pate
+  garnish: [thyme-leaves x40]
+  table: oak
+  cloth: sage
+  glaze: charcoal
+  zoom: 0.95

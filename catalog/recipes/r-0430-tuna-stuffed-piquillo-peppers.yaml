@@ -29,3 +29,12 @@ steps:
     uses: [roasted-red-pepper]
   - text: Arrange on a plate and finish with the paprika and the remaining oil and parsley.
     uses: [paprika-smoked]
+picture:
+  vessel: plate
+  layout: in-rows
+  main: stuffed-piquillo x6
+  garnish: [parsley x50]
+  table: oak
+  cloth: blue
+  glaze: white
+  tilt: 49

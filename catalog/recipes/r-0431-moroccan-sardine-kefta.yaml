@@ -31,3 +31,12 @@ steps:
   - text: Roll four balls per serving with wet hands and flatten them a little.
   - text: Fry in the oil over medium heat for 3 to 4 minutes a side, until crusty and opaque in the centre. Squeeze the lemon over.
     uses: [olive-oil, lemon]
+picture:
+  vessel: plate
+  layout: piled
+  main: sardine-kefta x16
+  mix: [lemon-wedge x2]
+  table: oak
+  cloth: teal
+  glaze: white
+  zoom: 1.1

@@ -29,3 +29,12 @@ steps:
     uses: [allulose, coconut-oil, almond-butter, vanilla, salt]
   - text: Pour over the nuts and stir until nothing is dry. Compress into the lined tin with the bottom of a glass, as hard as you can.
   - text: Chill for 2 hours, then cut straight down with a heavy knife.
+picture:
+  vessel: parchment
+  layout: tower
+  main: nut-bar x8
+  garnish: [flaked-almond x40]
+  table: walnut
+  cloth: none
+  tilt: 50
+  zoom: 0.95

@@ -35,3 +35,12 @@ steps:
   - text: Run a knife round the edge and leave in the switched-off oven, door ajar, for 1 hour. Chill for at least 6 hours.
   - text: Warm the strawberries with the allulose over medium heat for 2 minutes, until syrupy. Cool and spoon over the unmoulded cake.
     uses: [strawberry, allulose]
+picture:
+  vessel: plate
+  layout: cut-round
+  main: strawberry-cheesecake
+  mix: [strawberry-half x17]
+  table: marble
+  cloth: rose
+  glaze: celadon
+  tilt: 52

@@ -31,3 +31,12 @@ steps:
     uses: [almond-flour, cocoa, salt, walnut]
   - text: Bake for 22 to 26 minutes, until the middle has just stopped wobbling and a toothpick brings out damp crumbs.
   - text: Cool in the tin for 1 hour and cut with a hot knife.
+picture:
+  vessel: parchment
+  layout: in-rows
+  main: brownie x7
+  garnish: [chopped-nuts x45]
+  table: walnut
+  cloth: none
+  tilt: 52
+  zoom: 0.84

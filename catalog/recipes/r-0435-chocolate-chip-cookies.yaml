@@ -31,3 +31,9 @@ steps:
   - text: Scoop one ball per serving onto lined sheets and press to 1 cm (½ in) thick. They hardly spread by themselves.
   - text: Bake for 10 to 12 minutes, until golden round the edge and still soft on top.
   - text: Do not move them for 8 minutes. They come out very fragile and keep firming until cold.
+picture:
+  vessel: parchment
+  layout: batch
+  main: chip-cookie x9
+  table: slate
+  cloth: none

@@ -30,3 +30,11 @@ steps:
     uses: [almond-flour, cocoa, allulose, baking-powder]
   - text: Microwave on high for 60 to 75 seconds, until risen and set, with a small shiny patch in the centre.
   - text: Let it stand for 2 minutes, make a hole with your spoon and pour in the rest of the cream.
+picture:
+  vessel: mug
+  layout: servings
+  main: mug-cake
+  table: oak
+  cloth: rust
+  glaze: cream
+  tilt: 50

@@ -27,3 +27,11 @@ steps:
     uses: [vanilla]
   - text: Stir a big spoonful of cream into the chocolate, then fold in the rest with as few strokes as you can.
   - text: Divide among glasses and chill for 1 hour. Sprinkle with the saved chocolate.
+picture:
+  vessel: dessert-glass
+  layout: servings
+  sauce: chocolate-mousse
+  garnish: [chocolate-shavings x22]
+  table: marble
+  cloth: sand
+  tilt: 50

@@ -30,3 +30,11 @@ steps:
     uses: [vanilla]
   - text: Churn for 20 to 25 minutes, to the thickness of soft serve. Stop there, as so rich a custard turns buttery if overworked.
   - text: Pack into the tub and freeze for 4 hours.
+picture:
+  vessel: small-bowl
+  layout: servings
+  main: vanilla-scoops
+  table: walnut
+  cloth: flax
+  glaze: navy
+  tilt: 54

@@ -30,3 +30,11 @@ steps:
     uses: [egg, allulose, lemon-juice, lemon-zest, coconut-flour]
   - text: Bake for 18 to 22 minutes, until the centre gives only a slight quiver.
   - text: Cool for 1 hour and chill for 2 hours. Cut into bars and sift the saved erythritol over them.
+picture:
+  vessel: plate
+  layout: tower
+  main: lemon-bar x7
+  props: [lemon x2]
+  table: marble
+  cloth: blue
+  glaze: celadon

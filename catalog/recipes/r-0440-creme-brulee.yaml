@@ -29,3 +29,12 @@ steps:
   - text: Blot the tops dry and coat thinly with the remaining allulose. Keep the torch moving until it bubbles amber, as it scorches faster than sugar.
     uses: [allulose-top]
   - text: Chill uncovered for 10 minutes to firm the glaze, which sets more delicately than a sugar one.
+picture:
+  vessel: pot
+  layout: servings
+  sauce: creme-brulee
+  table: slate
+  cloth: flax
+  glaze: white
+  tilt: 40
+  zoom: 0.95

@@ -26,3 +26,11 @@ steps:
     uses: [peanut-butter]
   - text: Roll one ball per serving and space them on the lined sheet. Press twice with a wet fork, at right angles, to 1 cm (½ in) thick.
   - text: Bake for 10 to 12 minutes, until the ridges darken. Leave on the sheet for 10 minutes to harden.
+picture:
+  vessel: parchment
+  layout: in-rows
+  main: peanut-cookie x10
+  table: walnut
+  cloth: none
+  tilt: 34
+  zoom: 1.15

@@ -26,3 +26,11 @@ steps:
   - text: Roll between parchment into a rectangle 8 mm (⅓ in) thick and chill for 30 minutes. Heat the oven to 150°C (300°F).
   - text: Cut two fingers per serving, prick each with a fork and set slightly apart on the lined sheet.
   - text: Bake for 24 to 28 minutes, until straw-coloured. They will feel soft, and crisp up after 30 minutes of cooling undisturbed.
+picture:
+  vessel: plate
+  layout: tower
+  main: shortbread x11
+  table: oak
+  cloth: cream
+  glaze: navy
+  tilt: 48

@@ -32,3 +32,12 @@ steps:
     uses: [almond-flour, coconut-flour, cream-of-tartar, baking-soda, salt]
   - text: Shape one ball per serving and roll it in the saucer until coated. Flatten by half with a glass on the lined sheet.
   - text: Bake for 10 to 12 minutes, until puffed and finely cracked, then cool where they are for 8 minutes.
+picture:
+  vessel: plate
+  layout: tower
+  main: snickerdoodle x9
+  table: oak
+  cloth: cream
+  glaze: teal
+  tilt: 50
+  zoom: 1.1

@@ -30,3 +30,12 @@ steps:
   - text: Bake for 16 to 20 minutes, until the tips and bases are brown. Cool for 15 minutes on the paper.
   - text: Melt the chocolate with the coconut oil, stir in the erythritol and flick it over the macaroons. Chill for 10 minutes to set.
     uses: [chocolate-unsweetened, coconut-oil, erythritol-powdered]
+picture:
+  vessel: parchment
+  layout: in-rows
+  main: macaroon x7
+  drizzle: chocolate-sauce
+  table: slate
+  cloth: none
+  tilt: 49
+  zoom: 0.88

@@ -27,3 +27,12 @@ steps:
     uses: [egg-white, almond-extract]
   - text: Roll two balls per serving and coat them heavily in the remaining erythritol. Set on the lined sheet and dent each very lightly.
   - text: Bake for 22 to 25 minutes, until cracked on top and golden underneath but still yielding. Cool for 20 minutes before lifting.
+picture:
+  vessel: side-plate
+  layout: in-rows
+  main: amaretto x10
+  table: walnut
+  cloth: flax
+  glaze: navy
+  tilt: 48
+  zoom: 1.05

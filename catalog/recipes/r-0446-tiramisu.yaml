@@ -36,3 +36,11 @@ steps:
     uses: [espresso]
   - text: Chill for 6 hours and sift the cocoa over the top.
     uses: [cocoa]
+picture:
+  vessel: side-plate
+  layout: helping
+  main: tiramisu
+  table: walnut
+  cloth: cream
+  glaze: white
+  tilt: 60

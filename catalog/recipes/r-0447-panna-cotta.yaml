@@ -29,3 +29,14 @@ steps:
   - text: Pour into one mould per serving and refrigerate for at least 4 hours.
   - text: Dip each mould in hot water for 5 seconds, ease the edge with a fingertip and invert onto a plate. Add the raspberries.
     uses: [raspberry]
+picture:
+  vessel: side-plate
+  layout: helping
+  main: panna-cotta
+  topping: [raspberry x2]
+  props: [raspberry x1, raspberry x1]
+  table: marble
+  cloth: rose
+  glaze: teal
+  tilt: 58
+  zoom: 0.95

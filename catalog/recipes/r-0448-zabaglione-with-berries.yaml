@@ -25,3 +25,12 @@ steps:
     uses: [egg-yolk, allulose, wine-white, brandy]
   - text: Set the bowl over the pan, clear of the water, and whisk without stopping for 6 to 8 minutes. It should triple, fall in a thick ribbon and reach 71°C (160°F).
   - text: Whisk for 30 seconds off the heat and spoon over the berries.
+picture:
+  vessel: dessert-glass
+  layout: servings
+  sauce: zabaglione
+  main: zabaglione-foam
+  mix: [strawberry-half x5]
+  topping: [raspberry x3]
+  table: walnut
+  cloth: cream

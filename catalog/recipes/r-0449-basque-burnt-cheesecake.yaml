@@ -27,3 +27,11 @@ steps:
     uses: [egg, heavy-cream, vanilla, salt]
   - text: Bake for 30 to 35 minutes, until puffed, mahogany brown and still jiggling widely, about 71°C (160°F) in the middle. Shield with foil if it darkens well before then.
   - text: Let it sink and cool for 1 hour, then chill for 3 hours before peeling back the paper.
+picture:
+  vessel: parchment
+  layout: cut-round
+  main: basque-cheesecake
+  table: oak
+  cloth: none
+  tilt: 52
+  zoom: 0.8

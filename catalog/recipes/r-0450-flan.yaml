@@ -30,3 +30,12 @@ steps:
   - text: Strain, and ladle gently over the back of a spoon onto the caramel. Set in the tin with hot water to half their height and cover loosely with foil.
   - text: Bake for 35 to 40 minutes, until a knife near the centre comes out clean. Cool, and chill for 4 hours.
   - text: Loosen the sides, cover each with a lipped plate and flip.
+picture:
+  vessel: side-plate
+  layout: helping
+  sauce: flan-caramel
+  main: flan
+  table: oak
+  cloth: teal
+  glaze: white
+  zoom: 0.68

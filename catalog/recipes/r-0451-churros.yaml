@@ -38,3 +38,13 @@ steps:
     uses: [erythritol, cinnamon]
   - text: Heat the cream until steaming, stir in the chocolate and serve alongside.
     uses: [heavy-cream, chocolate-dark]
+picture:
+  vessel: plate
+  layout: piled
+  main: churro x10
+  mix: [dip-bowl in chocolate-sauce]
+  take: 2
+  table: slate
+  cloth: rust
+  glaze: white
+  zoom: 1.15

@@ -34,3 +34,12 @@ steps:
   - text: Fill the crust and bake for 20 to 25 minutes, until set with a soft shiver in the middle. Cool, then chill for 4 hours.
   - text: Whip the remaining cream, spoon it round the rim and sprinkle with the last of the zest.
     uses: [cream-top]
+picture:
+  vessel: side-plate
+  layout: helping
+  main: lime-pie
+  garnish: [lime-zest x22]
+  props: [lime-wedge x1]
+  table: oak
+  cloth: cream
+  glaze: teal

@@ -33,3 +33,10 @@ steps:
     uses: [pumpkin-puree, erythritol-powdered, allulose, cinnamon, ginger-ground, nutmeg, egg-filling, heavy-cream]
   - text: Pour into the crust and cover the rim with strips of foil. Bake for 45 to 50 minutes, until the outside is slightly puffed and only the centre moves.
   - text: Cool for 1 hour, then refrigerate for 3 hours. Whip the rest of the cream to go on each slice.
+picture:
+  vessel: side-plate
+  layout: helping
+  main: pumpkin-pie
+  table: walnut
+  cloth: mustard
+  glaze: cream

@@ -33,3 +33,11 @@ steps:
   - text: Whisk in the eggs, add the pecans and spread over the base.
     uses: [egg]
   - text: Bake for 22 to 25 minutes, until the topping no longer ripples. Cool, then chill for 2 hours before cutting.
+picture:
+  vessel: parchment
+  layout: in-rows
+  main: pecan-bar x9
+  table: walnut
+  cloth: none
+  tilt: 50
+  zoom: 0.92

@@ -31,3 +31,12 @@ steps:
   - text: Scrape into the tin and bake for 28 to 32 minutes, until the edge is firm and the centre is just set but soft.
   - text: Cool for 1 hour and chill for 2 hours. Turn out, dust with the remaining cocoa and top with the raspberries.
     uses: [raspberry]
+picture:
+  vessel: plate
+  layout: cut-round
+  main: flourless-cake
+  topping: [raspberry x9]
+  table: marble
+  cloth: rose
+  glaze: white
+  tilt: 50

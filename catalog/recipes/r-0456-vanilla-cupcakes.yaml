@@ -34,3 +34,12 @@ steps:
   - text: Beat the cream cheese with the powdered erythritol and remaining vanilla. Pour in the cream gradually and whip until it holds a firm peak.
     uses: [cream-cheese, erythritol-powdered, heavy-cream]
   - text: Pipe or swirl the frosting onto the cold cakes.
+picture:
+  vessel: plate
+  layout: in-rows
+  main: cupcake x7
+  table: marble
+  cloth: rose
+  glaze: celadon
+  tilt: 60
+  zoom: 1.05

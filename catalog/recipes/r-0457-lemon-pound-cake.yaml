@@ -33,3 +33,11 @@ steps:
   - text: Bake for 55 to 65 minutes, under foil for the last third, until a skewer pushed into the middle is clean. Cool for 1 hour.
   - text: Stir the remaining juice into the powdered erythritol, a little at a time, until it just runs. Pour along the loaf and finish with the rest of the zest.
     uses: [erythritol-powdered]
+picture:
+  vessel: board
+  layout: fanned
+  main: lemon-loaf x3
+  garnish: [lemon-zest x70]
+  props: [lemon x2]
+  table: marble
+  cloth: blue

@@ -37,3 +37,14 @@ steps:
   - text: Cover and chill for 6 hours or overnight.
   - text: Whip the rest of the cream and spread it on. Dust with the cinnamon and set a piece of strawberry on each portion.
     uses: [cinnamon, strawberry]
+picture:
+  vessel: side-plate
+  layout: helping
+  sauce: three-milks
+  main: tres-leches
+  topping: [strawberry-half x1]
+  table: oak
+  cloth: teal
+  glaze: terracotta
+  tilt: 58
+  zoom: 0.9

@@ -31,3 +31,11 @@ steps:
   - text: Fill one ring per serving, keeping the posts clear. Bake for 15 minutes, or until golden and firm.
   - text: After 5 minutes, twist them out. Brush with the last of the butter and turn in the cinnamon mixed with the remaining erythritol.
     uses: [cinnamon]
+picture:
+  vessel: plate
+  layout: tower
+  main: doughnut x6
+  table: marble
+  cloth: sage
+  glaze: grey
+  tilt: 48

@@ -31,3 +31,13 @@ steps:
   - text: Scatter over the fruit in lumps of different sizes, without pressing.
   - text: Bake for 25 to 28 minutes, until brown with purple juice welling up at the sides. Stand for 10 minutes while the top crisps, and serve with the cream.
     uses: [heavy-cream]
+picture:
+  vessel: gratin-dish
+  layout: filled
+  sauce: stewed-blackberries
+  mix: [blackberry x34]
+  garnish: [crumble-topping x620]
+  table: oak
+  cloth: blue
+  glaze: white
+  zoom: 1.3

@@ -28,3 +28,11 @@ steps:
   - text: Crush half the strawberries with the allulose. Whip the cream and vanilla until it barely holds its shape.
     uses: [strawberry, allulose, heavy-cream, vanilla]
   - text: Break in the meringues, add the crushed fruit and fold two or three times. Heap into glasses and top with the remaining strawberries.
+picture:
+  vessel: dessert-glass
+  layout: servings
+  sauce: strawberry-ripple
+  main: eton-mess
+  mix: [strawberry-half x3]
+  table: oak
+  cloth: sage

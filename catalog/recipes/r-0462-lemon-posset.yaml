@@ -25,3 +25,11 @@ steps:
     uses: [lemon-juice]
   - text: Strain into one small pot per serving and chill for 4 hours, until a spoon leaves a clean hollow. Top with the raspberries.
     uses: [raspberry]
+picture:
+  vessel: pot
+  layout: servings
+  sauce: lemon-posset
+  topping: [raspberry x3]
+  table: marble
+  cloth: blue
+  glaze: teal

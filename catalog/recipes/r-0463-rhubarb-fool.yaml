@@ -27,3 +27,11 @@ steps:
     uses: [heavy-cream, yogurt-greek]
   - text: Marble in two thirds of the rhubarb and spoon into glasses. Top with the rest and the pumpkin seeds.
     uses: [pumpkin-seed]
+picture:
+  vessel: dessert-glass
+  layout: servings
+  sauce: rhubarb-fool
+  main: rhubarb-fool
+  garnish: [pumpkin-seed x9]
+  table: slate
+  cloth: flax

@@ -31,3 +31,12 @@ steps:
   - text: Bake for 28 to 32 minutes, until puffed, browned at the edge and no longer liquid in the middle.
   - text: It will sink as it rests for 15 minutes. Dust with the erythritol and serve warm.
     uses: [erythritol-powdered]
+picture:
+  vessel: gratin-dish
+  layout: nestled
+  sauce: clafoutis
+  main: raspberry x27
+  table: marble
+  cloth: sand
+  glaze: teal
+  zoom: 1.25

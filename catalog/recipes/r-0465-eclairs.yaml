@@ -36,3 +36,11 @@ steps:
     uses: [heavy-cream, chocolate-dark]
   - text: Whip the remaining cream with the erythritol and vanilla until firm. Pipe into the bases and put on the lids.
     uses: [erythritol-powdered, vanilla]
+picture:
+  vessel: plate
+  layout: in-rows
+  main: eclair x4
+  table: marble
+  cloth: blue
+  glaze: white
+  tilt: 56

@@ -27,3 +27,12 @@ steps:
   - text: Cover and chill for 3 hours, until firm enough to scoop.
   - text: Spoon out two lumps per serving, round them quickly with cold fingertips and shake in a bowl with the cocoa.
     uses: [cocoa]
+picture:
+  vessel: side-plate
+  layout: in-rows
+  main: truffle x14
+  table: slate
+  cloth: rose
+  glaze: cream
+  tilt: 50
+  zoom: 1.1

@@ -28,3 +28,11 @@ steps:
   - text: Mash the peanut butter with the butter, almond flour, salt and remaining erythritol. Pat into discs a little narrower than the liners and lay one in each.
     uses: [peanut-butter, butter, almond-flour, salt, erythritol-centres]
   - text: Stir the rest of the chocolate and spoon it over, tapping the tin so it runs down the sides. Chill for 40 minutes, until hard.
+picture:
+  vessel: parchment
+  layout: tower
+  base: peanut-cup x6
+  main: halved-peanut-cup x3
+  table: oak
+  cloth: none
+  zoom: 0.88

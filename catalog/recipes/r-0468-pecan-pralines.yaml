@@ -29,3 +29,11 @@ steps:
   - text: Off the heat, add the pecans, vanilla and salt. Beat for 5 to 8 minutes, until it dulls and the nuts stay suspended. If the butter seeps out, beat in a few drops of hot water.
     uses: [vanilla, salt]
   - text: Drop one spoonful per serving on the paper, taking care as it is scalding hot. Chill for 1 hour.
+picture:
+  vessel: parchment
+  layout: in-rows
+  main: praline x7
+  table: slate
+  cloth: none
+  tilt: 40
+  zoom: 1.1

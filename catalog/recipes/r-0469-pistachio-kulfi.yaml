@@ -27,3 +27,13 @@ steps:
     uses: [pistachio, allulose, almond-flour, cardamom]
   - text: Cool for 20 minutes, stir well and fill one mould per serving. Cover and freeze for 6 hours.
   - text: Roll each mould between your palms to release it. Chop the remaining pistachios and scatter them over.
+picture:
+  vessel: side-plate
+  layout: in-rows
+  main: kulfi x3
+  garnish: [pistachio x27]
+  table: walnut
+  cloth: mustard
+  glaze: navy
+  tilt: 60
+  zoom: 0.88

@@ -28,3 +28,12 @@ steps:
     uses: [egg, vanilla]
   - text: Steam over gently bubbling water for 20 to 25 minutes, until set with a slight jiggle. A hard boil will fill them with holes.
   - text: Cool for 20 minutes and sprinkle with the toasted coconut.
+picture:
+  vessel: cup
+  layout: servings
+  sauce: coconut-custard
+  topping: [toasted-coconut x240]
+  table: walnut
+  cloth: flax
+  glaze: celadon
+  tilt: 49

@@ -26,3 +26,11 @@ steps:
     uses: [avocado, vanilla]
   - text: Spoon into cups, chill for 20 minutes and top with the raspberries.
     uses: [raspberry]
+picture:
+  vessel: pot
+  layout: servings
+  sauce: chocolate-pudding
+  topping: [raspberry x3]
+  table: oak
+  cloth: sage
+  glaze: white

@@ -27,3 +27,12 @@ steps:
   - text: Churn for about 20 minutes, until paler and thick. With no machine, freeze it in ice cube trays and grind the cubes smooth in a food processor.
   - text: Firm up in the freezer for 3 hours, and serve with a mint leaf.
     uses: [mint-fresh]
+picture:
+  vessel: small-bowl
+  layout: servings
+  main: sorbet-scoops
+  topping: [mint x1]
+  table: marble
+  cloth: sage
+  glaze: white
+  tilt: 52

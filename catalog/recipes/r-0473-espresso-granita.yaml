@@ -24,3 +24,11 @@ steps:
   - text: Freeze for about 2 hours more, scraping every half hour, until it is all loose, dry crystals.
   - text: Whisk the coconut cream until fluffy. Pile the granita into chilled glasses and put a spoonful on each.
     uses: [coconut-cream]
+picture:
+  vessel: dessert-glass
+  layout: servings
+  sauce: coffee-granita
+  main: granita
+  table: marble
+  cloth: blue
+  tilt: 54

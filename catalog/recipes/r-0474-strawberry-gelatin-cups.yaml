@@ -25,3 +25,11 @@ steps:
   - text: Strain into the jug while hot, without pressing if you want it clear. Add the lemon juice and stir until the gelatin has melted.
     uses: [lemon-juice]
   - text: Pour into cups and refrigerate for 4 hours, until set. Top with the saved slices.
+picture:
+  vessel: dessert-glass
+  layout: servings
+  sauce: strawberry-jelly
+  topping: [strawberry-half x1]
+  table: oak
+  cloth: cream
+  tilt: 55

@@ -28,3 +28,11 @@ steps:
     uses: [erythritol, allulose, water]
   - text: Pour the syrup into the tahini in a steady stream, stirring. Stop once it thickens and starts to pull from the bowl, or it will go sandy.
   - text: Press into the tin straight away and top with the remaining seeds. Chill for 4 hours, while the erythritol crystallises and firms it, then cut.
+picture:
+  vessel: side-plate
+  layout: tower
+  main: halva x8
+  garnish: [sesame x420]
+  table: oak
+  cloth: sand
+  glaze: navy

@@ -29,3 +29,10 @@ steps:
     uses: [vanilla]
   - text: Scrape into the tin quickly, before it sets, and level. Leave uncovered somewhere cool for 6 hours.
   - text: Cut four cubes per serving with a greased knife and toss in the rest of the erythritol.
+picture:
+  vessel: side-plate
+  layout: tower
+  main: marshmallow x14
+  table: walnut
+  cloth: rose
+  glaze: teal

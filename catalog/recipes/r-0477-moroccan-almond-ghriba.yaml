@@ -34,3 +34,11 @@ steps:
   - text: Push an almond into each. Bake for 14 to 16 minutes, until the white crust has split and the cracks are golden.
     uses: [almond]
   - text: Cool for 20 minutes before you take them off the paper.
+picture:
+  vessel: plate
+  layout: in-rows
+  main: ghriba x7
+  table: oak
+  cloth: teal
+  glaze: terracotta
+  tilt: 38

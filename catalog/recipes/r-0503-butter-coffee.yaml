@@ -22,3 +22,11 @@ steps:
   - text: Blend for 20 to 30 seconds, until pale and foamy. Stirring alone leaves an oil slick.
   - text: Pour into a warmed mug and dust with the cinnamon.
     uses: [cinnamon]
+picture:
+  vessel: mug
+  layout: servings
+  sauce: butter-coffee
+  table: walnut
+  cloth: flax
+  glaze: white
+  tilt: 49

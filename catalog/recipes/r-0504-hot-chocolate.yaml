@@ -27,3 +27,12 @@ steps:
   - text: Heat over medium for 3 to 4 minutes, until steaming. Add the chocolate and vanilla and whisk until melted and frothy.
     uses: [chocolate-unsweetened, vanilla]
   - text: Pour into mugs and float the whipped cream on top.
+picture:
+  vessel: mug
+  layout: servings
+  sauce: hot-chocolate
+  main: whipped-cream
+  table: oak
+  cloth: cream
+  glaze: teal
+  tilt: 50

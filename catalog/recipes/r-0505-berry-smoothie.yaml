@@ -24,3 +24,11 @@ steps:
     uses: [almond-milk, coconut-milk, hemp-hearts, allulose]
   - text: Add the raspberries, strawberries and ice and blend on high for 40 seconds, until thick and evenly pink. Pour into cold glasses.
     uses: [raspberry, strawberry, ice]
+picture:
+  vessel: glass
+  layout: servings
+  sauce: berry-smoothie
+  topping: [raspberry x3]
+  props: [strawberry x1, raspberry x3]
+  table: marble
+  cloth: sage

@@ -26,3 +26,12 @@ steps:
     uses: [lemon-juice]
   - text: Pour over the ice and slip a lemon slice into each glass.
     uses: [ice, lemon]
+picture:
+  vessel: highball
+  layout: iced
+  sauce: lemonade
+  side: lemon
+  mix: [lemon x2]
+  props: [lemon-half, lemon-wedge x1]
+  table: oak
+  cloth: blue

@@ -25,3 +25,11 @@ steps:
     uses: [spinach, mint-fresh, ginger-fresh, almond-milk]
   - text: Add the avocado flesh, lime juice, allulose and ice. Blend until the rattling stops and it pours in a thick ribbon.
     uses: [avocado, lime-juice, allulose, ice]
+picture:
+  vessel: highball
+  layout: servings
+  sauce: green-smoothie
+  topping: [mint x2]
+  props: [lime-wedge x1, mint x2]
+  table: walnut
+  cloth: cream

@@ -28,3 +28,11 @@ steps:
     uses: [ice]
   - text: Pour out and top with the peanuts.
     uses: [peanut]
+picture:
+  vessel: glass
+  layout: servings
+  sauce: peanut-shake
+  garnish: [chopped-nuts x18]
+  props: [peanut x6, peanut x4]
+  table: slate
+  cloth: blue

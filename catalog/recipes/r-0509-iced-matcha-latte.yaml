@@ -24,3 +24,9 @@ steps:
   - text: Stir the almond milk and coconut milk together in a glass and add the ice.
     uses: [almond-milk, coconut-milk, ice]
   - text: Pour the matcha slowly onto the cubes so it floats. Stir before you drink.
+picture:
+  vessel: highball
+  layout: iced
+  sauce: matcha-latte
+  table: oak
+  cloth: flax

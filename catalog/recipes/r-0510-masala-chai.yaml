@@ -26,3 +26,10 @@ steps:
   - text: Add the cream and allulose. Let it rise to the boil, lift the pan until it subsides, and do this once more.
     uses: [heavy-cream, allulose]
   - text: Pour through a fine strainer from a height, to raise a little froth in the cups.
+picture:
+  vessel: cup
+  layout: servings
+  sauce: chai
+  table: slate
+  cloth: mustard
+  glaze: cream

@@ -24,3 +24,9 @@ steps:
     uses: [coffee]
   - text: Fill to the brim with the ice and stir until the glass frosts.
     uses: [ice]
+picture:
+  vessel: tumbler
+  layout: iced
+  sauce: iced-coffee
+  table: marble
+  cloth: teal

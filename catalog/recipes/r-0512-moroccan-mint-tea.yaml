@@ -22,3 +22,12 @@ steps:
     uses: [tea-green]
   - text: Fill a glass and tip it back into the pot two or three times to mix.
   - text: Pour from high up so that each glass gets a collar of foam, and tuck in a sprig.
+picture:
+  vessel: tea-glass
+  layout: servings
+  sauce: mint-tea
+  mix: [mint x5]
+  topping: [mint x3]
+  props: [mint x2, mint x2]
+  table: walnut
+  cloth: cream

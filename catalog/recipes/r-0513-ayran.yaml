@@ -23,3 +23,11 @@ steps:
   - text: Blend, or shake in a large jar, for 40 seconds, until it is as thin as milk with a deep froth.
   - text: Pour over the ice, spoon on the froth and add the mint.
     uses: [ice, mint-fresh]
+picture:
+  vessel: tumbler
+  layout: servings
+  sauce: ayran
+  garnish: [chopped-mint x30]
+  table: walnut
+  cloth: teal
+  tilt: 56

@@ -26,3 +26,11 @@ steps:
   - text: Strain through cheesecloth into a pitcher, wringing hard, and discard the pulp.
   - text: Whisk in the coconut milk, allulose and vanilla. Serve over the ice, dusted with the last of the cinnamon.
     uses: [coconut-milk, allulose, vanilla, ice]
+picture:
+  vessel: tumbler
+  layout: iced
+  sauce: horchata
+  garnish: [cinnamon]
+  props: [almond x3, almond x2]
+  table: walnut
+  cloth: rust

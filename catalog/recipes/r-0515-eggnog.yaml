@@ -29,3 +29,10 @@ steps:
   - text: Strain into a jug, add the remaining cream, the vanilla and the rum, and chill for 3 hours.
     uses: [vanilla, rum]
   - text: Whisk to a froth and serve with the rest of the nutmeg on top.
+picture:
+  vessel: dessert-glass
+  layout: servings
+  sauce: eggnog
+  table: slate
+  cloth: rust
+  tilt: 54

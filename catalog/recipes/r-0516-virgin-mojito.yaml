@@ -27,3 +27,12 @@ steps:
     uses: [ice, sparkling-water]
   - text: Add the lime slices and saved sprigs.
     uses: [lime]
+picture:
+  vessel: highball
+  layout: iced
+  sauce: lime-soda
+  mix: [mint x6, lime x2]
+  topping: [mint x3]
+  props: [lime-wedge x1, lime-wedge x1]
+  table: walnut
+  cloth: flax

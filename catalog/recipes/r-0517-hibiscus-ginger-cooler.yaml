@@ -29,3 +29,10 @@ steps:
     uses: [lime-juice]
   - text: Serve over the ice with a slice of lime.
     uses: [ice, lime]
+picture:
+  vessel: tumbler
+  layout: iced
+  sauce: hibiscus-tea
+  side: lime
+  table: oak
+  cloth: cream

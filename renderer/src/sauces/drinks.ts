@@ -114,7 +114,7 @@ export const DRINKS: Table<Sauce> = {
     float: [0x84502a, 62],
     ice: true,
   }),
-  ayran: milky('yogurt-greek', [0xece8dc, 0xe6e0d2, 0xdcd6c4], { head: [0xfaf6ee, 81, 16] }),
+  ayran: milky('yogurt-greek', [0xe4dccc, 0xe0d8c4, 0xd8ceb8], { head: [0xece6d8, 81, 16] }),
   horchata: milky('almond cinnamon', [0xecdfc8, 0xe4d2b4, 0xd4bc98], { ice: true }),
   eggnog: milky('egg-yolk nutmeg', [0xf2e0ac, 0xecd498, 0xe0c480], {
     head: [0xf6ecd0, 56, 6],

@@ -8,24 +8,12 @@ import {
 } from '../../materials/confections';
 import { vegetable } from '../../materials/families';
 import { finish, grain, paint, ramp, stain } from '../../materials/surface';
-import { noise } from '../../math/noise';
-import {
-  abs,
-  cos,
-  gauss,
-  GOLDEN_ANGLE,
-  hypot,
-  max,
-  sin,
-  smoothstep,
-  sqrt,
-  TAU,
-} from '../../math/scalar';
+import { fbm, noise } from '../../math/noise';
+import { abs, cos, gauss, hypot, max, sin, smoothstep, TAU } from '../../math/scalar';
 import type { Material, Surface } from '../../render/scene';
-import { strand } from '../../shapes/bits';
 import { bar } from '../../shapes/confections';
 import { pip } from '../../shapes/cuts';
-import { turned } from '../../shapes/produce';
+import { tube, vertex, type Vertex } from '../../shapes/mesh';
 import { type Round, wavy, wholeRound } from '../../shapes/round';
 import { move } from '../../shapes/transform';
 import type { Table } from '../../tables';
@@ -112,40 +100,23 @@ const shortbread: Material = (surface) => {
   bakedDough(surface, 0.08 + 0.2 * edge + 0.3 * prickAt(surface.x, surface.y));
 };
 
+/** One craggy surface: separate shreds look like grubs. Whatever stands proud has toasted. */
 const macaroon: Food['make'] = (random) => {
-  const HEIGHT = 32;
-  const toasted =
-    (tip: number): Material =>
-    (surface) => {
-      ramp(surface, [0xf2e6c8, 0xe8c888, 0xcc903c, 0x8c4c18], tip + 0.22 * grain(surface, 3));
-      finish(surface, 0.55, 0.25, 0.5);
-    };
-  const core = turned(
-    random,
-    [
-      [0, 26],
-      [6, 23],
-      [13, 13],
-      [19, 3],
-      [18, 0],
-    ],
-    toasted(0.3),
-  );
-  const shreds = Array.from({ length: 950 }, (_, i) => {
-    const down = sqrt(i / 950);
-    const [angle, r] = [i * GOLDEN_ANGLE, 21 * down ** 0.85 + random(-1, 1)];
-    const tip =
-      0.1 + random(0, 0.6) ** 2 + 0.55 * gauss(down / 0.4) + 0.45 * smoothstep(0.85, 1, down);
-    return move(
-      strand(random, random(3, 6), 0.6, 0.3, toasted(tip), 4),
-      r * cos(angle),
-      r * sin(angle),
-      1.5 + HEIGHT * (1 - down ** 1.5) * 0.92,
-      angle + random(-1.6, 1.6),
-      random(0.1, 0.9),
-    );
+  const seed = random(0, 99);
+  const peak = (angle: number, down: number): Vertex => {
+    const r = 21 * down ** 0.72;
+    const [x, y, z] = [r * cos(angle), r * sin(angle), 31 * (1 - down ** 1.5)];
+    const crag = fbm(x / 5 + seed, y / 5, z / 4, 4, 0.75);
+    const out = 1 + (1.9 * crag + 2.6 * noise(x / 14, y / 14, z / 14 + seed)) / (r + 3);
+    return vertex(x * out, y * out, z + 1.6 * crag * (1 - down), down, crag);
+  };
+  return tube(260, 130, peak, (surface) => {
+    const flakes = grain(surface, 1.2, 2);
+    const heat = 0.16 + 0.42 * gauss(surface.u / 0.45) + 0.35 * smoothstep(0.85, 1, surface.u);
+    ramp(surface, [0xf2e8d0, 0xe8cc94, 0xcc9448, 0x985420], heat + 0.5 * surface.v + 0.2 * flakes);
+    surface.bump = 0.35 * flakes;
+    finish(surface, 0.6, 0.2, 0.45);
   });
-  return [core, ...shreds.flat()];
 };
 
 export const BISCUITS: Table<Food> = {
