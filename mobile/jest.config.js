@@ -18,6 +18,11 @@ function project(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    // Metro takes this from its source. In the compiled copy, its callbacks do not become worklets.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     transform: { '\\.[jt]sx?$': compile, '\\.mjs$': compile },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),

@@ -1,6 +1,7 @@
 // Stands in for the native half of each module. Everything above it is the app's own code.
 // expo-file-system is not here, because it comes with an in-memory file system of its own.
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
+import { keychain } from './native/keychain';
 import { appState } from './native/phone';
 import { eraseDatabase } from './native/sqlite';
 
@@ -44,13 +45,11 @@ jest.mock('react-native-share', () => ({
   },
 }));
 
-const mockKeychain = new Map<string, string>();
 // The real package runs, so its rules for keys apply.
-jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
-  getValueWithKeyAsync: async (key: string) => mockKeychain.get(key) ?? null,
-  setValueWithKeyAsync: async (value: string, key: string) => void mockKeychain.set(key, value),
-  deleteValueWithKeyAsync: async (key: string) => void mockKeychain.delete(key),
-}));
+jest.mock(
+  'expo-secure-store/build/ExpoSecureStore',
+  () => require('./native/keychain').nativeSecureStore,
+);
 
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/Notifications.types'),
@@ -84,10 +83,14 @@ jest
     type === 'change' ? appState.addListener(listener) : { remove() {} },
   );
 
+// The preset's own screen is nearly a tablet's, with text at twice its size.
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE, screen: PHONE });
+
 beforeEach(() => {
   jest.clearAllMocks();
   AppState.currentState = 'active';
   eraseDatabase();
-  mockKeychain.clear();
+  keychain.clear();
   globalThis.fetch = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
 });

@@ -5,6 +5,7 @@ import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenFocus } from '../platform/screen-focus';
 import { IconButton } from './button';
+import { useFieldInView } from './field-in-view';
 import { Fill, Row } from './layout';
 import { usePageTitle } from './page-title';
 import { Text } from './text';
@@ -69,8 +70,10 @@ export function Screen({ title, leading, actions, wide, children }: ScreenProps)
 export function Body({ contentContainerStyle, ...rest }: ScrollViewProps): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const fieldInView = useFieldInView();
   return (
     <ScrollView
+      {...fieldInView}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.body, { paddingBottom: bottom + 24 }, contentContainerStyle]}

@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button';
+import { useFieldInView } from './field-in-view';
 import { Column, Fill, Row, useIsWide } from './layout';
 import { countOpenSheet } from './open-sheets';
 import { Text } from './text';
@@ -23,6 +24,7 @@ function Panel({ title, onClose, footer, tall, children }: SheetProps): ReactNod
   const styles = useStyles();
   const wide = useIsWide();
   const { top, bottom } = useSafeAreaInsets();
+  const fieldInView = useFieldInView();
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -50,6 +52,7 @@ function Panel({ title, onClose, footer, tall, children }: SheetProps): ReactNod
           <IconButton label="Close" glyph={X} onPress={onClose} />
         </Row>
         <ScrollView
+          {...fieldInView}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
