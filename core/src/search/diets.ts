@@ -1,5 +1,6 @@
+import type { RecipeOutline } from '../catalog/outline';
 import { ALLERGENS, ALLERGEN_NAMES, type Allergen } from '../catalog/vocabulary';
-import type { SearchFilters } from './filters';
+import type { RecipeTest, SearchFilters } from './filters';
 import { createSpeller } from './spelling';
 import { stemOf } from './words';
 
@@ -9,8 +10,16 @@ export interface Wish {
   /** Words that would ask for this and nothing else. */
   words: string;
   filters: SearchFilters;
-  /** The positions of recipes to leave out, where a food is named that no filter covers. */
-  excluded?: ReadonlySet<number>;
+  /** For what no filter covers, such as one food. */
+  passes?: RecipeTest;
+}
+
+export function wishFor(label: string, words: string, passes: RecipeTest): Wish {
+  return { label, words, filters: {}, passes };
+}
+
+function hasNoRedMeat({ foodKinds }: RecipeOutline): boolean {
+  return !foodKinds.some((kind) => kind === 'beef' || kind === 'lamb' || kind === 'pork');
 }
 
 export const VEGETARIAN: Wish = {
@@ -40,10 +49,12 @@ const WISHES_BY_NAME: [name: string, wish: Wish][] = [
   ['shellfish', freeOf('shellfish', ['crustacean', 'mollusc'])],
   ['seafood', freeOf('seafood', ['fish', 'crustacean', 'mollusc'])],
   ['wheat', freeOf('gluten', ['gluten'])],
+  ['grains', freeOf('gluten', ['gluten'])],
   ['soya', freeOf('soy', ['soy'])],
   ['mollusks', freeOf('molluscs', ['mollusc'])],
   ['sulfites', freeOf('sulphites', ['sulphite'])],
   ['meat', VEGETARIAN],
+  ['redmeat', wishFor('No red meat', 'no red meat', hasNoRedMeat)],
   ...ALLERGENS.filter((allergen) => allergen !== 'egg' && allergen !== 'tree-nut').map(
     (allergen): [string, Wish] => [
       ALLERGEN_NAMES[allergen],

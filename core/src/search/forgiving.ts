@@ -10,10 +10,11 @@ export interface ForgivingMatches {
   correction: string | null;
 }
 
-const PLACES_IN: Record<SearchScope, [best: number, worst: number]> = {
-  title: [PLACE.title, PLACE.otherName],
-  ingredient: [PLACE.ingredient, PLACE.ingredient],
-  all: [PLACE.title, PLACE.ingredient],
+/** One bit for each place that a scope covers. */
+const PLACES_IN: Record<SearchScope, number> = {
+  title: (1 << PLACE.title) | (1 << PLACE.otherName),
+  ingredient: 1 << PLACE.ingredient,
+  all: ~0,
 };
 
 /** "With salmon" and "With asparagus" make "With salmon and asparagus". */
@@ -46,7 +47,7 @@ export function createForgivingMatcher(lexicon: Lexicon, recipeCount: number): F
 
   /** The positions of the recipes that have this term and all those before it. */
   function meet(term: Term, order: number, needle: string, scope: SearchScope): number[] {
-    const [best, worst] = PLACES_IN[scope];
+    const places = PLACES_IN[scope];
     const stages = stagesReached;
     const [from, to] = [order === 0 ? 0 : order + 1, order + 2];
     const met = (phrasesMet[order] ??= new Array<Phrase>(recipeCount));
@@ -54,7 +55,7 @@ export function createForgivingMatcher(lexicon: Lexicon, recipeCount: number): F
     for (const phrase of term) {
       const { place, recipes, plain } = phrase;
       // The plain rule has already dealt with every recipe of a phrase that holds the query.
-      if (place < best || place > worst || plain.includes(needle)) continue;
+      if ((places & (1 << place)) === 0 || plain.includes(needle)) continue;
       for (let next = 0, count = recipes.length; next < count; next++) {
         const position = recipes[next] as number;
         if (stages[position] !== from) continue;

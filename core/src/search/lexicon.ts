@@ -61,7 +61,8 @@ export function createLexicon(phrases: readonly Phrase[]): Lexicon {
     const ending = endingOf(word, byStem);
     if (!ending || ending === list) continue;
     // A food's other names are left out: "hamburger" means ground beef, which is not a burger.
-    ending.push(...list.filter(({ isAlias }) => !isAlias));
+    // So are kinds of dish: "Caribbean" is not a bean.
+    ending.push(...list.filter(({ isAlias, place }) => !isAlias && place !== PLACE.tag));
     ending.sort(byPlace);
   }
 
@@ -85,7 +86,11 @@ export function createLexicon(phrases: readonly Phrase[]): Lexicon {
   }
 
   return {
-    phrasesWith: (word) => byWord.get(word) ?? byStem.get(stemOf(word)),
+    phrasesWith: (word) =>
+      byWord.get(word) ??
+      byStem.get(stemOf(word)) ??
+      // Only as a last resort, since a dressing is not a dressed crab.
+      (word.endsWith('ing') ? byWord.get(`${word.slice(0, -3).replace(/y$/, 'i')}ed`) : undefined),
     phrasesNear(part) {
       const starting = phrasesAround(` ${part}`);
       return starting.length > 0 || part.length < LEAST_ENDING

@@ -1,4 +1,4 @@
-import { dietWithout, nearestDietWithout, type Wish } from './diets';
+import { dietWithout, nearestDietWithout, wishFor, type Wish } from './diets';
 import type { Lexicon } from './lexicon';
 import { PLACE, type Book } from './phrases';
 import { shared, type Term } from './terms';
@@ -13,24 +13,50 @@ const BEFORE = new Set([
   'excluding',
   'avoid',
   'avoiding',
+  'hate',
+  'hates',
+  'dislike',
+  'dislikes',
 ]);
 const AFTER = new Set(['free', 'allergy', 'allergies', 'intolerant', 'intolerance']);
 const JOINS = new Set([',', 'and', 'or', 'nor']);
 const SKIPPED = new Set(['any', 'added', 'a', 'the']);
+/** "No-bake" names a kind of dish, and rules out no food. */
+const METHODS = new Set(['bake', 'cook', 'churn']);
+const REFUSAL =
+  /\b(?:(?:do|does|can|wo|must) ?no?t|cannot|cant) (?:like|eat|have|want|contain|use|stand)\b|\bnothing (?:with|containing)\b/g;
 const AFFIXED = /^non?(.{3,})$|^(.{3,})(?:free|less)$/;
+
+/** Three allergens in a row, as in "no dairy eggs or nuts", are a list. Two may not be: "no dairy fish". */
+function withCommas(tokens: readonly string[]): string[] {
+  const words = tokens.filter((token) => !JOINS.has(token));
+  const isDiet = words.map((word) => dietWithout(word) !== undefined);
+  let at = -1;
+  return tokens.flatMap((token, place) => {
+    if (JOINS.has(token)) return [token];
+    at++;
+    const isListed = isDiet[at] && isDiet[at - 1] && (isDiet[at - 2] || isDiet[at + 1]);
+    return isListed && !JOINS.has(tokens[place - 1] ?? '') ? [',', token] : [token];
+  });
+}
 
 /** Brings the ways of saying "no" and "and" down to the words above. */
 function tokensOf(query: string): string[] {
   const plain = query
     .replace(/['’]/g, '')
     .replace(/\bw\/o\b|\bwith out\b|\ballergic to\b|\bfree (?:of|from)\b/g, ' no ')
+    .replace(REFUSAL, ' no ')
+    .replace(/\b(?:gf|co?eliac)\b(?:[ -]free)?/g, 'gluten free')
+    .replace(/\bdf\b/g, 'dairy free')
+    .replace(/\bred meat/g, 'redmeat')
     .replace(/\btree[ -]nut/g, 'treenut')
     .replace(/[&/+]/g, ' and ');
-  return (plain.match(/[\p{L}\d]+|,/gu) ?? []).flatMap((token) => {
+  const tokens = (plain.match(/[\p{L}\d]+|,/gu) ?? []).flatMap((token) => {
     const [, afterNo, beforeFree] = AFFIXED.exec(token) ?? [];
     const name = afterNo ?? beforeFree;
     return name && dietWithout(name) ? ['no', name] : [token];
   });
+  return tokens.length > 3 ? withCommas(tokens) : tokens;
 }
 
 export interface Negations {
@@ -55,7 +81,7 @@ export function createNegationReader({ recipes }: Book, lexicon: Lexicon): Negat
     recipes.forEach(({ foodKinds }, position) => {
       if ((foodKinds as string[]).includes(name)) excluded.add(position);
     });
-    return { label: `No ${name}`, words: `no ${name}`, filters: {}, excluded };
+    return wishFor(`No ${name}`, `no ${name}`, (_, position) => !excluded.has(position));
   }
 
   function wishWithout(word: string): Wish | undefined {
@@ -114,7 +140,7 @@ export function createNegationReader({ recipes }: Book, lexicon: Lexicon): Negat
     let isNegated = false;
     for (let at = 0; at < tokens.length;) {
       const token = tokens[at++] as string;
-      const isBefore = BEFORE.has(token) && at < tokens.length;
+      const isBefore = BEFORE.has(token) && at < tokens.length && !METHODS.has(tokens[at] ?? '');
       if (isBefore) at = readForwards(tokens, at, wishes);
       else if (AFTER.has(token)) readBackwards(kept, wishes);
       else kept.push(token);

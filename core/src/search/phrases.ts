@@ -2,6 +2,7 @@ import type { RecipeOutline } from '../catalog/outline';
 import type { Category, Food } from '../catalog/schema';
 import { fold } from '../text/fold';
 import type { SearchHit } from './hits';
+import { tagsOf } from './tags';
 import { wordsOf } from './words';
 
 export interface Book {
@@ -12,7 +13,7 @@ export interface Book {
 }
 
 /** Where words can be found. A lower number is a better match. */
-export const PLACE = { title: 0, otherName: 1, tag: 2, ingredient: 3 } as const;
+export const PLACE = { title: 0, tag: 1, otherName: 2, ingredient: 3 } as const;
 
 /** Words that belong together, and the recipes that they describe. */
 export interface Phrase {
@@ -88,10 +89,15 @@ export function usedFoods(book: Book): UsedFood[] {
 
 const CHEESE = /cheese|paneer|halloumi|mascarpone/i;
 
+const HOT = /hot chil|or hot|cayenne|jalapeno|serrano,|harissa|curry paste|kimchi/i;
+
 /** The broader word by which a cook may ask for a food: salmon is fish, and Cheddar is cheese. */
-function familyOf({ aisle, kind, allergens, sourceDescription }: Food): string | null {
+function familyOf({ aisle, kind, allergens, sourceDescription, per100g }: Food): string | null {
   if (aisle === 'meat' || aisle === 'seafood') return kind;
   if (kind === 'dairy' && CHEESE.test(sourceDescription)) return 'cheese';
+  if (sourceDescription.startsWith('Alcoholic')) return 'alcohol';
+  if (HOT.test(sourceDescription)) return 'spicy';
+  if (per100g.sweetenerG) return 'sweetener';
   return aisle === 'nuts' && allergens.includes('tree-nut') ? 'nuts' : null;
 }
 
@@ -155,6 +161,12 @@ export function phrasesOf(
       () => IN_THE_TITLE,
     ),
     ...grouped(
+      PLACE.tag,
+      ({ categoryIds }) => categoryIds.filter((id) => categoryNames.has(id)),
+      (id) => `In ${categoryNames.get(id)}`,
+    ),
+    ...grouped(PLACE.tag, tagsOf, capitalised),
+    ...grouped(
       PLACE.otherName,
       ({ alsoCalled }) => alsoCalled,
       (name) => `Also called ${name}`,
@@ -165,12 +177,6 @@ export function phrasesOf(
       (dish) => `Instead of ${dish}`,
     ),
     ...ofFoods.filter(({ place }) => place === PLACE.otherName),
-    ...grouped(
-      PLACE.tag,
-      ({ categoryIds }) => categoryIds.filter((id) => categoryNames.has(id)),
-      (id) => `In ${categoryNames.get(id)}`,
-    ),
-    ...grouped(PLACE.tag, ({ cuisine, course, meals }) => [cuisine, course, ...meals], capitalised),
     ...ofFoods.filter(({ place }) => place === PLACE.ingredient),
   ];
 }

@@ -101,6 +101,10 @@ describe('forgiving matches', () => {
     ['fish', 'Salmon with Asparagus', 'With salmon'],
     ['mexican', 'Guacamole', 'Mexican'],
     ['dessert', 'Berry Sorbet', 'In Desserts'],
+    ['i want 2 avocados tonight', 'Avocado Soup', 'In the title'],
+    ['500g salmon', 'Salmon with Asparagus', 'In the title'],
+    ['garlic chook', 'Creamy Garlic Chicken', 'In the title'],
+    ['mashed potato substitute', 'Cauliflower Mash', 'Instead of mashed potatoes'],
   ])('"%s" finds %s first', (query, title, why) => {
     expect(hits(query)[0]).toMatchObject({ recipe: { title }, why });
     expect(search({ query }).correction).toBeNull();
@@ -112,6 +116,8 @@ describe('forgiving matches', () => {
     ['ceasar', 'caesar', 'Caesar Salad'],
     ['slamon with asparagas', 'salmon with asparagus', 'Salmon with Asparagus'],
     ['kauliflower mash', 'cauliflower mash', 'Cauliflower Mash'],
+    ['cauliflour', 'cauliflower', 'Cauliflower Mac and Cheese'],
+    ['nodlle', 'noodles', 'Zucchini Noodles'],
     ['corgette', 'courgette', 'Zucchini Noodles'],
     ['caesarsalad', 'caesar salad', 'Caesar Salad'],
   ])('reads "%s" as "%s", and says so', (query, correction, title) => {
@@ -174,7 +180,25 @@ describe('filters in words', () => {
     ['under 5g', ['At most 5 g net carbs'], ''],
     ['6 g left, what can I eat?', ['At most 6 g net carbs'], ''],
     ['salmon less than 2.5 net carbs', ['At most 2.5 g net carbs'], 'salmon'],
-    ['30g protein', [], '30g protein'],
+    ['at least 30g protein', ['At least 30 g protein'], ''],
+    ['under 30g protein', [], 'under 30g protein'],
+    ['low calorie pie', ['At most 400 kcal'], 'pie'],
+    ['under 250 calories', ['At most 250 kcal'], ''],
+    ['net carbs < 3', ['At most 3 g net carbs'], ''],
+    ['under five carbs', ['At most 5 g net carbs'], ''],
+    ['no more than 2,5 g', ['At most 2.5 g net carbs'], ''],
+    ['3-5g carbs', ['At most 5 g net carbs'], ''],
+    ['over 10g carbs', [], 'over 10g carbs'],
+    ['500g salmon', [], '500g salmon'],
+    ['half an hour', ['Ready in 30 min'], ''],
+    ['1 hour 30 minutes', ['Ready in 1 h 30 min'], ''],
+    ['no dairy eggs or nuts', ['No dairy', 'No eggs', 'No nuts'], ''],
+    ['dairy egg nut free pie', ['No dairy', 'No eggs', 'No nuts'], 'pie'],
+    ['I don’t like garlic', ['No garlic'], ''],
+    ['gf df pie', ['No gluten', 'No dairy'], 'pie'],
+    ['gf free pie', ['No gluten'], 'pie'],
+    ['no red meat', ['No red meat'], ''],
+    ['no cook', [], 'no cook'],
     ['30 minute', ['Ready in 30 min'], ''],
     ['chicken in under 1 hour', ['Ready in 1 h'], 'chicken'],
     ['noodles', [], 'noodles'],
@@ -187,6 +211,9 @@ describe('filters in words', () => {
     expect(titles('dairy free dessert')).toEqual(['Berry Sorbet']);
     expect(titles('breakfast no eggs')).toEqual(['Chia Pudding']);
     expect(titles('chicken without zucchini')).toEqual(['Creamy Garlic Chicken', 'Caesar Salad']);
+    expect(titles('pescatarian garlic')).toEqual(['Cauliflower Mash']);
+    expect(titles('under 1 kcal')).toEqual([]);
+    expect(titles('500g protein')).toEqual([]);
     expect(titles('under 2g')).toEqual(['90-Second Bread']);
   });
 
@@ -235,6 +262,10 @@ describe('filters in words', () => {
       '_ and soy free',
       'allergic to _',
       'non-_',
+      "can't eat _",
+      'does not contain _',
+      'nothing with _',
+      'no soy _ or sesame',
     );
     const words = fc.constantFrom(
       '',

@@ -38,9 +38,9 @@ export interface SearchResult {
 
 export type Search = (request: SearchRequest) => SearchResult;
 
-function testsOfWish({ filters, excluded }: Wish): RecipeTest[] {
+function testsOfWish({ filters, passes }: Wish): RecipeTest[] {
   const tests = testsOf(filters);
-  return excluded ? [...tests, (_, position) => !excluded.has(position)] : tests;
+  return passes ? [...tests, passes] : tests;
 }
 
 function queryFiltersOf(wishes: readonly Wish[], rest: string): QueryFilter[] {

@@ -25,6 +25,12 @@ export function joinCompounds(words: readonly string[], lexicon: Lexicon): strin
   return joined;
 }
 
+function haveRecipeInCommon(words: readonly string[], lexicon: Lexicon): boolean {
+  const [first = [], second = []] = words.map((word) => lexicon.phrasesWith(word));
+  const positions = new Set(first.flatMap(({ recipes }) => recipes));
+  return second.some(({ recipes }) => recipes.some((position) => positions.has(position)));
+}
+
 /** Two of the book's words that were run together, such as "porkchop". */
 function splitCompound(word: string, lexicon: Lexicon): string[] | null {
   for (let at = 3; at <= word.length - 3; at++) {
@@ -35,9 +41,13 @@ function splitCompound(word: string, lexicon: Lexicon): string[] | null {
 }
 
 function repair(word: string, lexicon: Lexicon): string[] | null {
-  const spelling = lexicon.spell(word);
+  // The book may have the word only in the plural, which is one slip further off.
+  const spelling = lexicon.spell(word) ?? (word.length > 5 ? lexicon.spell(`${word}s`) : null);
   if (spelling?.slips === 1) return [spelling.word];
-  return splitCompound(word, lexicon) ?? (spelling && [spelling.word]);
+  const halves = splitCompound(word, lexicon);
+  if (!spelling) return halves;
+  // "Cauliflour" splits into two of the book's words, but no dish has both.
+  return halves && haveRecipeInCommon(halves, lexicon) ? halves : [spelling.word];
 }
 
 /** What has both terms in one name, or both in its title. */
@@ -57,6 +67,8 @@ function isDishName({ place, isAlias, words }: Phrase, size: number): boolean {
   if (place !== PLACE.otherName || isAlias || words.length < size) return false;
   return words.filter((word) => !isFiller(word)).length === size;
 }
+
+const AMOUNT = /^\d+(?:k?g|ml|oz|lbs?)?$/;
 
 /** Reads a query's words as terms, or gives null if one of them means nothing in this book. */
 export function readTerms(
@@ -90,6 +102,8 @@ export function readTerms(
       add(word, term);
       continue;
     }
+    // How much the cook has, as in "2 eggs", does not choose the dish.
+    if (AMOUNT.test(word) && word !== words[words.length - 1]) continue;
     const repaired = mayCorrect ? repair(word, lexicon) : null;
     if (!repaired) return null;
     isCorrected = true;

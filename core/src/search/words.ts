@@ -1,7 +1,9 @@
 /** Words that say nothing about which recipe is meant. */
 const FILLER = new Set(
   `a an the and n or with without of in on for to my me some something i can eat what how make
-   do is have use using
+   do is have use using im ive we got want need like please but that it from at any anything
+   food foods product products tonight today weeknight takeaway takeout
+   instead substitute alternative replacement swap version friendly
    keto ketogenic low carb carbs lowcarb lchf recipe recipes dish dishes meal meals idea ideas style
    easy simple best healthy homemade`.split(/\s+/),
 );
@@ -12,6 +14,10 @@ const SPELLINGS = new Map([
   ['chilli', 'chili'],
   ['donut', 'doughnut'],
   ['macaroni', 'mac'],
+  ['yoghurt', 'yogurt'],
+  ['chook', 'chicken'],
+  ['brekki', 'breakfast'],
+  ['veggi', 'vegetabl'],
 ]);
 
 /** The words of folded text. "za'atar" is one word, and "stir-fry" is two. */
