@@ -27,6 +27,7 @@ almond-extract:
 almond-flour:
   name: almond flour
   british: ground almonds
+  aliases: [almond meal]
   mentions: [almond flour, flour]
   source: extra:almond-flour
   sourceDescription: Almond flour (USDA Foundation Foods 2024-10, 2261420)

@@ -263,7 +263,7 @@ halloumi:
 heavy-cream:
   name: heavy cream
   british: double cream
-  aliases: [whipping cream]
+  aliases: [whipping cream, thickened cream]
   mentions: [cream, heavy cream]
   source: sr:01053
   sourceDescription: Cream, fluid, heavy whipping
@@ -442,7 +442,7 @@ tempeh:
   refusePct: 0
   measures: {}
   form: weighed
-  allergens: [soy]
+  allergens: [soy, gluten]
   kind: plant
 
 tofu-extra-firm:
@@ -472,10 +472,9 @@ tofu-firm:
 tofu-silken:
   name: silken tofu
   mentions: [tofu]
-  source: sr:16127
-  sourceDescription: Tofu, soft, prepared with calcium sulfate and magnesium chloride (nigari)
-  standIn: The only rows for silken tofu are one maker's; soft tofu is the nearest.
-  per100g: { kcal: 61, fatG: 3.69, proteinG: 7.17, carbsG: 1.18, fibreG: 0.2, sodiumMg: 8, potassiumMg: 120, magnesiumMg: 27 }
+  source: sr:16161
+  sourceDescription: MORI-NU, Tofu, silken, soft
+  per100g: { kcal: 55, fatG: 2.7, proteinG: 4.8, carbsG: 2.9, fibreG: 0.1, sodiumMg: 5, potassiumMg: 180, magnesiumMg: 29 }
   refusePct: 0
   measures: { cup: 248 }
   form: weighed

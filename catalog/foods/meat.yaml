@@ -1,6 +1,7 @@
 bacon:
   name: bacon
   british: streaky bacon
+  aliases: [bacon rashers]
   mentions: [bacon]
   source: sr:10123
   sourceDescription: Pork, cured, bacon, unprepared
@@ -9,13 +10,14 @@ bacon:
   measures: { slice: 28 }
   form: weighed
   buy: slice
-  allergens: []
+  allergens: [celery]
   kind: pork
   raw: cured
 
 bacon-drained:
   name: bacon
   british: streaky bacon
+  aliases: [bacon rashers]
   mentions: [bacon]
   source: sr:10862
   sourceDescription: Pork, cured, bacon, pre-sliced, cooked, pan-fried
@@ -26,7 +28,7 @@ bacon-drained:
   measures: { slice: 28 }
   estimated: [slice]
   form: weighed
-  allergens: []
+  allergens: [celery]
   kind: pork
   raw: cured
 
@@ -83,7 +85,7 @@ beef-corned:
   measures: { slice: 28 }
   estimated: [slice]
   form: weighed
-  allergens: []
+  allergens: [celery, mustard]
   kind: beef
 
 beef-corned-uncooked:
@@ -132,6 +134,7 @@ beef-liver:
 beef-ribeye:
   name: ribeye steak
   plural: ribeye steaks
+  aliases: [Scotch fillet]
   mentions: [beef, steak, ribeye]
   source: sr:23201
   sourceDescription: Beef, rib eye steak/roast, boneless, lip-on, separable lean and fat, trimmed to 1/8" fat, all grades, raw
@@ -154,12 +157,13 @@ beef-roast-deli:
   measures: { slice: 20 }
   estimated: [slice]
   form: weighed
-  allergens: []
+  allergens: [celery]
   kind: beef
 
 beef-shank:
   name: bone-in beef shank
   british: bone-in beef shin
+  aliases: [gravy beef]
   mentions: [beef, shank, meat]
   source: sr:13227
   sourceDescription: Beef, shank crosscuts, separable lean only, trimmed to 1/4" fat, choice, raw
@@ -218,7 +222,7 @@ beef-strip-steak:
   plural: strip steaks
   british: sirloin steak
   britishPlural: sirloin steaks
-  aliases: [New York strip]
+  aliases: [New York strip, porterhouse]
   mentions: [beef, steak, strip steak]
   source: sr:13909
   sourceDescription: Beef, short loin, top loin, steak, separable lean and fat, trimmed to 1/8" fat, all grades, raw
@@ -234,7 +238,7 @@ beef-strip-steak:
 beef-tenderloin:
   name: beef tenderloin
   british: beef fillet
-  aliases: [filet mignon]
+  aliases: [filet mignon, eye fillet]
   mentions: [beef, steak, tenderloin]
   source: sr:13917
   sourceDescription: Beef, tenderloin, steak, separable lean and fat, trimmed to 1/8" fat, all grades, raw
@@ -278,6 +282,7 @@ chicken-bones:
 chicken-breast:
   name: boneless, skinless chicken breast
   plural: boneless, skinless chicken breasts
+  aliases: [chicken fillet]
   mentions: [chicken, breast, cutlet]
   source: sr:05062
   sourceDescription: Chicken, broiler or fryers, breast, skinless, boneless, meat only, raw
@@ -451,7 +456,7 @@ chorizo-fresh:
   refusePct: 0
   measures: {}
   form: weighed
-  allergens: [sulphite]
+  allergens: [milk, soy, sulphite]
   kind: pork
   raw: ground
 
@@ -539,6 +544,7 @@ ground-beef-lean:
 ground-chicken:
   name: ground chicken
   british: chicken mince
+  aliases: [minced chicken]
   mentions: [chicken, ground chicken]
   source: sr:05332
   sourceDescription: Chicken, ground, raw
@@ -553,6 +559,7 @@ ground-chicken:
 ground-lamb:
   name: ground lamb
   british: lamb mince
+  aliases: [minced lamb]
   mentions: [lamb, ground lamb]
   source: sr:17224
   sourceDescription: Lamb, ground, raw
@@ -567,6 +574,7 @@ ground-lamb:
 ground-pork:
   name: ground pork
   british: pork mince
+  aliases: [minced pork]
   mentions: [pork, ground pork]
   source: sr:10219
   sourceDescription: Pork, fresh, ground, raw
@@ -581,6 +589,7 @@ ground-pork:
 ground-turkey:
   name: ground turkey (7% fat)
   british: turkey thigh mince
+  aliases: [minced turkey]
   mentions: [turkey, ground turkey]
   source: sr:05665
   sourceDescription: Turkey, ground, 93% lean, 7% fat, raw
@@ -594,6 +603,7 @@ ground-turkey:
 
 ham:
   name: cooked ham
+  aliases: [gammon]
   mentions: [ham]
   source: sr:07028
   sourceDescription: Ham, sliced, pre-packaged, deli meat (96%fat free, water added)
@@ -602,7 +612,7 @@ ham:
   measures: { slice: 28, cup: 140 }
   estimated: [slice, cup]
   form: weighed
-  allergens: []
+  allergens: [celery]
   kind: pork
 
 lamb-chop:
@@ -702,7 +712,7 @@ pastrami:
   refusePct: 0
   measures: { slice: 28 }
   form: weighed
-  allergens: [mustard]
+  allergens: [celery, mustard]
   kind: beef
 
 pepperoni:
@@ -715,7 +725,7 @@ pepperoni:
   measures: { slice: 2 }
   estimated: [slice]
   form: weighed
-  allergens: [mustard]
+  allergens: [milk, celery, mustard]
   kind: pork
 
 pork-belly:
@@ -860,13 +870,13 @@ salami:
   measures: { slice: 10 }
   estimated: [slice]
   form: weighed
-  allergens: [milk, mustard, sulphite]
+  allergens: [milk, celery, mustard, sulphite]
   kind: pork
 
 sausage:
   name: pork sausage (no filler)
   british: pork sausage meat (no rusk)
-  aliases: [breakfast sausage]
+  aliases: [breakfast sausage, snags]
   mentions: [sausage, pork]
   source: sr:07063
   sourceDescription: Pork sausage, link/patty, unprepared
@@ -888,13 +898,13 @@ sausage-bratwurst:
   refusePct: 0
   measures: { each: 85 }
   form: weighed
-  allergens: [milk, celery, mustard, sulphite]
+  allergens: [milk, egg, soy, gluten, celery, mustard, sulphite]
   kind: pork
 
 sausage-drained:
   name: pork sausage (no filler)
   british: pork sausage meat (no rusk)
-  aliases: [breakfast sausage]
+  aliases: [breakfast sausage, snags]
   mentions: [sausage, pork]
   source: sr:07064
   sourceDescription: Pork sausage, link/patty, cooked, pan-fried
@@ -919,7 +929,7 @@ sausage-italian:
   measures: { each: 100 }
   estimated: [each]
   form: weighed
-  allergens: [sulphite]
+  allergens: [gluten, sulphite]
   kind: pork
   raw: ground
 
@@ -933,7 +943,7 @@ sausage-smoked:
   refusePct: 0
   measures: {}
   form: weighed
-  allergens: [milk, celery, mustard, sulphite]
+  allergens: [milk, soy, gluten, celery, mustard, sulphite]
   kind: pork
 
 turkey-breast:
@@ -973,7 +983,7 @@ turkey-deli:
   measures: { slice: 28 }
   estimated: [slice]
   form: weighed
-  allergens: []
+  allergens: [celery]
   kind: poultry
 
 veal-cutlet:

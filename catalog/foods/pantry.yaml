@@ -65,7 +65,7 @@ broth-beef:
   refusePct: 0
   measures: { cup: 240 }
   form: poured
-  allergens: [celery]
+  allergens: [soy, gluten, celery]
   kind: beef
 
 broth-chicken:
@@ -78,7 +78,7 @@ broth-chicken:
   refusePct: 0
   measures: { cup: 249 }
   form: poured
-  allergens: [celery]
+  allergens: [soy, gluten, celery]
   kind: poultry
 
 broth-chicken-low-sodium:
@@ -91,7 +91,7 @@ broth-chicken-low-sodium:
   refusePct: 0
   measures: { cup: 240 }
   form: poured
-  allergens: [celery]
+  allergens: [soy, gluten, celery]
   kind: poultry
 
 broth-vegetable:
@@ -105,7 +105,7 @@ broth-vegetable:
   measures: { cup: 240 }
   estimated: [cup]
   form: poured
-  allergens: [celery]
+  allergens: [soy, gluten, celery]
   kind: plant
 
 capers:
@@ -132,7 +132,7 @@ chipotle-in-adobo:
   measures: { each: 12, tbsp: 15 }
   estimated: [each, tbsp]
   form: scooped
-  allergens: [gluten]
+  allergens: [soy, gluten]
   kind: plant
 
 coconut-cream:
@@ -144,7 +144,7 @@ coconut-cream:
   refusePct: 0
   measures: { tbsp: 15, cup: 240 }
   form: poured
-  allergens: []
+  allergens: [sulphite]
   kind: plant
 
 coconut-milk:
@@ -159,7 +159,7 @@ coconut-milk:
   estimated: [can]
   form: poured
   buy: can
-  allergens: []
+  allergens: [sulphite]
   kind: plant
 
 coconut-oil:
@@ -277,7 +277,7 @@ jalapeno-pickled:
   refusePct: 0
   measures: { cup: 104 }
   form: scooped
-  allergens: []
+  allergens: [sulphite]
   kind: plant
 
 kimchi:
@@ -289,7 +289,7 @@ kimchi:
   refusePct: 0
   measures: { cup: 150 }
   form: scooped
-  allergens: [fish, crustacean, soy]
+  allergens: [fish, crustacean, soy, sesame, gluten]
   kind: shellfish
 
 lard:
@@ -313,7 +313,7 @@ mayonnaise:
   refusePct: 0
   measures: { tbsp: 13.8, cup: 220 }
   form: scooped
-  allergens: [egg, mustard]
+  allergens: [egg, soy, mustard]
   kind: egg
 
 miso:
@@ -450,7 +450,7 @@ pickle-dill:
   measures: { each: 65, slice: 7, cup: 143 }
   estimated: [each]
   form: scooped
-  allergens: [mustard]
+  allergens: [mustard, sulphite]
   kind: plant
 
 pimento:
@@ -467,8 +467,8 @@ pimento:
 
 pork-rinds:
   name: plain pork rinds
-  british: pork scratchings
-  aliases: [chicharrones]
+  british: unseasoned pork scratchings
+  aliases: [chicharrones, pork crackling]
   mentions: [pork rind, rind]
   source: sr:19041
   sourceDescription: Snacks, pork skins, plain
@@ -612,10 +612,11 @@ tomato-canned:
   name: canned diced tomatoes
   british: tinned chopped tomatoes
   mentions: [tomato]
-  source: sr:11531
-  sourceDescription: Tomatoes, red, ripe, canned, packed in tomato juice
-  per100g: { kcal: 16, fatG: 0.25, proteinG: 0.79, carbsG: 3.47, fibreG: 1.9, sodiumMg: 115, potassiumMg: 191, magnesiumMg: 10 }
-  refusePct: 0
+  source: sr:11529
+  sourceDescription: Tomatoes, red, ripe, raw, year round average
+  standIn: The canned row gives 1.6 g net carbs in 100 g, about half of what cans state, so raw tomato is used. Salted cans have more sodium.
+  per100g: { kcal: 18, fatG: 0.2, proteinG: 0.88, carbsG: 3.89, fibreG: 1.2, sodiumMg: 5, potassiumMg: 237, magnesiumMg: 11 }
+  refusePct: 9
   measures: { cup: 240, can: 400 }
   estimated: [can]
   form: weighed
@@ -689,7 +690,7 @@ tuna-canned:
   estimated: [can]
   form: weighed
   buy: can
-  allergens: [fish]
+  allergens: [fish, soy]
   kind: fish
 
 vinegar-balsamic:
@@ -780,5 +781,5 @@ worcestershire:
   refusePct: 0
   measures: { tbsp: 17 }
   form: poured
-  allergens: [fish, soy, gluten]
+  allergens: [fish, soy, gluten, sulphite]
   kind: fish

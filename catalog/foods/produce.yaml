@@ -227,6 +227,7 @@ cabbage-green:
 cabbage-napa:
   name: napa cabbage
   british: Chinese leaf
+  aliases: [wombok]
   mentions: [cabbage, napa cabbage]
   source: sr:11119
   sourceDescription: Cabbage, chinese (pe-tsai), raw
@@ -539,6 +540,7 @@ eggplant:
   plural: eggplants
   british: aubergine
   britishPlural: aubergines
+  aliases: [brinjal]
   mentions: [eggplant, aubergine]
   source: sr:11209
   sourceDescription: Eggplant, raw
@@ -647,9 +649,10 @@ jicama:
 kale:
   name: kale
   mentions: [kale]
-  source: sr:11233
-  sourceDescription: Kale, raw
-  per100g: { kcal: 35, fatG: 1.49, proteinG: 2.92, carbsG: 4.42, fibreG: 4.1, sodiumMg: 38, potassiumMg: 491, magnesiumMg: 47 }
+  source: sr:11235
+  sourceDescription: Kale, frozen, unprepared
+  standIn: The raw row gives 0.3 g net carbs in 100 g, far below packs and trackers, so uncooked frozen kale is used, with the raw row's refuse.
+  per100g: { kcal: 28, fatG: 0.46, proteinG: 2.66, carbsG: 4.88, fibreG: 2, sodiumMg: 15, potassiumMg: 333, magnesiumMg: 18 }
   refusePct: 28
   measures: { cup: 21 }
   form: weighed
@@ -741,6 +744,7 @@ lemongrass:
 lettuce-butter:
   name: butter lettuce
   british: round lettuce
+  aliases: [Bibb lettuce]
   mentions: [lettuce, butter lettuce]
   source: sr:11250
   sourceDescription: Lettuce, butterhead (includes boston and bibb types), raw
@@ -768,6 +772,7 @@ lettuce-iceberg:
 lettuce-romaine:
   name: romaine lettuce
   british: cos lettuce
+  aliases: [Little Gem]
   mentions: [lettuce, romaine]
   source: sr:11251
   sourceDescription: Lettuce, cos or romaine, raw
@@ -908,6 +913,7 @@ mushroom-white:
 
 okra:
   name: okra
+  aliases: [lady's fingers]
   mentions: [okra]
   source: sr:11278
   sourceDescription: Okra, raw
@@ -1114,7 +1120,7 @@ scallion:
   plural: scallions
   british: spring onion
   britishPlural: spring onions
-  aliases: [green onion]
+  aliases: [green onion, salad onion]
   mentions: [scallion, spring onion, green onion, onion]
   source: sr:11291
   sourceDescription: Onions, spring or scallions (includes tops and bulb), raw
@@ -1129,6 +1135,7 @@ scallion:
 shallot:
   name: shallot
   plural: shallots
+  aliases: [eschalot]
   mentions: [shallot]
   source: sr:11677
   sourceDescription: Shallots, raw

@@ -17,6 +17,7 @@ branzino-whole:
 
 catfish:
   name: catfish
+  aliases: [catfish fillet]
   mentions: [catfish, fish]
   source: sr:15234
   sourceDescription: Fish, catfish, channel, farmed, raw
@@ -45,7 +46,7 @@ clam:
 
 cod:
   name: cod
-  aliases: [white fish]
+  aliases: [white fish, cod fillet]
   mentions: [cod, fish]
   source: sr:15015
   sourceDescription: Fish, cod, Atlantic, raw
@@ -67,12 +68,12 @@ crab:
   refusePct: 0
   measures: { cup: 118 }
   form: weighed
-  allergens: [crustacean]
+  allergens: [crustacean, sulphite]
   kind: shellfish
 
 haddock:
   name: haddock
-  aliases: [white fish]
+  aliases: [white fish, haddock fillet]
   mentions: [haddock, fish]
   source: sr:15033
   sourceDescription: Fish, haddock, raw
@@ -87,6 +88,7 @@ haddock:
 
 hake:
   name: hake
+  aliases: [hake fillet]
   mentions: [hake, fish, fillet]
   source: sr:15132
   sourceDescription: Fish, whiting, mixed species, raw
@@ -102,6 +104,7 @@ hake:
 
 halibut:
   name: halibut
+  aliases: [halibut fillet]
   mentions: [halibut, fish, steak]
   source: sr:15036
   sourceDescription: Fish, halibut, Atlantic and Pacific, raw
@@ -123,7 +126,7 @@ lobster:
   refusePct: 0
   measures: {}
   form: weighed
-  allergens: [crustacean]
+  allergens: [crustacean, sulphite]
   kind: shellfish
   raw: seafood
 
@@ -140,12 +143,13 @@ lobster-tail:
   estimated: [each]
   form: weighed
   buy: each
-  allergens: [crustacean]
+  allergens: [crustacean, sulphite]
   kind: shellfish
   raw: seafood
 
 mackerel:
   name: mackerel
+  aliases: [mackerel fillet]
   mentions: [mackerel, fish]
   source: sr:15046
   sourceDescription: Fish, mackerel, Atlantic, raw
@@ -188,6 +192,7 @@ oyster:
 
 salmon:
   name: salmon
+  aliases: [salmon fillet]
   mentions: [salmon, fish]
   source: sr:15236
   sourceDescription: Fish, salmon, Atlantic, farmed, raw
@@ -249,7 +254,7 @@ scallop:
 
 sea-bass:
   name: sea bass
-  aliases: [branzino]
+  aliases: [branzino, sea bass fillet]
   mentions: [sea bass, bass, fish]
   source: sr:15091
   sourceDescription: Fish, sea bass, mixed species, raw
@@ -292,6 +297,7 @@ shrimp-cooked:
 
 snapper:
   name: snapper
+  aliases: [snapper fillet]
   mentions: [snapper, fish]
   source: sr:15101
   sourceDescription: Fish, snapper, mixed species, raw
@@ -306,7 +312,7 @@ snapper:
 
 sole:
   name: sole
-  aliases: [flounder, plaice]
+  aliases: [flounder, plaice, sole fillet]
   mentions: [sole, flounder, fish]
   source: sr:15028
   sourceDescription: Fish, flatfish (flounder and sole species), raw
@@ -349,6 +355,7 @@ swordfish:
 
 tilapia:
   name: tilapia
+  aliases: [tilapia fillet]
   mentions: [tilapia, fish]
   source: sr:15261
   sourceDescription: Fish, tilapia, raw
@@ -362,6 +369,7 @@ tilapia:
 
 trout:
   name: rainbow trout
+  aliases: [trout fillet]
   mentions: [trout, fish]
   source: sr:15240
   sourceDescription: Fish, trout, rainbow, farmed, raw

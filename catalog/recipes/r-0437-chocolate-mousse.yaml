@@ -5,7 +5,7 @@ categories: [desserts]
 cuisine: french
 course: dessert
 meals: [snack]
-alsoCalled: [mousse au chocolat, eggless mousse]
+alsoCalled: [mousse au chocolat, eggless mousse, no-bake chocolate dessert]
 standsInFor: [chocolate mousse]
 servings: 5
 serving: 1 small glass, about 120 ml (½ cup)

@@ -5,7 +5,7 @@ categories: [desserts]
 cuisine: italian
 course: dessert
 meals: [snack]
-alsoCalled: [set cream, vanilla cream pudding]
+alsoCalled: [set cream, vanilla cream pudding, no-bake cream dessert]
 standsInFor: [panna cotta, blancmange]
 servings: 6
 serving: 1 panna cotta with a few raspberries
@@ -33,10 +33,10 @@ picture:
   vessel: side-plate
   layout: helping
   main: panna-cotta
-  topping: [raspberry x2]
-  props: [raspberry x1, raspberry x1]
+  topping: [raspberry x3]
+  tucked: [raspberry x5]
   table: marble
   cloth: rose
-  glaze: teal
-  tilt: 58
+  glaze: navy
+  tilt: 56
   zoom: 0.95

@@ -5,7 +5,7 @@ categories: [desserts]
 cuisine: british
 course: dessert
 meals: [snack]
-alsoCalled: [lemon pots, lemon cream]
+alsoCalled: [lemon pots, lemon cream, no-bake lemon dessert]
 standsInFor: [lemon pudding, lemon curd]
 servings: 6
 serving: 1 small pot with raspberries

@@ -5,7 +5,7 @@ categories: [desserts]
 cuisine: british
 course: dessert
 meals: [snack]
-alsoCalled: [rhubarb and cream, fruit fool]
+alsoCalled: [rhubarb and cream, fruit fool, no-bake rhubarb dessert]
 standsInFor: [rhubarb and custard]
 servings: 4
 serving: 1 glass

@@ -5,7 +5,7 @@ categories: [desserts, snacks]
 cuisine: french
 course: dessert
 meals: [snack]
-alsoCalled: [truffes au chocolat, ganache balls]
+alsoCalled: [truffes au chocolat, ganache balls, no-bake truffles]
 standsInFor: [chocolate truffles, chocolates]
 servings: 10
 serving: 2 truffles
@@ -28,11 +28,11 @@ steps:
   - text: Spoon out two lumps per serving, round them quickly with cold fingertips and shake in a bowl with the cocoa.
     uses: [cocoa]
 picture:
-  vessel: side-plate
-  layout: in-rows
-  main: truffle x14
-  table: slate
+  vessel: small-bowl
+  layout: heaped
+  base: truffle x16
+  table: marble
   cloth: rose
-  glaze: cream
-  tilt: 50
+  glaze: white
+  tilt: 46
   zoom: 1.1

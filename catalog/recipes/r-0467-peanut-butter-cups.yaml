@@ -5,7 +5,7 @@ categories: [desserts, snacks]
 cuisine: american
 course: dessert
 meals: [snack]
-alsoCalled: [chocolate peanut cups]
+alsoCalled: [chocolate peanut cups, no-bake peanut butter cups]
 standsInFor: [peanut butter cups, candy]
 servings: 12
 serving: 1 cup

@@ -5,7 +5,7 @@ categories: [desserts]
 cuisine: international
 course: dessert
 meals: [snack]
-alsoCalled: [avocado mousse, vegan chocolate pudding]
+alsoCalled: [avocado mousse, vegan chocolate pudding, no-cook chocolate pudding]
 standsInFor: [chocolate pudding]
 servings: 4
 serving: about 120 ml (½ cup)

@@ -5,7 +5,7 @@ categories: [desserts, snacks]
 cuisine: american
 course: dessert
 meals: [snack]
-alsoCalled: [strawberry jelly, fruit gelatin]
+alsoCalled: [strawberry jelly, fruit gelatin, no-bake strawberry dessert]
 standsInFor: [gelatin dessert, jelly]
 servings: 6
 serving: 1 cup, about 120 ml (½ cup)
@@ -29,7 +29,8 @@ picture:
   vessel: dessert-glass
   layout: servings
   sauce: strawberry-jelly
-  topping: [strawberry-half x1]
-  table: oak
-  cloth: cream
+  topping: [strawberry-half x3]
+  props: [strawberry x1, strawberry-half x2]
+  table: marble
+  cloth: sage
   tilt: 55
