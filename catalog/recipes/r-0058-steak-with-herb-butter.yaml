@@ -32,3 +32,12 @@ steps:
   - text: Lay them flat and sear for 3 minutes a side for medium-rare, 54°C (130°F). For the recommended safe temperature, carry on to 63°C (145°F).
   - text: Move to warm plates, add the pepper and top with slices of the butter. Rest for 5 minutes as it melts.
     uses: [black-pepper]
+picture:
+  vessel: plate
+  layout: fanned
+  main: seared-steak x5
+  topping: [herb-butter]
+  garnish: [flaky-salt x30, thyme-leaves x24]
+  tucked: [thyme x2]
+  table: slate
+  zoom: 1.05

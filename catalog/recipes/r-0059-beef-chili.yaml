@@ -39,3 +39,12 @@ steps:
     uses: [tomato-canned, broth-beef]
   - text: Brighten with the vinegar and ladle into bowls. Top with the avocado and cilantro.
     uses: [vinegar-cider, avocado, cilantro]
+picture:
+  vessel: crock
+  layout: filled
+  sauce: chili
+  mix: [beef-mince x330, green-pepper-dice x16, tomato-dice x14]
+  topping: [avocado-cube x7]
+  garnish: [cilantro x6]
+  table: walnut
+  glaze: cream

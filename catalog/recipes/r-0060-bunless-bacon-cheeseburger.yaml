@@ -35,3 +35,10 @@ steps:
     uses: [cheddar]
   - text: Lift the patties out of their fat and let them drain briefly. Stack each in lettuce with the sauce, tomato, bacon and remaining pickles.
     uses: [lettuce-iceberg, tomato]
+picture:
+  vessel: board
+  layout: dotted
+  main: bunless-burger
+  tilt: 58
+  zoom: 0.94
+  table: slate

@@ -35,3 +35,12 @@ steps:
   - text: Bake for 20 to 25 minutes, until the centre no longer wobbles and reads 71°C (160°F).
   - text: Let it stand for 5 minutes, then scatter with the lettuce and the rest of the pickles.
     uses: [lettuce-iceberg]
+picture:
+  vessel: baking-dish
+  layout: baked
+  sauce: cheddar-soup
+  mix: [beef-mince x700]
+  topping: [pickle x8]
+  garnish: [sesame x260, shredded-lettuce x14]
+  glaze: navy
+  table: marble

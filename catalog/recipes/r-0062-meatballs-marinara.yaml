@@ -39,3 +39,11 @@ steps:
   - text: Tip in the meatballs with their juices and cook gently, half covered, for 15 minutes, until the sauce is thick and they are at least 71°C (160°F).
   - text: Serve under the basil and the rest of the Parmesan.
     uses: [basil-fresh]
+picture:
+  vessel: skillet
+  layout: nestled
+  sauce: marinara
+  main: meatball x14
+  topping: [basil x6]
+  garnish: [parmesan x900]
+  table: oak

@@ -39,3 +39,10 @@ steps:
   - text: Mix the tomato paste, allulose, vinegar and mustard and brush half over the loaf. Bake for 35 minutes.
     uses: [tomato-paste, allulose, vinegar-cider, mustard-yellow]
   - text: Add the remaining glaze and bake for 20 to 30 minutes, to 71°C (160°F) at the core. Wait 10 minutes before slicing, or it will crumble.
+picture:
+  vessel: platter
+  layout: carved
+  main: meatloaf x3
+  tilt: 52
+  table: walnut
+  cloth: sage

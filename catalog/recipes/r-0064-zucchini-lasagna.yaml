@@ -39,3 +39,11 @@ steps:
   - text: Bake uncovered for 30 minutes, until browned and bubbling.
   - text: Leave for 15 minutes to set, then add the basil and cut.
     uses: [basil-fresh]
+picture:
+  vessel: side-plate
+  layout: dotted
+  main: lasagna
+  topping: [basil x2]
+  garnish: [parmesan x200]
+  tilt: 56
+  zoom: 0.92

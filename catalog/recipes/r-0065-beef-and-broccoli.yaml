@@ -38,3 +38,12 @@ steps:
     uses: [avocado-oil]
   - text: Return all the beef with the garlic and ginger and toss for 30 seconds. Add the broccoli and sauce, boil for 1 minute to glaze, and sprinkle with the sesame seeds.
     uses: [garlic, ginger-fresh, sesame-seed]
+picture:
+  vessel: pasta-bowl
+  layout: stir-fried
+  main: glazed-beef x34
+  mix: [broccoli x22]
+  topping: [broccoli x7]
+  garnish: [sesame x160]
+  glaze: white
+  table: slate

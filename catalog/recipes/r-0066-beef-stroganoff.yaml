@@ -36,3 +36,12 @@ steps:
     uses: [sour-cream]
   - text: Sprinkle with the dill and serve at once.
     uses: [dill-fresh]
+picture:
+  vessel: pasta-bowl
+  layout: stewed
+  sauce: cream-gravy
+  main: beef-strip x20
+  mix: [mushroom-slice x20, onion-slice x10]
+  garnish: [chopped-dill x240, cracked-pepper x40]
+  glaze: charcoal
+  table: marble

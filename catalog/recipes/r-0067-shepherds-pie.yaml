@@ -39,3 +39,10 @@ steps:
     uses: [butter, black-pepper, cheddar]
   - text: Level the lamb in the dish and spoon on the mash, working from the edges inwards. Rake with a fork and add the rest of the cheddar.
   - text: Bake for 25 minutes, until the ridges brown. Allow 10 minutes for it to firm up.
+picture:
+  vessel: baking-dish
+  layout: mash-topped
+  sauce: brown-stew
+  mix: [beef-mince x200, carrot-dice x16, celery-slice x5]
+  glaze: navy
+  table: oak

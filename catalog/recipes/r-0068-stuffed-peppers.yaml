@@ -36,3 +36,12 @@ steps:
     uses: [monterey-jack]
   - text: Bake for 20 minutes, until the walls are tender and the tops golden. Garnish with the parsley.
     uses: [parsley-fresh]
+picture:
+  vessel: platter
+  layout: dotted
+  main: stuffed-pepper x6
+  garnish: [parsley x90]
+  glaze: white
+  table: walnut
+  zoom: 1
+  tilt: 42

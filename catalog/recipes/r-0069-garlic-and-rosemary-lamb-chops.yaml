@@ -29,3 +29,11 @@ steps:
     uses: [garlic]
   - text: Rest for 5 minutes with the garlic and rosemary on top. Hand round the lemon.
     uses: [lemon]
+picture:
+  vessel: skillet
+  layout: dotted
+  main: loin-chop x6
+  topping: [rosemary x3, garlic x5]
+  tucked: [lemon-wedge x2]
+  garnish: [flaky-salt]
+  table: marble

@@ -36,3 +36,12 @@ steps:
     uses: [broth-beef, heavy-cream]
   - text: Stir in the resting juices, pour over the steaks and add the parsley.
     uses: [parsley-fresh]
+picture:
+  vessel: side-plate
+  layout: lined
+  main: pepper-steak x2
+  sauce: cream-gravy
+  garnish: [parsley x50, cracked-pepper x90]
+  tilt: 44
+  table: walnut
+  glaze: navy

@@ -30,3 +30,10 @@ steps:
     uses: [beef-skirt]
   - text: Grill for 2 to 3 minutes a side, until charred outside and still red at the centre, then rest for 5 minutes.
   - text: The grain runs across the narrow width, so turn each piece and slice thinly against it. Spoon the chimichurri over.
+picture:
+  vessel: board
+  layout: carved
+  main: flank-steak x10
+  sauce: chimichurri
+  garnish: [chilli-flakes x30, parsley x70]
+  table: slate

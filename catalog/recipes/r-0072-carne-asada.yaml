@@ -36,3 +36,12 @@ steps:
     uses: [scallion]
   - text: After a rest of 8 minutes, carve thinly across the grain. Serve with the scallions, avocado and remaining cilantro.
     uses: [avocado]
+picture:
+  vessel: platter
+  layout: carved
+  main: flank-steak x9
+  mix: [charred-scallion x5, avocado-slice x5]
+  tucked: [lime-wedge x2]
+  garnish: [cilantro x7]
+  table: oak
+  cloth: rust

@@ -40,3 +40,13 @@ steps:
   - text: Cover tightly and braise for 3 hours 30 minutes, until a fork twists in the meat with no effort.
   - text: Take out the bay and shred the beef into its juices. Stir in the lime juice and top with the onion and cilantro.
     uses: [lime-juice, onion, cilantro]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: pulled-beef x520
+  garnish: [onion-dice x30, chopped-cilantro x90, cilantro x8]
+  tucked: [lime-wedge x2]
+  glaze: cream
+  table: slate
+  cloth: rust
+  take: 2

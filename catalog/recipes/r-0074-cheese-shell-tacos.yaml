@@ -36,3 +36,12 @@ steps:
     uses: [chili-powder, cumin, garlic-powder, salt, tomato-paste, water]
   - text: Fill the shells with the beef, lettuce, tomato and sour cream just before eating.
     uses: [lettuce-iceberg, tomato, sour-cream]
+picture:
+  vessel: board
+  layout: cups
+  main: taco-shell x3
+  mix: [spiced-mince x900]
+  garnish: [shredded-lettuce x15, tomato-dice x12]
+  drizzle: cream
+  tilt: 48
+  table: slate

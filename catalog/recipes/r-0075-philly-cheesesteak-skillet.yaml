@@ -32,3 +32,12 @@ steps:
     uses: [worcestershire, black-pepper]
   - text: Shingle the provolone on top, cover and leave off the heat for 2 minutes, until it sinks into the gaps.
     uses: [provolone]
+picture:
+  vessel: skillet
+  layout: smothered
+  main: shaved-beef x90
+  mix: [seared-green-pepper x30, onion-slice x40, seared-mushroom x16]
+  topping: [seared-green-pepper x7, shaved-beef x6]
+  garnish: [cracked-pepper x60]
+  table: oak
+  zoom: 0.9

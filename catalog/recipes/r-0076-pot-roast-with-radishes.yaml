@@ -39,3 +39,13 @@ steps:
     uses: [xanthan]
   - text: Break the beef into chunks, flood with the gravy and add the parsley.
     uses: [parsley-fresh]
+picture:
+  vessel: dutch-oven
+  layout: stewed
+  sauce: brown-stew
+  main: pot-roast x6
+  mix: [roasted-radish x16, carrot-chunk x10, celery-slice x10]
+  topping: [thyme x2]
+  garnish: [parsley x80]
+  glaze: terracotta
+  table: slate

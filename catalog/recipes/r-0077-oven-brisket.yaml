@@ -33,3 +33,10 @@ steps:
   - text: Cover again and rest out of the oven for 45 minutes.
   - text: Slice pencil-thick across the grain, moisten with the juices and serve with the pickles.
     uses: [pickle-dill]
+picture:
+  vessel: round-board
+  layout: carved
+  main: brisket x7
+  tucked: [pickle x6]
+  tilt: 47
+  table: slate

@@ -31,3 +31,11 @@ steps:
     uses: [heavy-cream, sour-cream, horseradish, chives]
     meanwhile: true
   - text: Return the beef to the oven for 6 to 8 minutes, until the fat spits and browns. Untie and carve straight away, with the cream alongside.
+picture:
+  vessel: round-board
+  layout: carved
+  main: prime-rib x2
+  tucked: [dip-bowl in horseradish-cream, rosemary x2]
+  garnish: [flaky-salt]
+  tilt: 54
+  table: walnut

@@ -38,3 +38,14 @@ steps:
   - text: Take out the meat and herbs. Blend the vegetables into the liquid and boil for 10 minutes, until it is as thick as gravy.
   - text: Roll the ribs in the sauce to glaze them and finish with the parsley.
     uses: [parsley-fresh]
+picture:
+  vessel: plate
+  layout: dotted
+  main: short-rib x4
+  sauce: red-wine-sauce
+  garnish: [parsley x80]
+  tucked: [thyme x2]
+  tilt: 44
+  zoom: 0.95
+  glaze: white
+  table: walnut

@@ -33,3 +33,11 @@ steps:
     uses: [cabbage-green]
   - text: Slice the beef against the grain and plate it with the vegetables, a ladle of the liquid, the parsley and the Dijon mustard.
     uses: [parsley-fresh, mustard-dijon]
+picture:
+  vessel: platter
+  layout: carved
+  main: corned-beef x6
+  mix: [cabbage-wedge, turnip-quarter x3, cabbage-wedge]
+  garnish: [parsley x80]
+  glaze: white
+  table: slate

@@ -34,3 +34,12 @@ steps:
   - text: Lay the beef on top and the cheese over that. Cover and melt on low for 3 minutes.
     uses: [swiss-cheese]
   - text: Streak with the dressing and serve from the pan.
+picture:
+  vessel: skillet
+  zoom: 0.9
+  layout: smothered
+  main: corned-beef-ribbon x64
+  mix: [cabbage-noodle x150]
+  topping: [corned-beef-ribbon x5]
+  drizzle: russian-dressing
+  table: oak

@@ -37,3 +37,13 @@ steps:
   - text: Settle the patties in the gravy and simmer on medium-low for 8 minutes, turning once, to 71°C (160°F).
   - text: Ladle the mushrooms over and add the parsley.
     uses: [parsley-fresh]
+picture:
+  vessel: platter
+  layout: lined
+  main: oval-patty x3
+  sauce: brown-stew
+  topping: [seared-mushroom x10]
+  garnish: [parsley x80]
+  table: oak
+  glaze: white
+  tilt: 42

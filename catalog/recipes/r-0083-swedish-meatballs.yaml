@@ -40,3 +40,11 @@ steps:
     uses: [xanthan, broth-beef, soy-sauce, mustard-dijon]
   - text: Add the meatballs and cook for 4 minutes, to 71°C (160°F). Snip the dill over.
     uses: [dill-fresh]
+picture:
+  vessel: pasta-bowl
+  layout: nestled
+  sauce: cream-gravy
+  main: small-meatball x18
+  garnish: [chopped-dill x140]
+  glaze: navy
+  table: marble

@@ -38,3 +38,11 @@ steps:
     uses: [broth-beef, bay-leaf]
   - text: Remove the rolls and the bay, then blend the liquid with the xanthan and boil for 3 minutes. Untie the rolls, coat with gravy and sprinkle with the parsley.
     uses: [xanthan, parsley-fresh]
+picture:
+  vessel: platter
+  layout: carved
+  main: roulade x2
+  sauce: brown-stew
+  garnish: [parsley x60]
+  tilt: 47
+  table: walnut

@@ -35,3 +35,10 @@ steps:
     uses: [tomato-canned, broth-beef]
   - text: Add the vinegar and allulose and bubble uncovered for 3 minutes, to thicken the juices. Serve with the dill.
     uses: [vinegar-cider, allulose, dill-fresh]
+picture:
+  vessel: skillet
+  layout: mounded
+  base: tomato-mince x1200
+  mix: [stewed-cabbage x90, tomato-dice x22]
+  garnish: [chopped-dill x260]
+  table: marble

@@ -38,3 +38,11 @@ steps:
     uses: [heavy-cream, nutmeg, zucchini]
   - text: Toss the ribbons in the oil with the remaining salt over high heat for 90 seconds, until just floppy. Lift into bowls and top with the ragù and Parmesan.
     uses: [olive-oil, parmesan]
+picture:
+  vessel: pasta-bowl
+  layout: tossed
+  base: zucchini-ribbon x60
+  main: tomato-mince x900
+  garnish: [parmesan x700]
+  glaze: grey
+  table: walnut

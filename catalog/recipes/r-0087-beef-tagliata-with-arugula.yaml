@@ -34,3 +34,11 @@ steps:
     uses: [lemon-juice, arugula, tomato-cherry]
   - text: Cut the steak on a slant, lay it over the leaves and add the warm dressing and Parmesan.
     uses: [parmesan]
+picture:
+  vessel: platter
+  layout: tossed
+  base: arugula x150
+  main: steak-slice x11
+  mix: [cherry-tomato x9]
+  topping: [parmesan-shaving x10]
+  table: walnut

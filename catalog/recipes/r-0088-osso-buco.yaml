@@ -37,3 +37,12 @@ steps:
   - text: Cover and braise for 2 hours 30 minutes, then uncovered for 20 minutes, until the meat is slipping from the bone and the sauce is thick.
   - text: Chop the parsley, lemon zest and garlic together until fine. Remove the strings and bay, scatter on the gremolata and set out small spoons for the marrow.
     uses: [parsley-fresh, lemon-zest, garlic]
+picture:
+  vessel: skillet
+  layout: dotted
+  main: shank x3
+  sauce: tomato-stew
+  tucked: [carrot-dice x20]
+  garnish: [parsley x130, lemon-zest x70]
+  table: oak
+  zoom: 0.9

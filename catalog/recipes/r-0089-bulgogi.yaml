@@ -35,3 +35,11 @@ steps:
     uses: [avocado-oil]
   - text: Toss with the scallions and sesame seeds. Let everyone fold their own parcels of lettuce, beef and kimchi.
     uses: [scallion, sesame-seed, lettuce-butter, kimchi]
+picture:
+  vessel: platter
+  layout: piled
+  main: glazed-beef x60
+  mix: [butter-lettuce x6, kimchi x30]
+  garnish: [spring-onion x26, sesame x160]
+  glaze: white
+  table: walnut

@@ -33,3 +33,11 @@ steps:
   - text: Grill for 3 minutes a side, shifting the pieces away from flare-ups, until browned through and charred at the corners.
   - text: Snip into mouthfuls with scissors, top with the scallion and sesame seeds and serve with the romaine for wrapping.
     uses: [scallion, sesame-seed, lettuce-romaine]
+picture:
+  vessel: platter
+  layout: piled
+  main: galbi x12
+  mix: [romaine x16]
+  garnish: [scallion-shred x20, sesame x140]
+  glaze: celadon
+  table: slate

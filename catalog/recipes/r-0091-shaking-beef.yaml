@@ -34,3 +34,11 @@ steps:
   - text: Heat half the oil over high heat until smoking. Add half the beef, leave it for 1 minute to crust, then shake the pan for 2 minutes to sear the other sides. Repeat.
     uses: [avocado-oil]
   - text: Toss the onion and its vinegar over the salad and tip on the hot beef, so that the leaves wilt a little. Dip each cube as you eat.
+picture:
+  vessel: plate
+  layout: tossed
+  base: watercress x70
+  main: steak-bite x22
+  mix: [tomato-wedge x6, red-onion-ring x6]
+  garnish: [cracked-pepper x50]
+  table: walnut

@@ -34,3 +34,10 @@ steps:
   - text: Grill the steaks for 3 to 4 minutes a side, until the fat is charred and dripping and the middle is still pink.
   - text: Leave for 5 minutes, then slice thinly. Set out with the dip, and the cucumber and mint to put out the fire.
     uses: [cucumber, mint-fresh]
+picture:
+  vessel: round-board
+  layout: carved
+  main: ribeye x8
+  mix: [cucumber-slice x7, dip-bowl in chilli-lime-dip]
+  tucked: [mint x3]
+  table: slate

@@ -32,3 +32,11 @@ steps:
     uses: [soy-sauce, sake, allulose]
   - text: Unpin, cut into bite-size rounds and stand them on end. Spoon over the glaze and add the sesame seeds.
     uses: [sesame-seed]
+picture:
+  vessel: side-plate
+  layout: dotted
+  main: negimaki x12
+  garnish: [sesame x90]
+  tilt: 41
+  glaze: celadon
+  table: walnut

@@ -32,3 +32,13 @@ steps:
     uses: [beef-ribeye]
   - text: Put the noodles in bowls, drape with the beef and onion and add the broth. Finish with the scallions and cayenne.
     uses: [scallion, cayenne]
+picture:
+  vessel: bowl
+  layout: ladled
+  sauce: dark-broth
+  base: shirataki x80
+  main: glazed-beef x16
+  mix: [onion-slice x10, shirataki x14]
+  topping: [spring-onion x22, ginger-shred x10]
+  glaze: navy
+  table: oak

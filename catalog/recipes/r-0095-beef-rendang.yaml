@@ -41,3 +41,11 @@ steps:
   - text: Stir it in with the lime zest. As the fat separates, let the beef fry in it for 20 minutes, turning gently and often, until very dark and dry.
     uses: [lime-zest]
   - text: Pull out the lemongrass and scatter with the sliced chiles.
+picture:
+  vessel: pasta-bowl
+  layout: piled
+  main: rendang-chunk x24
+  garnish: [red-chilli x10, lime-zest x40]
+  glaze: celadon
+  table: walnut
+  zoom: 0.92

@@ -40,3 +40,13 @@ steps:
     uses: [olive-green]
   - text: Stir in the vinegar and top with the cilantro.
     uses: [vinegar-white, cilantro]
+picture:
+  vessel: pasta-bowl
+  glaze: white
+  layout: mounded
+  base: pulled-beef x480
+  mix: [seared-red-pepper x12, seared-green-pepper x10, green-olive x10, tomato-dice x14]
+  topping: [green-olive x7, seared-red-pepper x4, seared-green-pepper x4]
+  garnish: [cilantro x5]
+  table: oak
+  cloth: teal

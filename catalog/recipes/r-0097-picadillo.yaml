@@ -37,3 +37,12 @@ steps:
     uses: [cumin, oregano-dried, cinnamon, tomato-sauce, water]
   - text: Add the olives, capers and vinegar and cook without the lid for 3 minutes, until juicy but spoonable. Add the cilantro at the table.
     uses: [olive-green, capers, vinegar-red-wine, cilantro]
+picture:
+  vessel: pasta-bowl
+  layout: mounded
+  base: tomato-mince x1400
+  mix: [green-olive x9, green-pepper-dice x18, capers x14]
+  garnish: [green-olive x5, capers x10, cilantro x5]
+  glaze: cream
+  table: marble
+  cloth: mustard

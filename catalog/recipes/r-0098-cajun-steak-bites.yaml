@@ -33,3 +33,11 @@ steps:
     uses: [butter, garlic]
   - text: Tumble the steak back in, coat it well and throw on the parsley.
     uses: [parsley-fresh]
+picture:
+  vessel: side-plate
+  layout: piled
+  main: steak-bite x24
+  garnish: [minced-garlic x70, parsley x130]
+  table: slate
+  glaze: cream
+  zoom: 1

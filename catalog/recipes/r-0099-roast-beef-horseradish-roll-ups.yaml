@@ -28,3 +28,9 @@ steps:
   - text: Lay watercress across a short end with its leaves poking out, and add avocado and pickle.
     uses: [watercress, avocado, pickle-dill]
   - text: Roll up snugly and rest each on its seam. Any spare mayonnaise is for dipping.
+picture:
+  vessel: board
+  layout: lined
+  main: beef-roll-up x5
+  tilt: 44
+  table: marble

@@ -37,3 +37,12 @@ steps:
   - text: Whisk the eggs, yogurt, cream, nutmeg and most of the Pecorino. Pour it on and sprinkle with the remaining cheese.
     uses: [egg, yogurt-greek, heavy-cream, nutmeg, pecorino]
   - text: Bake for 30 to 35 minutes, until set and patched with brown. It needs 20 minutes out of the oven to cut cleanly.
+picture:
+  vessel: side-plate
+  layout: dotted
+  main: moussaka
+  garnish: [oregano x50]
+  tilt: 54
+  zoom: 0.92
+  glaze: navy
+  table: marble

@@ -37,3 +37,12 @@ steps:
   - text: Cover the loaf with foil, weigh it down with cans and cool for 20 minutes. Turn it out and shave into long, thin slices.
   - text: Fry them in the oil over medium-high heat for 1 minute a side, until the edges crisp. Heap on the romaine and tomatoes with a spoonful of tzatziki.
     uses: [olive-oil, lettuce-romaine, tomato]
+picture:
+  vessel: plate
+  layout: piled
+  main: gyro-slice x27
+  mix: [tomato-wedge x4, dip-bowl in tzatziki, shredded-lettuce x70]
+  garnish: [chopped-dill x40]
+  table: walnut
+  zoom: 1.06
+  cloth: blue

@@ -34,3 +34,12 @@ steps:
   - text: Open the parcel, minding the steam; the meat should yield to a spoon. Baste and brown at 220°C (425°F) for 15 minutes.
   - text: Discard the bay and serve from the paper, sprinkled with the parsley.
     uses: [parsley-fresh]
+picture:
+  vessel: parchment
+  layout: dotted
+  main: lamb-hunk x4
+  tucked: [tomato-wedge x1, green-pepper-chunk x3, tomato-wedge x1, green-pepper-chunk x3, tomato-wedge x1]
+  garnish: [parsley x80, oregano x60]
+  table: walnut
+  cloth: blue
+  zoom: 0.9

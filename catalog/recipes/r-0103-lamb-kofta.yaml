@@ -33,3 +33,11 @@ steps:
   - text: Grill over medium-high heat for 4 minutes a side, to 71°C (160°F). Wait until they release by themselves before turning.
   - text: Thin the tahini with the lemon juice and water and add the last of the salt. Serve under the kofta, with the sumac and remaining parsley on top.
     uses: [tahini, lemon-juice, water, sumac]
+picture:
+  vessel: platter
+  layout: lined
+  main: kofta x5
+  sauce: tahini-sauce
+  garnish: [parsley x90, sumac x200]
+  glaze: navy
+  table: oak

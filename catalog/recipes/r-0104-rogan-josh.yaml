@@ -38,3 +38,11 @@ steps:
   - text: Pour in the remaining water, cover and simmer on low for 1 hour 15 minutes, until the lamb cuts with a spoon.
   - text: Cook uncovered for 5 minutes, until red fat floats on top. Sprinkle with the garam masala and cilantro.
     uses: [garam-masala, cilantro]
+picture:
+  vessel: kadai
+  layout: stewed
+  sauce: paprika-stew
+  main: beef-chunk x20
+  garnish: [cilantro x8]
+  table: slate
+  cloth: mustard

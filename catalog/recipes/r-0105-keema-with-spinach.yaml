@@ -36,3 +36,11 @@ steps:
     uses: [coriander, turmeric, salt, tomato]
   - text: Fold in the spinach and cook for 4 minutes, until its moisture has gone. Finish with the garam masala and lemon juice.
     uses: [spinach, garam-masala, lemon-juice]
+picture:
+  vessel: kadai
+  layout: mounded
+  base: spiced-mince x1700
+  mix: [buttered-spinach x22, tomato-dice x12, jalapeno x5]
+  topping: [buttered-spinach x4, tomato-dice x9]
+  table: marble
+  cloth: rust

@@ -34,3 +34,11 @@ steps:
     uses: [scallion, garlic]
   - text: Stir through the cilantro off the heat.
     uses: [cilantro]
+picture:
+  vessel: plate
+  layout: stir-fried
+  main: cumin-lamb x80
+  mix: [scallion-shred x30]
+  garnish: [cilantro x10, chilli-flakes x70]
+  glaze: white
+  table: slate

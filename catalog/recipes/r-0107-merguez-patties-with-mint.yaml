@@ -34,3 +34,13 @@ steps:
     uses: [olive-oil]
   - text: Dress the cucumber and mint with the lemon juice and remaining oil. Spoon the red pan juices over the patties and pile the salad beside them.
     uses: [cucumber, mint-fresh, lemon-juice]
+picture:
+  vessel: plate
+  layout: dotted
+  main: merguez-patty x5
+  tucked: [cucumber-dice x50]
+  topping: [mint x3]
+  garnish: [chopped-mint x40]
+  glaze: white
+  table: oak
+  cloth: teal

@@ -33,3 +33,13 @@ steps:
   - text: Take off the foil and roast at 220°C (425°F) for 15 to 20 minutes, until the top is crisp and amber.
   - text: Rest for 15 minutes, spoon over the juices and strew with the mint. Tear off pieces and touch them to the cumin salt.
     uses: [mint-fresh]
+picture:
+  vessel: round-board
+  layout: dotted
+  main: lamb-shoulder
+  base: pulled-beef x170
+  tucked: [mint x4]
+  garnish: [chopped-mint x50, flaky-salt]
+  tilt: 44
+  table: slate
+  cloth: rust

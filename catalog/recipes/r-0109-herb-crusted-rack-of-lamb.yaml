@@ -32,3 +32,11 @@ steps:
     uses: [mustard-dijon]
   - text: Roast crust up for 15 to 20 minutes. It is pink at 54°C (130°F); allow a few minutes more to reach 63°C (145°F), the recommended safe temperature.
   - text: Rest uncovered for 8 minutes and cut between the bones with a sharp knife, holding the crust in place.
+picture:
+  vessel: side-plate
+  layout: lined
+  main: lamb-cutlet x3
+  garnish: [flaky-salt x30]
+  tucked: [rosemary x1]
+  glaze: cream
+  table: slate

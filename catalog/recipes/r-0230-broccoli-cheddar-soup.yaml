@@ -30,3 +30,12 @@ steps:
     uses: [heavy-cream, mustard-dijon, black-pepper]
   - text: Take off the heat and add the Cheddar a handful at a time, letting each melt before the next. Keep back a little for the top of the bowls.
     uses: [cheddar]
+picture:
+  vessel: bowl
+  layout: filled
+  sauce: cheddar-soup
+  mix: [chopped-broccoli x26]
+  topping: [grated-cheddar x60]
+  garnish: [cracked-pepper x30]
+  glaze: navy
+  table: oak

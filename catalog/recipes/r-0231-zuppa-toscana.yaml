@@ -33,3 +33,12 @@ steps:
     uses: [broth-chicken-low-sodium, cauliflower]
   - text: Stir in the kale and cream and simmer gently for 5 minutes, until the leaves soften. Ladle out and top with the bacon and Parmesan.
     uses: [kale, heavy-cream, parmesan]
+picture:
+  vessel: bowl
+  layout: ladled
+  sauce: creamy-broth
+  main: sausage-nugget x13
+  mix: [kale x14, cauliflower-floret x3, pork-mince x40]
+  garnish: [bacon-bits x8, parmesan x300, chilli-flakes x24]
+  glaze: charcoal
+  table: oak

@@ -30,3 +30,12 @@ steps:
     uses: [broth-vegetable]
   - text: Blend with the cream and pepper until velvety, and warm through. Float the saved mushrooms and remaining thyme on each bowl.
     uses: [heavy-cream, black-pepper]
+picture:
+  vessel: crock
+  layout: filled
+  sauce: mushroom-soup
+  topping: [seared-mushroom x7]
+  garnish: [thyme-leaves x40, cracked-pepper x40]
+  tilt: 38
+  glaze: white
+  table: slate

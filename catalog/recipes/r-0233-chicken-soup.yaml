@@ -35,3 +35,12 @@ steps:
     uses: [cabbage-green]
   - text: Put the meat back, let it heat through and stir in the dill and pepper.
     uses: [dill-fresh, black-pepper]
+picture:
+  vessel: noodle-bowl
+  glaze: white
+  layout: ladled
+  sauce: golden-broth
+  main: pulled-chicken x26
+  mix: [cabbage-noodle x20, carrot-coin x10, celery-slice x18]
+  garnish: [chopped-dill x110]
+  table: walnut

@@ -31,3 +31,10 @@ steps:
   - text: Cook partly covered for 9 hours, with only an occasional bubble rising. Check it now and then, and top up if the bones stand clear.
   - text: Strain through a fine sieve, skim off the fat and stir in the salt. Serve hot with a pinch of the parsley.
     uses: [salt, parsley-fresh]
+picture:
+  vessel: cup
+  layout: ladled
+  sauce: amber-broth
+  garnish: [parsley x40]
+  table: oak
+  glaze: white

@@ -40,3 +40,12 @@ steps:
     uses: [turnip, carrot]
   - text: Remove the herbs. Sift the xanthan gum over the surface, stirring as you go, and simmer for 2 minutes to thicken. Serve with the parsley.
     uses: [xanthan, parsley-fresh]
+picture:
+  vessel: dutch-oven
+  layout: stewed
+  sauce: brown-stew
+  main: beef-chunk x20
+  mix: [carrot-chunk x10, simmered-root x16, mushroom-half x10, celery-slice x10]
+  garnish: [parsley x100]
+  glaze: navy
+  table: marble

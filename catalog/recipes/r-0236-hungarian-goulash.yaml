@@ -36,3 +36,12 @@ steps:
     uses: [tomato, bay-leaf, water]
   - text: Add the kohlrabi and bell pepper and simmer uncovered for 25 minutes, until soft. Remove the bay leaf and scatter with the parsley.
     uses: [kohlrabi, bell-pepper-green, parsley-fresh]
+picture:
+  vessel: crock
+  layout: ladled
+  sauce: red-broth
+  main: beef-chunk x8
+  mix: [simmered-root x14, green-pepper-dice x16]
+  garnish: [parsley x60]
+  glaze: cream
+  table: oak

@@ -38,3 +38,13 @@ steps:
     uses: [lime-juice]
   - text: Top the bowls with the Monterey Jack, jalapeño and cilantro.
     uses: [monterey-jack, chile-jalapeno, cilantro]
+picture:
+  vessel: bowl
+  layout: stewed
+  sauce: green-chile-cream
+  main: pulled-chicken x44
+  mix: [green-pepper-dice x20]
+  topping: [grated-white-cheese x40, jalapeno x4]
+  garnish: [cilantro x5]
+  glaze: terracotta
+  table: slate

@@ -36,3 +36,12 @@ steps:
     uses: [cream-cheese]
   - text: Serve under the Cheddar, avocado and cilantro.
     uses: [cheddar, avocado, cilantro]
+picture:
+  vessel: bowl
+  layout: filled
+  sauce: taco-broth
+  mix: [beef-mince x150, tomato-dice x16]
+  topping: [grated-cheddar x50, avocado-cube x5]
+  garnish: [chopped-cilantro x50]
+  glaze: teal
+  table: marble

@@ -33,3 +33,12 @@ steps:
     uses: [cauliflower, thyme-fresh]
   - text: Stir in the cream, clams and pepper and warm for 2 minutes. Taste before adding the salt, then top with the bacon and chives.
     uses: [heavy-cream, black-pepper, salt, chives]
+picture:
+  vessel: crock
+  layout: ladled
+  sauce: chowder
+  mix: [clam-meat x26, celery-slice x12, simmered-root x10]
+  topping: [bacon-bits x12]
+  garnish: [chives x40, cracked-pepper x30]
+  glaze: navy
+  table: oak

@@ -32,3 +32,11 @@ steps:
   - text: Off the heat, blend with the pepper and two-thirds each of the sour cream and Cheddar until silky.
     uses: [black-pepper, sour-cream, cheddar]
   - text: Load each bowl with the remaining sour cream and cheese, the bacon and the scallion greens.
+picture:
+  vessel: bowl
+  layout: filled
+  sauce: cauliflower-soup
+  topping: [sour-cream, grated-cheddar x60, bacon-bits x24]
+  garnish: [spring-onion x18]
+  glaze: charcoal
+  table: walnut

@@ -30,3 +30,10 @@ steps:
     uses: [basil-fresh, heavy-cream]
   - text: Swirl the last of the cream into the bowls and finish with the pepper and remaining basil.
     uses: [black-pepper]
+picture:
+  vessel: soup-plate
+  layout: filled
+  sauce: tomato-soup
+  topping: [basil x3]
+  garnish: [cracked-pepper x40]
+  table: slate

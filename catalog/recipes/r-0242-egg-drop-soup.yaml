@@ -28,3 +28,10 @@ steps:
     uses: [egg]
   - text: Stir once to part the ribbons and serve with the scallion.
     uses: [scallion]
+picture:
+  vessel: bowl
+  layout: ladled
+  sauce: egg-drop-broth
+  garnish: [spring-onion x20]
+  glaze: navy
+  table: walnut

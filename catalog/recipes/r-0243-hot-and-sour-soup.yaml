@@ -35,3 +35,14 @@ steps:
     uses: [egg]
   - text: Turn off the heat and rest for 3 minutes. Only now add the vinegar and white pepper, so that they keep their bite, and top with the scallion.
     uses: [vinegar-rice, white-pepper, scallion]
+picture:
+  vessel: bowl
+  layout: ladled
+  sauce: dark-broth
+  main: tofu-baton x9
+  base: egg-wisp x30
+  mix: [shiitake x12, bamboo-shoot x3]
+  garnish: [spring-onion x18]
+  glaze: white
+  table: slate
+  cloth: rust

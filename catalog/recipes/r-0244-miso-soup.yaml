@@ -28,3 +28,11 @@ steps:
     uses: [miso, tamari, salt]
   - text: Divide the nori and scallion among the bowls and ladle the soup over them.
     uses: [nori, scallion]
+picture:
+  vessel: bowl
+  layout: ladled
+  sauce: miso-broth
+  mix: [silken-tofu x16, soaked-nori x10, shiitake x5]
+  garnish: [spring-onion x14]
+  glaze: charcoal
+  table: oak

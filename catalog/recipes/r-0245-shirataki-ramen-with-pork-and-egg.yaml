@@ -37,3 +37,13 @@ steps:
     uses: [broth-chicken-low-sodium, tahini, vinegar-rice]
   - text: Pour over the noodles and arrange the pork, bok choy, eggs and scallion on top.
     uses: [scallion]
+picture:
+  vessel: noodle-bowl
+  layout: ladled
+  sauce: sesame-broth
+  base: shirataki x120
+  mix: [shirataki x70]
+  topping: [pork-mince x130, egg-half x2, bok-choy x1]
+  garnish: [spring-onion x18]
+  glaze: charcoal
+  table: walnut

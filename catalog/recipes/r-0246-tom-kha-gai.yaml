@@ -31,3 +31,13 @@ steps:
     uses: [chicken-thigh-boneless, mushroom-white, chile-red]
   - text: Off the heat, season with the fish sauce and lime juice and scatter with the cilantro. The woody aromatics are left in the bowl uneaten.
     uses: [fish-sauce, lime-juice, cilantro]
+picture:
+  vessel: bowl
+  layout: ladled
+  sauce: coconut-broth
+  main: poached-chicken-piece x11
+  mix: [mushroom-half x8]
+  garnish: [cilantro x6, red-chilli x9]
+  tilt: 40
+  glaze: teal
+  table: walnut

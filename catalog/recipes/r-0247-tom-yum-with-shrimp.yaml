@@ -32,3 +32,12 @@ steps:
     uses: [shrimp]
   - text: Remove from the heat and add the fish sauce and lime juice; it should taste sour first, then salty. Finish with the cilantro and remaining chiles.
     uses: [fish-sauce, lime-juice, cilantro]
+picture:
+  vessel: noodle-bowl
+  layout: ladled
+  sauce: red-broth
+  main: poached-shrimp x7
+  mix: [cherry-tomato x7, mushroom-slice x12]
+  garnish: [cilantro x7, red-chilli x12]
+  glaze: white
+  table: slate

@@ -42,3 +42,13 @@ steps:
     uses: [shirataki, bean-sprouts, scallion]
   - text: Serve with the basil, chile and lime for everyone to add.
     uses: [basil-fresh, chile-red, lime]
+picture:
+  vessel: noodle-bowl
+  layout: ladled
+  sauce: amber-broth
+  base: shirataki x150
+  main: simmered-beef x12
+  topping: [basil x3, bean-sprout x18, lime-wedge x1]
+  garnish: [spring-onion x20, red-chilli x8]
+  glaze: white
+  table: oak

@@ -18,7 +18,7 @@ ingredients:
   - { food: gochugaru, amount: 2, unit: tsp }
   - { food: water, amount: 650, unit: ml }
   - { food: soy-sauce, amount: 1, unit: tbsp }
-  - { food: tofu-extra-firm, amount: 500, unit: g, prep: in thick slices }
+  - { food: tofu-extra-firm, amount: 600, unit: g, prep: in thick slices }
   - { food: sesame-oil, amount: 2, unit: tsp }
   - { food: scallion, amount: 2, unit: each, prep: sliced on the slant }
 steps:
@@ -30,3 +30,12 @@ steps:
     uses: [water, soy-sauce]
   - text: Lay the tofu on top, baste it with broth and simmer for 5 minutes. Add the sesame oil and scallions and serve still bubbling.
     uses: [tofu-extra-firm, sesame-oil, scallion]
+picture:
+  vessel: clay-pot
+  layout: ladled
+  sauce: red-broth
+  main: pork-belly-slice x7
+  mix: [kimchi x34]
+  topping: [tofu-slice x3]
+  garnish: [spring-onion x22]
+  table: oak

@@ -28,3 +28,12 @@ steps:
     uses: [water]
   - text: Season with the fish sauce and remaining soy sauce. Drop in the nori, simmer for 1 minute, until silky, and sprinkle with the sesame seeds.
     uses: [fish-sauce, nori, sesame-seed]
+picture:
+  vessel: bowl
+  layout: ladled
+  sauce: amber-broth
+  main: simmered-beef x9
+  mix: [soaked-nori x24]
+  garnish: [sesame x90]
+  glaze: white
+  table: walnut

@@ -31,3 +31,13 @@ steps:
   - text: Pour this into the pot and stir for 3 minutes, until it coats the spoon and reaches 71°C (160°F). Do not let it bubble.
   - text: Pour the olive oil generously over the bowls and add the dill and pepper.
     uses: [olive-oil, dill-fresh, black-pepper]
+picture:
+  vessel: bowl
+  layout: ladled
+  sauce: avgolemono
+  main: pulled-chicken x26
+  garnish: [chopped-dill x110, cracked-pepper x40]
+  props: [lemon-half]
+  glaze: navy
+  table: marble
+  zoom: 0.86

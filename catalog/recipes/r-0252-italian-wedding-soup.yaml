@@ -36,3 +36,12 @@ steps:
     uses: [broth-chicken-low-sodium, water]
   - text: Stir in the escarole and simmer for 6 minutes, until its ribs are tender. Serve with the remaining Parmesan.
     uses: [escarole]
+picture:
+  vessel: pasta-bowl
+  layout: ladled
+  sauce: golden-broth
+  main: poached-meatball x16
+  mix: [kale x16, carrot-dice x36, celery-slice x12]
+  garnish: [parmesan x400]
+  glaze: teal
+  table: marble

@@ -34,3 +34,14 @@ steps:
   - text: Add the mussels, lay the fish and shrimp on top and cover. Simmer for 5 to 6 minutes without stirring, until the shells open and the cod flakes.
   - text: Throw away any unopened mussels. Ladle into wide bowls and finish with the parsley and the rest of the oil.
     uses: [parsley-fresh]
+picture:
+  vessel: pasta-bowl
+  layout: ladled
+  sauce: red-broth
+  main: white-fish-chunk x5
+  mix: [poached-shrimp x8, tomato-dice x24]
+  tucked: [mussel x1, mussel x1, mussel x1, mussel x1, mussel x1]
+  garnish: [parsley x90]
+  glaze: white
+  table: slate
+  cloth: blue

@@ -40,3 +40,13 @@ steps:
     uses: [broth-chicken-low-sodium, bay-leaf]
   - text: Add the shrimp and cook for 3 minutes, until pink. Discard the bay leaves and serve with the scallions.
     uses: [shrimp, scallion]
+picture:
+  vessel: bowl
+  layout: stewed
+  sauce: brown-stew
+  main: sausage-slice x8
+  mix: [okra x14, pulled-chicken x14, green-pepper-dice x10]
+  topping: [poached-shrimp x3]
+  garnish: [spring-onion x18]
+  glaze: cream
+  table: oak

@@ -33,3 +33,12 @@ steps:
     uses: [heavy-cream, salmon]
   - text: Remove the bay leaf, fold in the dill and white pepper and leave covered for 2 minutes before serving.
     uses: [dill-fresh, white-pepper]
+picture:
+  vessel: pasta-bowl
+  layout: ladled
+  sauce: creamy-broth
+  main: salmon-chunk x7
+  mix: [simmered-root x12, carrot-coin x6, leek-ring x14]
+  garnish: [chopped-dill x150]
+  glaze: teal
+  table: marble

@@ -32,3 +32,13 @@ steps:
     uses: [pumpkin-seed]
   - text: Serve topped with the seeds, radishes, remaining cilantro and drops of the oil.
     uses: [radish, olive-oil]
+picture:
+  vessel: bowl
+  layout: filled
+  sauce: avocado-soup
+  topping: [radish-slice x3]
+  garnish: [pumpkin-seed x22, cilantro x3]
+  props: [lime-wedge x2]
+  glaze: terracotta
+  table: marble
+  zoom: 0.86

@@ -29,3 +29,15 @@ steps:
     uses: [vinegar-white-wine, olive-oil]
   - text: Chill for 2 hours. Dice the remaining cucumber and float it on each bowl with the sliced almonds and the last of the oil.
     uses: [almond-sliced]
+picture:
+  vessel: bowl
+  layout: filled
+  sauce: almond-soup
+  topping: [cucumber-dice x14]
+  garnish: [flaked-almond x16]
+  props: [almond x7]
+  glaze: navy
+  table: walnut
+  cloth: mustard
+  zoom: 0.9
+  take: 2

@@ -29,3 +29,10 @@ steps:
     uses: [watercress]
   - text: Blend at once with the nutmeg and half the crème fraîche. Top with spoonfuls of the remainder and the saved sprigs.
     uses: [nutmeg, creme-fraiche]
+picture:
+  vessel: soup-plate
+  layout: filled
+  sauce: watercress-soup
+  topping: [watercress x3]
+  tilt: 33
+  table: walnut

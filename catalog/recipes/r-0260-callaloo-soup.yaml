@@ -32,3 +32,13 @@ steps:
     uses: [chile-red]
   - text: Remove the whole chiles. Pulse the soup briefly with a stick blender so that it keeps some texture, add the lime juice and garnish with the sliced chile.
     uses: [lime-juice]
+picture:
+  vessel: bowl
+  layout: filled
+  sauce: callaloo
+  mix: [okra x8]
+  garnish: [red-chilli x9, thyme-leaves x20]
+  tilt: 40
+  glaze: white
+  table: oak
+  cloth: mustard

@@ -25,6 +25,4 @@ export const STEWS: Table<Sauce> = {
   'tomato-stew': simmered('tomato*|salsa', [0xc86c30, 0xac4c20, 0x803014], 0xd88420, 0.12, HERBS, GROUND_PEPPER),
   'cream-gravy': simmered('heavy-cream|sour-cream|creme-fraiche', [0xdcbc8c, 0xc8a068, 0xa47844], 0xd4a44c, 0.03, GROUND_PEPPER),
   'green-curry': simmered('coconut-milk curry-paste|chile-green|chile-serrano|cilantro', [0xdcd498, 0xc4c074, 0xa0a450], 0x94a028, 0.04, [0x587024, 3, 0.6, 0.35]),
-  'yellow-curry': simmered('curry*|turmeric', [0xe4b850, 0xd09c34, 0xa87420], 0xd88814, 0.07, GROUND_SPICE),
-  'dark-curry': simmered('curry*|garam-masala|turmeric|cumin*|cardamom*|lemongrass', [0xa85824, 0x843c16, 0x54240c], 0xc4500c, 0.16, GROUND_SPICE),
 };

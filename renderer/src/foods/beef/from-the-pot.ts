@@ -1,6 +1,6 @@
-import { fibrous } from '../../materials/cooked';
+import { cooked } from '../../materials/cooked';
 import { plain } from '../../materials/families';
-import { brighten, finish, grain, paint, ramp } from '../../materials/surface';
+import { brighten, finish, grain, ramp } from '../../materials/surface';
 import { noise } from '../../math/noise';
 import type { Random } from '../../math/random';
 import { abs, hypot, sin, smoothstep, sqrt } from '../../math/scalar';
@@ -9,22 +9,24 @@ import { shred } from '../../shapes/bits';
 import { baton } from '../../shapes/cuts';
 import { morsel, ribbon } from '../../shapes/flesh';
 import { solid, vertex } from '../../shapes/mesh';
-import { block, roundSlice } from '../../shapes/produce';
+import { block, roundSlice, sliver } from '../../shapes/produce';
+import { warp } from '../../shapes/transform';
 import type { Table } from '../../tables';
-import { cut, FLAT, type Food, LIMP, modelled, SETTLED } from '../food';
+import { cut, FLAT, type Food, LIMP, modelled, SETTLED, TUMBLED } from '../food';
+import { broccoliFloret } from '../vegetables/stalks';
 import { shaving } from './shapes';
 
 // What goes into soups and braises beside the meat. None of it has been browned.
 const FLOPPY = { tumble: 0.3, give: 0.25 };
 
 const paleRoot = plain([0xdcc898, 0xe8dcb8], 0.38, 0.7, 0.7, 0.08);
-const stewedCabbage = plain([0xb8b46c, 0xdcd49c], 0.35, 0.9, 0.7, 0.15);
+const wiltedCabbage = plain([0xc4bc74, 0xe4d8a4], 0.35, 0.9, 0.7, 0.15);
 
 /** Its leaves arch round the core, and are paler towards it. */
 function cabbageWedge(random: Random): Mesh {
   const seed = random(0, 99);
   const leafAt = (x: number, y: number): number =>
-    hypot(x * 0.8, y + 22) + 4 * noise(x / 13 + seed, y / 13);
+    hypot(x * 0.8, y + 22) + 7 * noise(x / 17 + seed, y / 12);
   return solid(
     50,
     26,
@@ -38,18 +40,18 @@ function cabbageWedge(random: Random): Mesh {
       return vertex(
         x,
         arched,
-        (z + 17) * (0.2 + (0.8 * (arched + 26)) / 52) + nz * 1.3 * abs(sin(leaves / 1.3)),
+        (z + 17) * (0.2 + (0.8 * (arched + 26)) / 52) + nz * 2.2 * abs(sin(leaves / 1.9)),
         leaves / 52,
-        abs(sin(leaves / 1.3)),
+        abs(sin(leaves / 1.9)),
       );
     },
     (surface) => {
       ramp(
         surface,
-        [0xe8e0b4, 0xdcd898, 0xb8c070, 0x84a048],
+        [0xece0b8, 0xe8dca4, 0xd4cc80, 0x98a850],
         surface.u + 0.1 * grain(surface, 6, 2),
       );
-      brighten(surface, 0.74 + 0.26 * smoothstep(0, 0.5, surface.v));
+      brighten(surface, 0.82 + 0.18 * smoothstep(0, 0.5, surface.v));
       surface.bump = 0.2 * grain(surface, 2.5, 2);
       finish(surface, 0.35, 0.9, 0.7);
     },
@@ -80,26 +82,28 @@ const charredScallion: Material = (surface) => {
   finish(surface, 0.35, 0.9, 0.4);
 };
 
-const meltedSlice: Material = (surface) => {
-  plain([0xe8d094, 0xf0e0b0], 0.3, 0.9, 0.7, 0.02)(surface);
-  paint(surface, 0xd8a040, 0.6 * smoothstep(0, 0.7, grain(surface, 12, 3)));
-};
+const poachedChicken = cooked({
+  colours: [0xf0e0c0, 0xe4cca0, 0xd0ac78, 0xb48850],
+  level: 0.4,
+  wet: 1,
+});
 
 // prettier-ignore
 export const FROM_THE_POT: Table<Food> = {
   'simmered-root': cut('turnip|daikon|kohlrabi|rutabaga|cauliflower', block(17, 15, 13), paleRoot, 14),
   'turnip-quarter': cut('turnip', morsel(34, 26, 22), paleRoot, 4),
   'carrot-chunk': cut('carrot', roundSlice(21, 14), plain([0xcc6c24, 0xdc8430], 0.4, 0.8, 0.5), 8),
-  'stewed-cabbage': cut('cabbage*', shaving(36, 24, 3), stewedCabbage, 50, FLOPPY),
+  'stewed-cabbage': cut('cabbage* tomato*', shaving(34, 17, 3.5, 2), plain([0xc09850, 0xc8c480], 0.35, 0.9, 0.7, 0.15), 50, FLOPPY),
+  'cabbage-noodle': cut('cabbage*|sauerkraut', sliver(60, 5, 1.8, 1.6, 1.5), wiltedCabbage, 50, FLOPPY),
   'cabbage-wedge': modelled('cabbage-green', cabbageWedge, 1),
-  'zucchini-ribbon': cut('zucchini', ribbon(100, 20, 2.4, 1.2), zucchiniFlesh, 44, LIMP),
+  'zucchini-ribbon': cut('zucchini', ribbon(76, 19, 2.8, 1.2), zucchiniFlesh, 44, LIMP),
   'charred-scallion': cut('scallion', baton(140, 8, 7, 0.2), charredScallion, 5, SETTLED),
-  'poached-chicken-piece': cut('chicken-thigh*|chicken-breast', morsel(36, 20, 11), fibrous([0xe4d0b0, 0xd0b48c, 0xb89468], 0.45), 12),
-  'egg-wisp': cut('egg', shaving(36, 9, 2), plain([0xecc860, 0xf4e8bc], 0.4, 0.6, 0.8, 0.2), 70, FLOPPY),
-  'soaked-nori': cut('nori', shaving(30, 20, 2.4), plain([0x202c14, 0x3c4820], 0.3, 1, 0.2, 0.2), 14, FLOPPY),
+  'poached-chicken-piece': cut('chicken-thigh*|chicken-breast', morsel(28, 20, 14), poachedChicken, 12),
+  'egg-wisp': cut('egg', shaving(50, 5.5, 1.6, 1.4), plain([0xf0cc60, 0xf8f0d0], 0.4, 0.6, 0.8, 0.2), 70, FLOPPY),
+  'soaked-nori': cut('nori', shaving(28, 17, 2, 1), plain([0x303c18, 0x54602c], 0.3, 0.7, 0.3, 0.05), 14, FLOPPY),
   'tofu-baton': cut('tofu*', block(32, 7, 7), paleRoot, 16),
   'tofu-slice': cut('tofu*', block(46, 28, 9), plain([0xe4d8b8, 0xece4cc], 0.5, 0.5, 0.6, 0.12), 4, FLAT),
   'clam-meat': cut('clam', morsel(15, 10, 7), plain([0xb88c5c, 0xd8b488], 0.35, 0.9, 0.5), 18),
+  'chopped-broccoli': modelled('broccoli', (random) => warp(broccoliFloret(random), (x, y, z) => [x / 2, y / 2, z / 2]), 20, TUMBLED),
   'grated-pickle': cut('pickle-dill', shred, plain([0x6c7428, 0xa8a048], 0.35, 0.9, 0.6), 70, FLOPPY),
-  'melted-slice': cut('provolone|swiss-cheese', shaving(70, 46, 0), meltedSlice, 6, { tumble: 0, give: 0.1, drape: 3 }),
 };

@@ -8,14 +8,14 @@ import type { Joint } from '../../shapes/joint';
 import type { Table } from '../../tables';
 import { type Food, sliced } from '../food';
 import { STEAK } from '../meat/steak';
-import { grilled, mincedFace, panSeared, slowCookedFace } from './crusts';
+import { CURED, grilled, mincedFace, panSeared, slowCookedFace } from './crusts';
 
 const STRIP: Joint = { ...STEAK, crust: panSeared };
 const FLANK: Joint = {
   ...STEAK,
-  length: 190,
-  width: 92,
-  height: 22,
+  length: 160,
+  width: 102,
+  height: 23,
   slice: 9,
   ends: 4.5,
   ragged: 1.5,
@@ -23,7 +23,7 @@ const FLANK: Joint = {
 };
 const RIBEYE: Joint = {
   ...STEAK,
-  length: 165,
+  length: 150,
   width: 104,
   height: 28,
   ends: 2.4,
@@ -47,7 +47,7 @@ const PRIME_RIB: Joint = {
   }),
   inside(surface) {
     const depth = surface.v;
-    surface.v = min(depth * 1.2, 6.3 + depth / 30);
+    surface.v = min(depth * 1.2, 5.3 + depth / 26);
     STEAK.inside(surface);
     // The seam of fat between the eye and its cap, which thickens at one side.
     const ring =
@@ -65,8 +65,8 @@ const PRIME_RIB: Joint = {
 };
 
 const BRISKET: Joint = {
-  length: 200,
-  width: 128,
+  length: 160,
+  width: 124,
   height: 42,
   slice: 10,
   squareness: [6, 3],
@@ -79,31 +79,31 @@ const BRISKET: Joint = {
     wet: 0.7,
     rub: [PAPRIKA_RUB, [0x1c100a, 2, 0.8, 0.6]],
   }),
-  inside: slowCookedFace([0x2c160c, 0x7c4428, 0x946444, 0x9c7454], 21, 6),
+  inside: slowCookedFace([0x2c160c, 0x783c20, 0x845430, 0x8c603c], 21, 6),
 };
 
 const CORNED_BEEF: Joint = {
   ...BRISKET,
-  length: 160,
+  length: 145,
   width: 100,
   height: 38,
   crust: cooked({
-    colours: [0xc89878, 0xb07058, 0x945040, 0x74382c],
-    level: 0.6,
+    colours: CURED,
+    level: 0.62,
     rub: [
       [0xb88c38, 6, 1.1, 0.3],
       [0x24150c, 5, 1, 0.25],
     ],
   }),
-  inside: slowCookedFace([0x8c4838, 0xa45446, 0xac5c50], 19, 4),
+  inside: slowCookedFace([0x70402c, 0x905440, 0x985848], 19, 4),
 };
 
 /** Brushed on, and darker where the oven caught it. */
 function tomatoGlaze(surface: Surface, cover: number): void {
   ramp(
     surface,
-    [0xb84820, 0x983014, 0x601c0c],
-    0.45 + 0.45 * grain(surface, 15, 3) + 0.15 * noise(surface.x / 2, surface.y / 22),
+    [0xa84c20, 0x843414, 0x50200c],
+    0.5 + 0.45 * grain(surface, 15, 3) + 0.15 * noise(surface.x / 2, surface.y / 22),
     cover,
   );
   surface.bump *= 1 - 0.6 * cover;
@@ -165,7 +165,7 @@ const ROULADE: Joint = {
 
 export const BEEF_JOINTS: Table<Food> = {
   'seared-steak': sliced('beef-strip-steak|beef-sirloin|beef-ribeye', STRIP, 5),
-  'flank-steak': sliced('beef-flank|beef-skirt', FLANK, 11),
+  'flank-steak': sliced('beef-flank|beef-skirt', FLANK, 9),
   ribeye: sliced('beef-ribeye', RIBEYE, 10),
   'prime-rib': sliced('beef-ribeye rosemary*', PRIME_RIB, 2),
   brisket: sliced('beef-brisket', BRISKET, 8),

@@ -1,18 +1,18 @@
-import { cooked, crumbed, HERB_RUB, PAPRIKA_RUB } from '../../materials/cooked';
-import { BEEF, layer, plain, PORK } from '../../materials/families';
-import { grain, paint, ramp } from '../../materials/surface';
+import { cooked, crumbed, fibrous, HERB_RUB, PAPRIKA_RUB } from '../../materials/cooked';
+import { layer, plain, PORK } from '../../materials/families';
+import { grain, paint, ramp, stain } from '../../materials/surface';
 import { findCell, noise } from '../../math/noise';
 import type { Random } from '../../math/random';
-import { abs, gauss, max, sin, smoothstep } from '../../math/scalar';
+import { abs, gauss, max, min, sin, smoothstep } from '../../math/scalar';
 import type { Material, Mesh } from '../../render/scene';
 import { fleshy, slab } from '../../shapes/flesh';
-import { type Piece, solid } from '../../shapes/mesh';
+import type { Piece } from '../../shapes/mesh';
 import { turned } from '../../shapes/produce';
 import { sculpt } from '../../shapes/sculpt';
-import { move } from '../../shapes/transform';
+import { move, warp } from '../../shapes/transform';
 import { STEAK } from '../meat/steak';
 import { fatRimmed } from '../pork/cuts';
-import { braised, CUMIN_RUB, roastLamb } from './crusts';
+import { CUMIN_RUB, FRIED_BEEF, roastLamb } from './crusts';
 
 const bone = plain([0xb08c5c, 0xdcc8a0], 0.55, 0.35, 0.2, 0.15);
 
@@ -23,13 +23,13 @@ export const loinChop = (random: Random): Piece =>
     25,
     0.8,
   )(random, (surface) => {
-    fatRimmed(cooked({ colours: BEEF, level: 0.42, char: 0.25, rub: [HERB_RUB] }))(surface);
+    fatRimmed(cooked({ colours: FRIED_BEEF, level: 0.46, char: 0.5, rub: [HERB_RUB] }))(surface);
     const { x, y } = surface;
     const width = 1.3 + 6 * smoothstep(-14, -36, x) ** 2;
     const onBone =
       smoothstep(0.8, -0.4, abs(y + 5 + x * 0.12) - width + grain(surface, 5, 2)) *
       smoothstep(22, 14, x);
-    ramp(surface, PORK, 0.2 + 0.35 * grain(surface, 5, 3), onBone * 0.9);
+    ramp(surface, PORK, 0.1 + 0.35 * grain(surface, 5, 3), onBone * 0.9);
     surface.bump += 1.2 * onBone;
   });
 
@@ -45,7 +45,7 @@ export function shank(random: Random): Mesh[] {
       surface.y / 34,
     );
     const seam = smoothstep(0.09, 0, lobes.border);
-    cooked({ colours: BEEF, level: 0.44 + 0.3 * seam, char: 0.2, wet: 1 })(surface);
+    cooked({ colours: FRIED_BEEF, level: 0.46 + 0.3 * seam, char: 0.2, wet: 1 })(surface);
     surface.bump -= 2.4 * seam;
   });
   // prettier-ignore
@@ -54,7 +54,7 @@ export function shank(random: Random): Mesh[] {
     bone(surface);
     ramp(surface, PORK, 0.55 + 0.4 * grain(surface, 4, 3), smoothstep(0.4, 0.3, surface.v));
   });
-  return [meat, ...move(ring, 7, 3, 3)].flat();
+  return [meat, ...move(ring, 7, 3, -0.5)].flat();
 }
 
 /** Green crumbs pressed on with mustard. */
@@ -71,45 +71,49 @@ const herbCrust: Material = (surface) => {
 /** One rib cut from a rack, lying on its side: a pink eye, crusted along the far edge, and a bare bone. */
 export function cutlet(random: Random): Mesh[] {
   const eye = slab(
-    [45, 22, 25, 29, 30, 27, 22, 19],
-    20,
+    [50, 33, 30, 31, 31, 30, 28, 27, 27, 34],
+    21,
     0.35,
   )(random, (surface) => {
     const reach = surface.w + 0.04 * grain(surface, 5, 2);
-    const crusted = smoothstep(-14, -6, surface.y);
-    surface.v = (0.95 - reach) * 19 * smoothstep(40, 14, surface.x) + 1;
+    const crusted = smoothstep(-22, -14, surface.y);
+    surface.v = min(4.8, (0.92 - reach) * 14) * smoothstep(40, 14, surface.x) + 1;
     // The steak's face is drawn across y and z.
     [surface.z, surface.x] = [surface.x, surface.z];
     STEAK.inside(surface);
     [surface.z, surface.x] = [surface.x, surface.z];
-    paint(surface, 0xd8b890, 0.8 * crusted * gauss((reach - 0.74) / 0.06));
+    stain(surface, 0xd0c4a8, 0.55);
+    paint(surface, 0xd0ac78, 0.8 * crusted * gauss((reach - 0.66) / 0.05));
     surface.v = 0;
     layer(surface, roastLamb, smoothstep(0.88, 0.93, reach));
-    layer(surface, herbCrust, crusted * smoothstep(0.79, 0.83, reach));
+    layer(surface, herbCrust, crusted * smoothstep(0.7, 0.74, reach));
   });
   // prettier-ignore
-  const rib = [[4, -16, -2, 4], [34, -8, 0, 4.4], [62, -6, 1, 3.6], [92, -11, 2, 3.9]];
-  return move([eye, sculpt([rib], 3, 0.8, fleshy(random, 0.25), bone)].flat(), -28);
+  const rib = [[4, -16, -2, 4], [36, -4, 1, 5], [62, 0, 2, 4.2], [88, -3, 3, 4.4]];
+  return move([eye, sculpt([rib], 3, 0.8, fleshy(random, 0.12), bone)].flat(), -28);
 }
 
 /** A boned shoulder, slashed and roasted until the slashes gape. */
 export function slashedShoulder(random: Random): Mesh {
   const slash = (x: number, y: number): number =>
-    gauss(sin((x + y * 0.5 + 5 * noise(x / 30, y / 30)) / 10) / 0.24);
-  return solid(
-    78,
-    54,
-    30,
-    0.92,
-    0.7,
-    fleshy(random, 1.7, (x, y) => -6 * slash(x, y)),
+    gauss(sin((x + y * 0.6 + 4 * noise(x / 30, y / 30)) / 11) / 0.26) * smoothstep(52, 34, abs(y));
+  const crisp = cooked({ colours: PORK, level: 0.7, char: 0.3, rub: [PAPRIKA_RUB, CUMIN_RUB] });
+  const flesh = fibrous(FRIED_BEEF, 0.2);
+  // prettier-ignore
+  const limbs = [[[-40, 14, 0, 44], [10, 12, -2, 42], [66, 10, -10, 24]], [[-36, -22, -6, 38], [22, -16, -10, 32]]];
+  const shoulder = sculpt(
+    limbs,
+    10,
+    0.9,
+    fleshy(random, 1.1, (x, y) => -8 * slash(x, y)),
     (surface) => {
-      cooked({ colours: PORK, level: 0.66, char: 0.35, rub: [PAPRIKA_RUB, CUMIN_RUB] })(surface);
+      crisp(surface);
       layer(
         surface,
-        braised(BEEF, 0.3),
-        max(slash(surface.x, surface.y) * 0.8, smoothstep(0.3, 0.1, surface.u)),
+        flesh,
+        smoothstep(0.35, 0.7, slash(surface.x, surface.y)) * smoothstep(0.2, 0.5, surface.u),
       );
     },
   );
+  return warp(shoulder, (x, y, z) => [x, y, max(z, -24) * 0.8]);
 }

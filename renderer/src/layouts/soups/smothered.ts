@@ -22,8 +22,10 @@ const steamedCheese: Material = (surface) => {
 
 /** A stir-fry with cheese melted over its middle, sinking into the gaps. */
 export function smothered(stage: Stage, ingredients: Ingredients<'main'>): Arrangement {
-  const arrangement = stirFried(stage, ingredients);
-  const zone = scaled(ingredients.vessel.zone, 0.86);
+  // Long ribbons are dropped further in, or they would pass through the wall.
+  const vessel = { ...ingredients.vessel, zone: scaled(ingredients.vessel.zone, 0.86) };
+  const arrangement = stirFried(stage, { ...ingredients, vessel });
+  const zone = scaled(vessel.zone, 0.92);
   const [close, slumped] = [blurMap(stage.pile, 2), blurMap(stage.pile, 5)];
   const at = (u: number, v: number): Vertex => {
     const [x, y] = [(u * 2 - 1) * zone.rx, (v * 2 - 1) * zone.rx];
@@ -39,5 +41,5 @@ export function smothered(stage: Stage, ingredients: Ingredients<'main'>): Arran
     stage,
     sheet(zone.rx * 2.6, zone.rx * 2.6, at, steamedCheese, (x, y) => reachIn(zone, x, y) < 1),
   );
-  return arrangement;
+  return { ...arrangement, drizzled: [scaled(zone, 0.72)] };
 }

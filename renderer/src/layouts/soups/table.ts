@@ -1,6 +1,7 @@
 import type { Table } from '../../tables';
 import { defineLayout, type Layout } from '../layout';
 import { mashTopped } from './mash-topped';
+import { smothered } from './smothered';
 import { ladled, stewed } from './soups';
 
 export const SOUP_LAYOUTS: Table<Layout> = {
@@ -15,6 +16,13 @@ export const SOUP_LAYOUTS: Table<Layout> = {
     optional: ['mix'],
     vessels: ['shallow', 'deep'],
     arrange: stewed,
+  }),
+  smothered: defineLayout({
+    needs: ['main'],
+    optional: ['mix'],
+    vessels: ['flat', 'shallow'],
+    shows: 'provolone|swiss-cheese|mozzarella*',
+    arrange: smothered,
   }),
   'mash-topped': defineLayout({
     needs: ['sauce'],

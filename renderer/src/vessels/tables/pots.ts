@@ -55,7 +55,7 @@ const pot = (
         profile,
         marked(
           lined,
-          fill.zone,
+          disc(r - 7.5),
           fill.level - 2,
           sauce && { ...sauce, tideMark: [sauce.film, sauce.film, sauce.film] },
         ),
