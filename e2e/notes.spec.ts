@@ -33,7 +33,7 @@ test('the browser’s Back button does not lose typed text', async ({ app }) => 
   await app.press('Note');
   await app.field('Note text').fill('Half a thought');
   await app.page.goBack();
-  await app.press('Keep editing');
+  await app.link(/unsaved draft/).click();
   await expect(app.field('Note text')).toHaveValue('Half a thought');
   await app.press('Save');
   await expect(app.link('Half a thought')).toBeVisible();

@@ -50,6 +50,12 @@
       #root {
         display: flex;
       }
+      /* The router takes a covered screen out of the layout, where its list would lose its place. */
+      #root [style*='display: none']:has([role='main']) {
+        display: flex !important;
+        visibility: hidden;
+      }
+
       /* Dragging a row swipes it, and must not pick up its link. */
       a {
         -webkit-user-drag: none;

@@ -25,7 +25,7 @@ const MAX_SCALE = {
 export const IS_TEXT_LARGE = TEXT_SCALE >= 1.5;
 
 /** Words beside a picture take what is left of a wrapping row, or a line of their own if need be. */
-export const BESIDE_PICTURE = { flexGrow: 1, flexShrink: 1, flexBasis: 100 * TEXT_SCALE };
+export const BESIDE_PICTURE = { flexGrow: 1, flexShrink: 1, flexBasis: 110 * TEXT_SCALE };
 
 /** Phones scale text by the system's setting. A browser does so only for sizes given in rem. */
 export function typeSize(size: number, lineHeight: number, maxScale = 4): TextStyle {

@@ -32,10 +32,10 @@ function IndexedList({ recipes }: { recipes: RecipeOutline[] }): ReactNode {
 
   return (
     <View style={styles.beside}>
+      <LetterIndex onChoose={jumpTo} />
       <Fill>
         <RecipeList ref={list} entries={entries} />
       </Fill>
-      <LetterIndex onChoose={jumpTo} />
     </View>
   );
 }
@@ -49,4 +49,5 @@ export function AllScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ beside: { flex: 1, flexDirection: 'row' } });
+// The index comes first, or a keyboard would reach it only after every recipe.
+const styles = StyleSheet.create({ beside: { flex: 1, flexDirection: 'row-reverse' } });

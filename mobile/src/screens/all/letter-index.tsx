@@ -12,25 +12,26 @@ const LETTER_HEIGHT = 20;
 export function LetterIndex({ onChoose }: { onChoose: (letter: string) => void }): ReactNode {
   const styles = useStyles();
   const strip = useRef<View>(null);
-  const span = useRef({ top: 0, height: 0 });
+  const chosen = useRef<string | null>(null);
   const [underFinger, setUnderFinger] = useState<string | null>(null);
+  const [isHeld, setIsHeld] = useState(false);
 
-  function measure(): boolean {
+  function follow({ nativeEvent: { pageY } }: GestureResponderEvent): void {
     strip.current?.measure((_x, _y, _width, height, _left, top) => {
-      span.current = { top, height };
+      const letter = INDEX_LETTERS[Math.floor(((pageY - top) / height) * INDEX_LETTERS.length)];
+      if (letter === undefined || letter === chosen.current) return;
+      chosen.current = letter;
+      setUnderFinger(letter);
+      tick();
+      onChoose(letter);
     });
-    // A touch that stays put belongs to its letter.
-    return false;
   }
 
-  function follow({ nativeEvent }: GestureResponderEvent): void {
-    const { top, height } = span.current;
-    const letter =
-      INDEX_LETTERS[Math.floor(((nativeEvent.pageY - top) / height) * INDEX_LETTERS.length)];
-    if (letter === undefined || letter === underFinger) return;
-    setUnderFinger(letter);
-    tick();
-    onChoose(letter);
+  function hold(event: GestureResponderEvent): void {
+    chosen.current = null;
+    setUnderFinger(null);
+    setIsHeld(true);
+    follow(event);
   }
 
   return (
@@ -40,12 +41,12 @@ export function LetterIndex({ onChoose }: { onChoose: (letter: string) => void }
         role="navigation"
         aria-label="Letter index"
         style={styles.strip}
-        onStartShouldSetResponderCapture={measure}
-        onMoveShouldSetResponderCapture={() => true}
-        onResponderGrant={follow}
+        // The strip takes every touch. Its letters are for keyboards and screen readers.
+        onStartShouldSetResponderCapture={() => true}
+        onResponderGrant={hold}
         onResponderMove={follow}
-        onResponderRelease={() => setUnderFinger(null)}
-        onResponderTerminate={() => setUnderFinger(null)}
+        onResponderRelease={() => setIsHeld(false)}
+        onResponderTerminate={() => setIsHeld(false)}
         onResponderTerminationRequest={() => false}
       >
         {INDEX_LETTERS.map((letter) => (
@@ -61,7 +62,7 @@ export function LetterIndex({ onChoose }: { onChoose: (letter: string) => void }
           </Touchable>
         ))}
       </View>
-      {underFinger !== null && (
+      {isHeld && underFinger !== null && (
         <View style={styles.bubble}>
           <Text variant="title" color="onAccent">
             {underFinger}
@@ -73,7 +74,7 @@ export function LetterIndex({ onChoose }: { onChoose: (letter: string) => void }
 }
 
 const useStyles = themedStyles((colors) => ({
-  side: { justifyContent: 'center', marginLeft: -6 },
+  side: { justifyContent: 'center', marginLeft: -6, zIndex: 1 },
   strip: {
     flex: 1,
     maxHeight: INDEX_LETTERS.length * LETTER_HEIGHT,

@@ -29,7 +29,7 @@ export function NoteEditor({ recipeId, title, saved }: Props): ReactNode {
   const isSettled = useRef(false);
   const close = (): void => goBack(`/recipe/${recipeId}`);
 
-  // Cancel, the back button and the back gesture all come through here.
+  // Cancel and a phone's way back come through here. A browser's Back cannot, and keeps the draft.
   usePreventRemove(draft.isChanged, ({ data: { action } }) => {
     if (isSettled.current) navigation.dispatch(action);
     else setLeaving(action);

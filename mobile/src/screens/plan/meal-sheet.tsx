@@ -75,10 +75,18 @@ function canBeLeftover(meal: PlannedMeal, { meals, recipes }: Planning): boolean
 }
 
 export function MealSheet(props: Props): ReactNode {
-  const { meal, planning, onChange, onClose } = props;
+  const { planning, onChange, onClose } = props;
+  // A quick second tap must build on the first, which may not have been read back yet.
+  const [edits, setEdits] = useState<Partial<PlannedMeal>>({});
+  const meal = { ...props.meal, ...edits };
   const [task, setTask] = useState<'swap' | 'move' | null>(null);
   const title = titleOf(meal, planning.recipes);
-  const edit = (part: Partial<PlannedMeal>): void => onChange({ put: [{ ...meal, ...part }] });
+
+  function edit(part: Partial<PlannedMeal>): void {
+    setEdits({ ...edits, ...part });
+    onChange({ put: [{ ...meal, ...part }] });
+  }
+
   return (
     <Sheet
       tall={task === 'swap'}
@@ -86,7 +94,7 @@ export function MealSheet(props: Props): ReactNode {
       onClose={onClose}
     >
       {task === 'swap' && <Swapping {...props} />}
-      {task === 'move' && <Moving {...props} />}
+      {task === 'move' && <Moving {...props} meal={meal} />}
       {task === null && (
         <View>
           <PortionRow portion={meal.portion} onChange={(portion) => edit({ portion })} />

@@ -4,7 +4,7 @@ import { foodName } from '@keto/core/quantities/food-name';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, Column, Fill, Row, Section } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { IS_TEXT_LARGE, Text } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
 import { TOUCH } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
@@ -42,7 +42,7 @@ function Share({ share, largest }: { share: CarbShare; largest: number }): React
         <Fill>
           <Text>{capitalised(foodName(share.food, system, true))}</Text>
         </Fill>
-        {share.netCarbsG > 0 && (
+        {share.netCarbsG > 0 && !IS_TEXT_LARGE && (
           <View style={styles.track}>
             <View style={[styles.bar, { width: `${(100 * share.netCarbsG) / largest}%` }]} />
           </View>
