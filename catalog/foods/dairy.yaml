@@ -448,9 +448,10 @@ tempeh:
 tofu-extra-firm:
   name: extra-firm tofu
   mentions: [tofu, tofu steak]
-  source: sr:16159
-  sourceDescription: Tofu, extra firm, prepared with nigari
-  per100g: { kcal: 83, fatG: 5.26, proteinG: 9.98, carbsG: 1.18, fibreG: 1, sodiumMg: 4, potassiumMg: 130, magnesiumMg: 35 }
+  source: sr:16126
+  sourceDescription: Tofu, firm, prepared with calcium sulfate and magnesium chloride (nigari)
+  standIn: The extra-firm row gives 0.2 g net carbs in 100 g, below most packs, so firm tofu is used.
+  per100g: { kcal: 78, fatG: 4.17, proteinG: 9.04, carbsG: 2.85, fibreG: 0.9, sodiumMg: 12, potassiumMg: 148, magnesiumMg: 37 }
   refusePct: 0
   measures: {}
   form: weighed

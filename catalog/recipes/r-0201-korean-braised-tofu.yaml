@@ -22,7 +22,7 @@ ingredients:
   - { food: scallion, amount: 1, unit: each, prep: finely sliced }
   - { food: avocado-oil, amount: 2.5, unit: tbsp }
   - { food: sesame-oil, amount: 2, unit: tsp }
-  - { food: sesame-seed, amount: 1, unit: tsp }
+  - { food: sesame-seed, amount: 2, unit: tsp }
 steps:
   - text: Cut the tofu into rectangles 1 cm (½ in) thick and blot both faces.
     uses: [tofu-extra-firm]
