@@ -102,7 +102,7 @@ test('when every request fails, it stops early', async () => {
 test('a changed picture is fetched again, and the old files go', async () => {
   const { server, catalog, download } = await openDevice();
   await download.start();
-  const [changed, _withdrawn, ...same] = RECIPES;
+  const [changed, , ...same] = RECIPES;
   const recipes = [{ ...changed!, imageVersion: '2' }, ...same];
   await catalog.install({ ...SMALL_BOOK, catalogVersion: 2, recipes });
 
