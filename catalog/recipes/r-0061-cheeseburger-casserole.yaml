@@ -41,6 +41,6 @@ picture:
   sauce: cheddar-soup
   mix: [beef-mince x700]
   topping: [pickle x8]
-  garnish: [sesame x260, shredded-lettuce x14]
+  garnish: [sesame x260]
   glaze: navy
   table: marble

@@ -37,7 +37,7 @@ picture:
   layout: smothered
   main: shaved-beef x90
   mix: [seared-green-pepper x30, onion-slice x40, seared-mushroom x16]
-  topping: [seared-green-pepper x7, shaved-beef x6]
+  topping: [seared-green-pepper x4, seared-mushroom x3]
   garnish: [cracked-pepper x60]
   table: oak
-  zoom: 0.9
+  zoom: 0.95

@@ -39,5 +39,6 @@ picture:
   main: corned-beef x6
   mix: [cabbage-wedge, turnip-quarter x3, cabbage-wedge]
   garnish: [parsley x80]
-  glaze: white
-  table: slate
+  glaze: navy
+  table: oak
+  zoom: 0.97

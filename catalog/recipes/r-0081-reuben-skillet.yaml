@@ -36,10 +36,10 @@ steps:
   - text: Streak with the dressing and serve from the pan.
 picture:
   vessel: skillet
-  zoom: 0.9
   layout: smothered
-  main: corned-beef-ribbon x64
-  mix: [cabbage-noodle x150]
-  topping: [corned-beef-ribbon x5]
+  main: corned-beef-ribbon x70
+  mix: [sauerkraut x260]
+  topping: [pickle x4]
   drizzle: russian-dressing
   table: oak
+  zoom: 0.95

@@ -36,9 +36,9 @@ picture:
   vessel: bowl
   layout: ladled
   sauce: dark-broth
-  base: shirataki x80
-  main: glazed-beef x16
-  mix: [onion-slice x10, shirataki x14]
-  topping: [spring-onion x22, ginger-shred x10]
-  glaze: navy
+  base: shirataki x70
+  main: glazed-beef x34
+  mix: [caramelised-onion x12]
+  topping: [spring-onion x22]
+  glaze: white
   table: oak

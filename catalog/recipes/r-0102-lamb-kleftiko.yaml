@@ -35,11 +35,13 @@ steps:
   - text: Discard the bay and serve from the paper, sprinkled with the parsley.
     uses: [parsley-fresh]
 picture:
-  vessel: parchment
+  vessel: gratin-dish
   layout: dotted
-  main: lamb-hunk x4
-  tucked: [tomato-wedge x1, green-pepper-chunk x3, tomato-wedge x1, green-pepper-chunk x3, tomato-wedge x1]
+  main: lamb-hunk x3
+  base: green-pepper-chunk x36
+  tucked: [tomato-dice x8, tomato-dice x8]
   garnish: [parsley x80, oregano x60]
+  glaze: white
   table: walnut
   cloth: blue
-  zoom: 0.9
+  zoom: 0.97

@@ -38,11 +38,9 @@ steps:
 picture:
   vessel: bowl
   layout: ladled
-  sauce: dark-broth
-  main: tofu-baton x9
-  base: egg-wisp x30
-  mix: [shiitake x12, bamboo-shoot x3]
-  garnish: [spring-onion x18]
+  sauce: hot-and-sour-broth
+  mix: [tofu-baton x16, shiitake x9, bamboo-shoot x2]
+  garnish: [spring-onion x22]
   glaze: white
   table: slate
   cloth: rust

@@ -34,11 +34,13 @@ steps:
     uses: [lime-juice]
 picture:
   vessel: bowl
-  layout: filled
+  layout: swirled
   sauce: callaloo
-  mix: [okra x8]
-  garnish: [red-chilli x9, thyme-leaves x20]
-  tilt: 40
-  glaze: white
+  topping: [okra x5]
+  garnish: [red-chilli x10]
+  props: [lime-wedge x2]
+  tilt: 38
+  glaze: terracotta
   table: oak
-  cloth: mustard
+  cloth: cream
+  zoom: 0.92

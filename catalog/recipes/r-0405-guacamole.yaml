@@ -33,9 +33,10 @@ picture:
   vessel: mortar
   layout: swirled
   sauce: guacamole
-  mix: [avocado-cube x6]
+  mix: [avocado-cube x12]
   topping: [cilantro x3]
+  garnish: [chopped-cilantro x50]
   props: [radish-slice x5, cucumber-slice x4, lime-wedge x1]
   table: oak
   cloth: rust
-  zoom: 1.1
+  zoom: 1.15

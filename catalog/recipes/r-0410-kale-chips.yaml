@@ -25,9 +25,11 @@ steps:
   - text: Lay out with no overlaps and bake for 18 to 20 minutes, swapping the sheets halfway. Stop when the leaves are stiff but still green.
   - text: Let them sit for 2 minutes to finish crisping.
 picture:
-  vessel: bowl
+  vessel: pasta-bowl
   layout: mounded
-  base: kale-chip x40
+  base: kale-chip x44
+  garnish: [flaky-salt x50]
   table: oak
   cloth: mustard
   glaze: white
+  zoom: 0.95

@@ -30,10 +30,10 @@ steps:
   - text: Add the tomato, avocado, sour cream and cilantro at the table.
     uses: [tomato, avocado, sour-cream, cilantro]
 picture:
-  vessel: sheet-pan
+  vessel: skillet
   layout: heaped
-  base: cheesy-rind x70
+  base: cheesy-rind x52
   topping: [sour-cream]
-  garnish: [jalapeno x11, tomato-dice x36, avocado-cube x10, chopped-cilantro x60]
+  garnish: [jalapeno x9, tomato-dice x20, avocado-cube x7, chopped-cilantro x60]
   table: oak
   cloth: rust

@@ -27,12 +27,13 @@ steps:
   - text: Sprinkle with the parsley and hand round the lemon.
     uses: [parsley-fresh, lemon]
 picture:
-  vessel: plate
+  vessel: side-plate
   layout: in-rows
-  main: angel-on-horseback x12
-  tucked: [lemon-wedge x2]
-  garnish: [parsley x70]
-  table: slate
-  cloth: blue
-  glaze: white
-  zoom: 1.02
+  main: angel-on-horseback x7
+  tucked: [lemon-wedge x1]
+  garnish: [parsley x40]
+  table: oak
+  cloth: cream
+  glaze: navy
+  tilt: 48
+  zoom: 0.98

@@ -34,12 +34,11 @@ steps:
   - text: Melt the last of the butter, pour it over and lay the other thyme sprigs in it. Chill for 3 hours and serve with the endive.
     uses: [endive]
 picture:
-  vessel: plate
-  layout: in-rows
-  main: pate-on-endive x4
-  side: dip-bowl in liver-pate
-  garnish: [thyme-leaves x40]
-  table: oak
+  vessel: pot
+  layout: servings
+  main: potted-pate
+  topping: [thyme x2]
+  table: walnut
   cloth: sage
-  glaze: charcoal
-  zoom: 0.95
+  glaze: white
+  tilt: 42

@@ -37,4 +37,5 @@ picture:
   table: oak
   cloth: blue
   glaze: white
-  tilt: 49
+  tilt: 44
+  zoom: 1.05

@@ -35,7 +35,7 @@ picture:
   vessel: parchment
   layout: in-rows
   main: brownie x7
-  garnish: [chopped-nuts x45]
+  garnish: [walnut x7]
   table: walnut
   cloth: none
   tilt: 52

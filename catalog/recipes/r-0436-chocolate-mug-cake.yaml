@@ -37,4 +37,4 @@ picture:
   table: oak
   cloth: rust
   glaze: cream
-  tilt: 50
+  tilt: 46

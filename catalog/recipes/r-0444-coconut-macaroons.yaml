@@ -31,11 +31,10 @@ steps:
   - text: Melt the chocolate with the coconut oil, stir in the erythritol and flick it over the macaroons. Chill for 10 minutes to set.
     uses: [chocolate-unsweetened, coconut-oil, erythritol-powdered]
 picture:
-  vessel: parchment
+  vessel: side-plate
   layout: in-rows
   main: macaroon x7
-  drizzle: chocolate-sauce
-  table: slate
-  cloth: none
-  tilt: 49
-  zoom: 0.88
+  table: walnut
+  cloth: cream
+  glaze: teal
+  tilt: 48

@@ -34,10 +34,9 @@ steps:
     uses: [egg]
   - text: Bake for 22 to 25 minutes, until the topping no longer ripples. Cool, then chill for 2 hours before cutting.
 picture:
-  vessel: parchment
-  layout: in-rows
-  main: pecan-bar x9
+  vessel: side-plate
+  layout: tower
+  main: pecan-bar x6
   table: walnut
-  cloth: none
-  tilt: 50
-  zoom: 0.92
+  cloth: cream
+  glaze: celadon

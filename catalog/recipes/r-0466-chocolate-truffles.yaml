@@ -29,10 +29,10 @@ steps:
     uses: [cocoa]
 picture:
   vessel: small-bowl
-  layout: heaped
-  base: truffle x16
+  layout: mounded
+  base: truffle x14
   table: marble
   cloth: rose
   glaze: white
-  tilt: 46
-  zoom: 1.1
+  tilt: 42
+  zoom: 1.15

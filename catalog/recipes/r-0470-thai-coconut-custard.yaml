@@ -29,11 +29,12 @@ steps:
   - text: Steam over gently bubbling water for 20 to 25 minutes, until set with a slight jiggle. A hard boil will fill them with holes.
   - text: Cool for 20 minutes and sprinkle with the toasted coconut.
 picture:
-  vessel: cup
+  vessel: pot
   layout: servings
-  sauce: coconut-custard
+  main: coconut-custard
   topping: [toasted-coconut x240]
+  take: 2
   table: walnut
   cloth: flax
   glaze: celadon
-  tilt: 49
+  tilt: 44

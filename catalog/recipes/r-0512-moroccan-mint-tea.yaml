@@ -26,8 +26,8 @@ picture:
   vessel: tea-glass
   layout: servings
   sauce: mint-tea
-  mix: [mint x5]
-  topping: [mint x3]
+  mix: [mint x7]
+  topping: [mint x5]
   props: [mint x2, mint x2]
-  table: walnut
-  cloth: cream
+  table: marble
+  cloth: none

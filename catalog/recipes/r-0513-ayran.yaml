@@ -27,7 +27,8 @@ picture:
   vessel: tumbler
   layout: servings
   sauce: ayran
-  garnish: [chopped-mint x30]
-  table: walnut
+  topping: [mint x3]
+  props: [mint x3, mint x2]
+  table: slate
   cloth: teal
   tilt: 56

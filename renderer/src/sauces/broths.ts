@@ -51,7 +51,7 @@ function broth(shows: Shows, { colours, fat, richness, clarity, bits = [] }: Bro
 }
 
 /** Beaten egg set in feathery ribbons, which follow the circle in which the pot was stirred. */
-const withEggRibbons = (soup: Sauce): Sauce => ({
+const withEggRibbons = (soup: Sauce, sparseness: number): Sauce => ({
   ...soup,
   shows: `${soup.shows} egg`,
   material(surface) {
@@ -62,7 +62,7 @@ const withEggRibbons = (soup: Sauce): Sauce => ({
       const wisp = smoothstep(
         0.1,
         0.3,
-        fbm(x / 24, y / 24, hypot(x - 8, y) / 4.5 + opacity * 50, 3),
+        fbm(x / 24, y / 24, hypot(x - 8, y) / 4.5 + opacity * 50, 3) - sparseness * opacity,
       );
       ramp(surface, [0xecc450, 0xf4dc8c, 0xf8f0d4], 0.5 + noise(x / 9, y / 9), wisp * opacity);
       surface.bump += 0.6 * wisp * opacity;
@@ -74,12 +74,16 @@ const withEggRibbons = (soup: Sauce): Sauce => ({
 const GOLDEN_BROTH = broth('broth*|chicken*', { colours: [0xd8c088, 0xbc9448, 0x8c6828], fat: 0xe8c050, richness: 1, clarity: 15, bits: [GROUND_PEPPER] });
 
 // prettier-ignore
+const DARK_BROTH = broth('soy-sauce|tamari', { colours: [0xa87c44, 0x7c4e24, 0x4c2a14], fat: 0xc87828, richness: 0.9, clarity: 8 });
+
+// prettier-ignore
 export const BROTHS: Table<Sauce> = {
   'golden-broth': GOLDEN_BROTH,
-  'egg-drop-broth': withEggRibbons(GOLDEN_BROTH),
+  'egg-drop-broth': withEggRibbons(GOLDEN_BROTH, 0),
   'dipping-broth': broth('fish-sauce', { colours: [0xd8b878, 0xb88840, 0x8c5c24], fat: 0xe0a848, richness: 0.4, clarity: 15 }),
   'amber-broth': broth('broth*|beef*', { colours: [0xc09c60, 0x90642c, 0x5c3a18], fat: 0xd0a044, richness: 1, clarity: 14 }),
-  'dark-broth': broth('soy-sauce|tamari', { colours: [0xa87c44, 0x7c4e24, 0x4c2a14], fat: 0xc87828, richness: 0.9, clarity: 8 }),
+  'dark-broth': DARK_BROTH,
+  'hot-and-sour-broth': withEggRibbons(DARK_BROTH, 0.28),
   'red-broth': broth('chile*|gochugaru|tomato*|kimchi', { colours: [0xcc8c44, 0xac5820, 0x7c3412], fat: 0xd86414, richness: 1.2, clarity: 8, bits: [[0x8c200c, 4, 0.7, 0.3]] }),
   'sesame-broth': broth('tahini broth*', { colours: [0xe0c89c, 0xd4b480, 0xbc9860], fat: 0xd06420, richness: 1.1, clarity: 4 }),
   'miso-broth': broth('miso', { colours: [0xd0bc90, 0xb8985c, 0x947040], fat: 0xdcc490, richness: 0.3, clarity: 6 }),

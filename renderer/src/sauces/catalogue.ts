@@ -14,7 +14,6 @@ import { SIMMERED_SAUCES } from './simmered';
 import { SOUPS } from './soups';
 import { SPREADS } from './spreads';
 import { STEWS } from './stews';
-import { SWEET_SAUCES } from './sweet';
 
 export const SAUCES = mergeTables([
   BLENDED_SOUPS,
@@ -31,6 +30,5 @@ export const SAUCES = mergeTables([
   SIMMERED_SAUCES,
   DRESSINGS,
   SOUPS,
-  SWEET_SAUCES,
   DRINKS,
 ]);

@@ -1,5 +1,5 @@
 import { CINNAMON, dust } from '../materials/confections';
-import { brighten, finish, grain, paint } from '../materials/surface';
+import { finish, grain, paint, stain } from '../materials/surface';
 import { fbm, findCell } from '../math/noise';
 import { cos, gauss, hypot, sin, smoothstep, sqrt } from '../math/scalar';
 import type { Shows } from '../plating/shows';
@@ -13,12 +13,12 @@ function froth(surface: Surface, colour: number, level: number, depth: number): 
   if (head === 0) return;
   const rim = smoothstep(20, 38, hypot(surface.x, surface.y));
   paint(surface, colour, head * (0.55 + 0.3 * rim + 0.7 * streaks(surface, 26)));
-  for (const size of [1.3, 3.4]) {
-    const cell = findCell(surface.worldX / size, surface.worldY / size, size * 10);
+  for (const size of [1.1, 2.4]) {
+    const cell = findCell(surface.worldX / size, (surface.worldY + surface.z) / size, size * 10);
     const radius = 0.2 + 0.25 * cell.id;
     if (cell.id > 0.25 + 0.6 * rim - 0.05 * size || cell.distance > radius) continue;
     const dome = sqrt(1 - (cell.distance / radius) ** 2) * head;
-    brighten(surface, 1 - 0.13 * dome);
+    stain(surface, 0xf0dcb8, 0.35 * dome); // a grey bubble reads as dirt
     surface.bump += 0.12 * size * dome;
   }
   finish(surface, 0.45, 0.5, 0.7);
@@ -30,8 +30,8 @@ function iceBehindGlass(surface: Surface): void {
   const [a, b] = [dx * cos(id * 9) + dy * sin(id * 9), dy * cos(id * 9) - dx * sin(id * 9)];
   const out = (a ** 6 + b ** 6) ** (1 / 6) + 0.04 * grain(surface, 9);
   const near = smoothstep(15, 50, surface.z) * smoothstep(-0.45, 0.25, a + b * 0.4);
-  brighten(surface, 1 - 0.17 * near * smoothstep(0.38, 0.22, out));
-  paint(surface, 0xfaf6ee, 0.2 * near * gauss((out - 0.34) / 0.05));
+  stain(surface, 0xe4d4b8, 0.55 * near * smoothstep(0.38, 0.22, out));
+  paint(surface, 0xfaf6ee, 0.35 * near * gauss((out - 0.34) / 0.05));
 }
 
 interface Finish {
@@ -122,7 +122,6 @@ export const DRINKS: Table<Sauce> = {
   }),
   lemonade: seeThrough('lemon-juice', 0xfaf0b4, 0.42),
   'lime-soda': seeThrough('lime-juice sparkling-water', 0xeaf4d8, 0.22),
-  'mint-tea': seeThrough('tea-green', 0xf4c868, 0.25),
+  'mint-tea': seeThrough('tea-green', 0xe8b450, 0.4),
   'hibiscus-tea': seeThrough('tea-hibiscus', 0xc8344c, 0.17),
-  'strawberry-jelly': seeThrough('strawberry gelatin', 0xdc3428, 0.16),
 };

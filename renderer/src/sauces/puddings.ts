@@ -7,8 +7,8 @@ import {
   whippedCream,
 } from '../materials/confections';
 import { finish, grain, paint, ramp, stain } from '../materials/surface';
-import { fbm } from '../math/noise';
-import { hypot, sin, smoothstep } from '../math/scalar';
+import { fbm, findCell } from '../math/noise';
+import { gauss, hypot, smoothstep } from '../math/scalar';
 import type { Shows } from '../plating/shows';
 import type { Material } from '../render/scene';
 import type { Table } from '../tables';
@@ -88,20 +88,29 @@ const puffedBatter: Material = (surface) => {
   dust(surface, ICING_SUGAR, 0.25 + 0.6 * grain(surface, 34, 2));
 };
 
-/** Frozen coffee: the paler a crystal, the more air there is behind it. */
+/** Frozen coffee: the paler a crystal, the more air there is behind it, and its edges are frosty. */
 export const coffeeIce: Material = (surface) => {
+  const { id, border } = findCell(
+    surface.x / 2.8 + 0.4 * grain(surface, 5),
+    (surface.z + surface.y * 0.4) / 2.8,
+  );
+  ramp(surface, [0x40200c, 0x6c3c14, 0xa06c30], 0.15 + 0.6 * id + 0.3 * grain(surface, 14));
+  paint(surface, 0xdcc4a4, 0.4 * id * smoothstep(0.16, 0, border));
+  surface.bump = 0.5 * id * border;
+  finish(surface, 0.25, 1.3, 0.7);
+};
+
+/** Painted as if the light had passed through it: dark at the top, and glowing low on the far side. */
+const jelly: Material = (surface) => {
+  const glow = gauss(hypot(surface.x - 10, surface.z - 16) / 26);
+  const rim = smoothstep(30, 39, hypot(surface.x, surface.y)) * smoothstep(0.5, 0.9, surface.up);
   ramp(
     surface,
-    [0x3c1c0c, 0x643818, 0x905c30, 0xb88c5c],
-    0.45 + 0.15 * sin(surface.seed) + 0.3 * grain(surface, 2.4, 2),
+    [0x74080c, 0xa81414, 0xe84024],
+    0.25 + 0.75 * glow + 0.4 * rim + 0.1 * grain(surface, 20),
   );
-  paint(
-    surface,
-    0xe8d8c4,
-    0.55 * smoothstep(0.1, 0.6, grain(surface, 1.1, 2)) * smoothstep(0.1, 0.8, surface.up),
-  ); // frost
-  surface.bump = 0.12 * grain(surface, 1.6);
-  finish(surface, 0.25, 1.3, 0.7);
+  surface.bump = 0.25 * grain(surface, 14);
+  finish(surface, 0.16, 1.3, 0.9);
 };
 
 export const zabaglione = aerated([0xf4e0a0, 0xeed080, 0xdcb458], 0.07, 0.35);
@@ -121,7 +130,7 @@ export const PUDDINGS: Table<Sauce> = {
   'chocolate-sauce': made('chocolate*', [0x4c2614, 0x341a0e], ganache),
   'creme-brulee': setCream('egg-yolk allulose', [0xf0d488, 0xd48c28], torched),
   'lemon-posset': setCream('lemon-juice heavy-cream', [0xf6e8b0, 0xf2e09c, 0xead084]),
-  'coconut-custard': setCream('coconut-milk egg', [0xe0c8a0, 0xd8b888, 0xc4a06c]),
+  'strawberry-jelly': { ...setCream('strawberry gelatin', [0xc42820, 0x981418]), material: jelly },
   'strawberry-ripple': made(
     'strawberry heavy-cream',
     STRAWBERRY_RIPPLE,

@@ -26,7 +26,7 @@ const wiltedCabbage = plain([0xc4bc74, 0xe4d8a4], 0.35, 0.9, 0.7, 0.15);
 function cabbageWedge(random: Random): Mesh {
   const seed = random(0, 99);
   const leafAt = (x: number, y: number): number =>
-    hypot(x * 0.8, y + 22) + 7 * noise(x / 17 + seed, y / 12);
+    hypot(x * 0.8, y + 22) + 5 * noise(x / 17 + seed, y / 12) + 2.2 * noise(x / 5, y / 4, seed);
   return solid(
     50,
     26,
@@ -40,15 +40,16 @@ function cabbageWedge(random: Random): Mesh {
       return vertex(
         x,
         arched,
-        (z + 17) * (0.2 + (0.8 * (arched + 26)) / 52) + nz * 2.2 * abs(sin(leaves / 1.9)),
+        (z + 17) * (0.2 + (0.8 * (arched + 26)) / 52) +
+          nz * (1.2 * abs(sin(leaves / 1.1)) + 3 * noise(leaves / 3, x / 25, seed)),
         leaves / 52,
-        abs(sin(leaves / 1.9)),
+        abs(sin(leaves / 1.1)),
       );
     },
     (surface) => {
       ramp(
         surface,
-        [0xece0b8, 0xe8dca4, 0xd4cc80, 0x98a850],
+        [0xe8d8a8, 0xdccc88, 0xb8b860, 0x648430],
         surface.u + 0.1 * grain(surface, 6, 2),
       );
       brighten(surface, 0.82 + 0.18 * smoothstep(0, 0.5, surface.v));
@@ -93,13 +94,12 @@ export const FROM_THE_POT: Table<Food> = {
   'simmered-root': cut('turnip|daikon|kohlrabi|rutabaga|cauliflower', block(17, 15, 13), paleRoot, 14),
   'turnip-quarter': cut('turnip', morsel(34, 26, 22), paleRoot, 4),
   'carrot-chunk': cut('carrot', roundSlice(21, 14), plain([0xcc6c24, 0xdc8430], 0.4, 0.8, 0.5), 8),
-  'stewed-cabbage': cut('cabbage* tomato*', shaving(34, 17, 3.5, 2), plain([0xc09850, 0xc8c480], 0.35, 0.9, 0.7, 0.15), 50, FLOPPY),
+  'stewed-cabbage': cut('cabbage* tomato*', shaving(34, 13, 3.5, 2), plain([0xb46834, 0xc89c58, 0xbcb068], 0.3, 1.1, 0.8, 0.25), 50, FLOPPY),
   'cabbage-noodle': cut('cabbage*|sauerkraut', sliver(60, 5, 1.8, 1.6, 1.5), wiltedCabbage, 50, FLOPPY),
   'cabbage-wedge': modelled('cabbage-green', cabbageWedge, 1),
   'zucchini-ribbon': cut('zucchini', ribbon(76, 19, 2.8, 1.2), zucchiniFlesh, 44, LIMP),
   'charred-scallion': cut('scallion', baton(140, 8, 7, 0.2), charredScallion, 5, SETTLED),
   'poached-chicken-piece': cut('chicken-thigh*|chicken-breast', morsel(28, 20, 14), poachedChicken, 12),
-  'egg-wisp': cut('egg', shaving(50, 5.5, 1.6, 1.4), plain([0xf0cc60, 0xf8f0d0], 0.4, 0.6, 0.8, 0.2), 70, FLOPPY),
   'soaked-nori': cut('nori', shaving(28, 17, 2, 1), plain([0x303c18, 0x54602c], 0.3, 0.7, 0.3, 0.05), 14, FLOPPY),
   'tofu-baton': cut('tofu*', block(32, 7, 7), paleRoot, 16),
   'tofu-slice': cut('tofu*', block(46, 28, 9), plain([0xe4d8b8, 0xece4cc], 0.5, 0.5, 0.6, 0.12), 4, FLAT),

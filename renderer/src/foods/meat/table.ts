@@ -1,7 +1,7 @@
 import { BEEF, browned, PORK } from '../../materials/families';
 import { bacon } from '../../materials/ingredients';
 import { chunk } from '../../shapes/bits';
-import { ball, mince, patty } from '../../shapes/cuts';
+import { ball, mince } from '../../shapes/cuts';
 import { mergeTables, type Table } from '../../tables';
 import { cut, type Food, SETTLED, sliced } from '../food';
 import { crinkled, rasherBit } from './bacon';
@@ -34,7 +34,6 @@ const BASICS: Table<Food> = {
     20,
     SETTLED,
   ),
-  'beef-patty': cut('ground-beef*|ground-lamb', patty(88, 19, 2, 1.8), browned(BEEF, 0.6), 3),
   'bacon-bits': cut('bacon*|pancetta', crinkled(rasherBit), bacon, 20, { tumble: 0.4, give: 0.13 }),
 };
 

@@ -51,24 +51,22 @@ const cheeseCrisp: Food['make'] = (random) => {
   );
 };
 
-/** A thin, stiff round that has buckled as it dried; `frill` is the height of the ruffles at its edge. */
+/** A thin, stiff round that has buckled as it dried; `frill` is how far its edge has crumpled. */
 const buckled =
   (radius: number, ragged: number, frill: number): Shape =>
   (random, material) => {
     const [seed, cup] = [random(0, 99), random(-0.15, 0.35)];
     return tube(
-      60 + frill * 36,
-      16,
+      60 + frill * 24,
+      16 + frill * 2,
       (angle, t) => {
         const [c, s] = [cos(angle), sin(angle)];
-        const r = t * radius * (1 + ragged * fbm(c * 1.6 + seed, s * 1.6, 1, 4, 0.6));
-        const curl = frill * t ** 3;
-        const twist = angle + 0.05 * curl * noise(c * 7, s * 7, seed + 5);
-        const z =
-          cup * radius * t * t +
-          radius * 0.3 * noise((r * c) / radius + seed, (r * s) / radius) +
-          curl * 1.6 * noise(c * 6 + seed, s * 6);
-        return vertex(r * cos(twist), r * sin(twist), z, 1, 0, t);
+        const r = t * radius * (1 + ragged * noise(c * 1.3 + seed, s * 1.3));
+        const [x, y] = [r * c, r * s];
+        const crumple = (axis: number): number =>
+          frill * t ** 2 * fbm(x / 7 + seed, y / 7, axis * 9, 2, 0.7);
+        const z = cup * radius * t * t + radius * 0.3 * noise(x / radius + seed, y / radius);
+        return vertex(x + crumple(0), y + crumple(1), z + 1.5 * crumple(2), 1, 0, t);
       },
       material,
     );
@@ -78,12 +76,12 @@ const driedKale: Material = (surface) => {
   const vein = smoothstep(0.09, 0, findCell(surface.x / 9 + surface.seed, surface.y / 6).border);
   ramp(
     surface,
-    [0x344c1c, 0x506c28, 0x788838],
+    [0x30401a, 0x506428, 0x808840],
     0.4 + 0.35 * grain(surface, 9, 2) + 0.2 * sin(surface.seed) + 0.3 * vein,
   );
-  paint(surface, 0x786028, 0.6 * smoothstep(0.75, 1.1, surface.w + 0.4 * grain(surface, 12)));
+  paint(surface, 0x94702c, 0.7 * smoothstep(0.7, 1.15, surface.w + 0.4 * grain(surface, 12)));
   surface.bump = 0.6 * grain(surface, 3, 2) - 0.3 * vein;
-  finish(surface, 0.48, 0.35, 0.35);
+  finish(surface, 0.55, 0.2, 0.35);
   specks(surface, 0xdcc070, 4, 0.7, 0.25);
 };
 
@@ -152,7 +150,7 @@ const cheesyRind: Food['make'] = (random) => {
   return warp(rind, (x, y, z) => [x, y, z + curl * x * x - 0.015 * y * y]);
 };
 
-const moltenJack = plain([0xf4d488, 0xecb454], 0.32, 0.7, 0.8, 0.015);
+const moltenJack = plain([0xf4dc98, 0xecb850], 0.28, 1, 0.8, 0.08);
 
 const spicedSeed: Material = (surface) => {
   plain([0x687030, 0x948440, 0xb48c48], 0.4, 0.4, 0.2)(surface);
@@ -163,7 +161,7 @@ const BRITTLE = { tumble: 0.35, give: 0.1, crisp: true };
 
 export const CRISP_SNACKS: Table<Food> = {
   'cheese-crisp': modelled('cheddar|parmesan', cheeseCrisp, 14, { ...CRISP, give: 0.01 }),
-  'kale-chip': cut('kale', buckled(25, 0.55, 4), driedKale, 70, BRITTLE),
+  'kale-chip': cut('kale', buckled(20, 0.5, 5), driedKale, 70, BRITTLE),
   'pepperoni-chip': cut('pepperoni', buckled(20, 0.07, 0.6), crispPepperoni, 50, {
     ...BRITTLE,
     give: 0.03,

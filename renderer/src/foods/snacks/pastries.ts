@@ -4,27 +4,43 @@ import { finish, grain, ramp } from '../../materials/surface';
 import { noise } from '../../math/noise';
 import { abs, atan2, clamp, cos, gauss, hypot, PI, sin, smoothstep, sqrt } from '../../math/scalar';
 import type { Material, Surface } from '../../render/scene';
-import { chunk } from '../../shapes/bits';
-import { sheet, vertex } from '../../shapes/mesh';
-import { warp } from '../../shapes/transform';
+import { sheet, tube, vertex } from '../../shapes/mesh';
+import { move } from '../../shapes/transform';
 import type { Table } from '../../tables';
+import { lathe } from '../../vessels/round';
 import { CRISP, type Food, modelled } from '../food';
-import { link } from '../meat/sausages';
 
+const smokedSausage = cooked({ colours: [0xc06c48, 0xa04c2c, 0x80341c, 0x541e10], level: 0.55 });
+
+/** A length of sausage, cut square, in a strip of dough wound round it. */
 const pigInBlanket: Food['make'] = (random) => {
-  const sausage = warp(
-    link(58, 17)(
-      random,
-      cooked({ colours: [0xc87050, 0xb05434, 0x903c24, 0x642414], level: 0.55 }),
-    ),
-    (x, y, z) => [x, y - x * x * 0.004, z],
+  const seed = random(0, 99);
+  const cutEnd: Material = (surface) => {
+    ramp(surface, [0xd09070, 0xb46848, 0x843c24], 0.45 + 0.6 * grain(surface, 1.6, 2));
+    surface.bump = 0.15 * grain(surface, 1.6);
+    finish(surface, 0.45, 0.6, 0.3);
+  };
+  // prettier-ignore
+  const profile = [[0, -26], [6, -26], [8.5, -25.5], [9.3, -23], [9.3, -12], [9.3, 12], [9.3, 23], [8.5, 25.5], [6, 26], [0, 26]];
+  const sausage = lathe(
+    profile,
+    (surface) => (hypot(surface.x, surface.y) < 7.8 ? cutEnd : smokedSausage)(surface),
+    0.5,
   );
-  const pastry = chunk(random, 16, 15.5, 14, 0.85, 0.8, (surface) => {
-    const seam = gauss((surface.x + surface.y * 0.45 - 4) / 1.1);
-    eggWashed(surface, 0.2 + 0.3 * smoothstep(-0.2, 0.9, surface.u) - 0.25 * seam);
-    surface.bump -= 1.2 * seam;
-  });
-  return [sausage, pastry].flat();
+  const pastry = tube(
+    90,
+    90,
+    (angle, t) => {
+      const puff = abs(sin(t * PI * 2.4 + 0.7 * cos(angle) + 0.6)) ** 0.6;
+      const r =
+        8.5 +
+        (1 - abs(2 * t - 1) ** 6) ** 0.5 *
+          (4.5 + 3.2 * puff + noise(t * 4 + seed, cos(angle), sin(angle)));
+      return vertex((t - 0.5) * 41, r * cos(angle), r * sin(angle), sin(angle), puff);
+    },
+    (surface) => eggWashed(surface, 0.1 + 0.4 * smoothstep(-0.5, 0.9, surface.u) * surface.v ** 2),
+  );
+  return [...move(sausage, 0, 0, 0, 0, PI / 2), pastry];
 };
 
 function eggWashed(surface: Surface, browning: number): void {

@@ -1,6 +1,6 @@
 import { plain, ROAST } from '../../materials/families';
 import { seared } from '../../materials/seared';
-import { finish, grain, paint, ramp } from '../../materials/surface';
+import { finish, grain, ramp } from '../../materials/surface';
 import { fbm, noise } from '../../math/noise';
 import { abs, clamp, cos, gauss, PI, sin, smoothstep, sqrt, TAU } from '../../math/scalar';
 import type { Material } from '../../render/scene';
@@ -67,17 +67,24 @@ const popper: Food['make'] = (random) => {
   ]);
 };
 
+/** Grey-beige, frilled at the mantle, and browned where the bacon leaves it bare. */
 const oysterFlesh: Material = (surface) => {
-  ramp(surface, [0xe8d0a0, 0xd0ac78, 0xa47c4c], 0.3 + 0.5 * grain(surface, 7, 2));
-  paint(surface, 0x5c4028, 0.55 * gauss((surface.z + 2 * grain(surface, 4)) / 1.6)); // the frilled mantle
-  surface.bump = 0.3 * grain(surface, 3, 2);
-  finish(surface, 0.3, 1, 0.6);
+  const frill = sin(surface.z * 1.5 + 4 * grain(surface, 6)) * gauss(surface.z / 6);
+  ramp(surface, [0xdcc498, 0xbc9c6c, 0x8c6840], 0.4 + 0.4 * grain(surface, 7, 2) - 0.35 * frill);
+  ramp(
+    surface,
+    ROAST,
+    0.45 + 0.3 * grain(surface, 4, 2),
+    0.7 * smoothstep(0, 0.7, surface.u + grain(surface, 6)),
+  );
+  surface.bump = 0.25 * grain(surface, 3, 2) + 0.5 * frill;
+  finish(surface, 0.3, 1, 0.4);
 };
 
 const angel: Food['make'] = (random) => {
   const pick = strand(random, 58, 1.1, 0, plain([0xd8b884, 0xc09c64], 0.7, 0, 0.1));
   return [
-    chunk(random, 22, 12.5, 10.5, 1, 2.2, oysterFlesh),
+    chunk(random, 20, 12.5, 10.5, 1, 2.2, oysterFlesh),
     ...[wound(9, 13.5, 11.5, 24, 2.1)(random, friedBacon)].flat(),
     ...move(pick, 0, 0, 16, random(0, TAU), PI / 2 + random(0.1, 0.3)),
   ];

@@ -4,9 +4,10 @@ import {
   cinnamonCoat,
   crackAt,
   dust,
+  ganache,
   ICING_SUGAR,
 } from '../../materials/confections';
-import { vegetable } from '../../materials/families';
+import { layer, vegetable } from '../../materials/families';
 import { finish, grain, paint, ramp, stain } from '../../materials/surface';
 import { fbm, noise } from '../../math/noise';
 import { abs, cos, gauss, hypot, max, sin, smoothstep, TAU } from '../../math/scalar';
@@ -104,8 +105,8 @@ const shortbread: Material = (surface) => {
 const macaroon: Food['make'] = (random) => {
   const seed = random(0, 99);
   const peak = (angle: number, down: number): Vertex => {
-    const r = 21 * down ** 0.72;
-    const [x, y, z] = [r * cos(angle), r * sin(angle), 31 * (1 - down ** 1.5)];
+    const r = 22 * down ** 0.8;
+    const [x, y, z] = [r * cos(angle), r * sin(angle), 27 * (1 - down ** 2.2)];
     const crag = fbm(x / 5 + seed, y / 5, z / 4, 4, 0.75);
     const out = 1 + (1.9 * crag + 2.6 * noise(x / 14, y / 14, z / 14 + seed)) / (r + 3);
     return vertex(x * out, y * out, z + 1.6 * crag * (1 - down), down, crag);
@@ -116,6 +117,12 @@ const macaroon: Food['make'] = (random) => {
     ramp(surface, [0xf2e8d0, 0xe8cc94, 0xcc9448, 0x985420], heat + 0.5 * surface.v + 0.2 * flakes);
     surface.bump = 0.35 * flakes;
     finish(surface, 0.6, 0.2, 0.45);
+    // Thin threads of chocolate, flicked across it.
+    const across =
+      surface.x * 0.8 + surface.y * 0.6 + 2.5 * noise(surface.x / 14, surface.y / 14, seed);
+    const thread = smoothstep(0.72, 0.84, cos(across / 1.45 + seed)) * smoothstep(3, 6, surface.z);
+    layer(surface, ganache, thread);
+    surface.bump += 0.5 * thread;
   });
 };
 
@@ -146,5 +153,5 @@ export const BISCUITS: Table<Food> = {
     shortbread,
     12,
   ),
-  macaroon: modelled('coconut-shredded', macaroon, 9),
+  macaroon: modelled('coconut-shredded chocolate*', macaroon, 9),
 };

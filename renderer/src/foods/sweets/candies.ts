@@ -12,15 +12,15 @@ import { layer, plain } from '../../materials/families';
 import { brighten, finish, grain, ramp, specks } from '../../materials/surface';
 import { fbm, noise } from '../../math/noise';
 import type { Random } from '../../math/random';
-import { abs, clamp, gauss, hypot, min, PI, sin, smoothstep, TAU } from '../../math/scalar';
+import { clamp, hypot, smoothstep, TAU } from '../../math/scalar';
 import { disc, evenSpots } from '../../plating/zone';
 import type { Material, Mesh, Surface } from '../../render/scene';
 import { chunk } from '../../shapes/bits';
 import { bar } from '../../shapes/confections';
-import { type Round, sectorOf, wavy, wholeRound } from '../../shapes/round';
+import { wavy, wholeRound } from '../../shapes/round';
 import { move, warp } from '../../shapes/transform';
 import type { Table } from '../../tables';
-import { cut, type Food, modelled, SETTLED, wholeBake } from '../food';
+import { cut, type Food, modelled, SETTLED } from '../food';
 import { KERNELS } from '../nuts/kernels';
 
 const lemonBar: Material = (surface) => {
@@ -43,8 +43,8 @@ function studWith(surface: Surface, colours: number[], size: number, share: numb
 }
 
 const pecanCaramel: Material = (surface) => {
-  sliceable([0xb0682a, 0x84441a], 0.9, 0.5)(surface);
-  studWith(surface, [0xdcb478, 0xc89858, 0x5c2c12], 6, 0.4);
+  sliceable([0x9c5820, 0x6c3412], 0.9, 0.5)(surface);
+  studWith(surface, [0xb88448, 0xa06c34, 0x5c2c12], 5, 0.25);
 };
 
 /** Pecans set in something, and glazed with it. */
@@ -137,37 +137,11 @@ const nutBar: Material = (surface) => {
   surface.wet = 0.45;
 };
 
-/** Set in a pleated paper case or a fluted mould. */
-const fluted = (radius: number, height: number, crust: Material, inside?: Material): Round => ({
-  radius,
-  height,
-  shoulder: 1.5,
-  tuck: 0,
-  step: 0.35,
-  outline: (angle) => 1 + 0.045 * abs(sin(angle * 13)),
-  waist: (down) => 4.5 * down,
-  relief: (x, y, fromEdge, seed) => 1.2 * gauss(fromEdge / 2.5) + 0.5 * noise(x / 12, y / 12, seed),
-  crust,
-  inside,
-});
-
-const setChocolate: Material = (surface) => {
-  ganache(surface);
-  brighten(surface, 1.25);
-  finish(surface, 0.42, 0.2, 0.05);
-};
-
-const peanutCup = fluted(28, 16, setChocolate, (surface) => {
-  setChocolate(surface);
-  const depth = min(surface.v, surface.z, surface.w - 3) + 0.8 * grain(surface, 6);
-  layer(surface, sliceable([0xd09c54, 0xb87c38], 0.1, 0.3), smoothstep(2.8, 3.3, depth));
-});
-
 const cocoaDusted: Material = (surface) => {
   ganache(surface);
-  dust(surface, 0x603e2c, 1.15 + 0.4 * grain(surface, 5, 2));
+  dust(surface, 0x70442c, 1.25 + 0.4 * grain(surface, 5, 3));
   brighten(surface, 1 + 0.14 * grain(surface, 4, 3));
-  surface.bump += 0.07 * grain(surface, 1.8, 2);
+  surface.bump += 0.12 * grain(surface, 1.8, 2);
 };
 
 const marshmallow: Material = (surface) => {
@@ -195,16 +169,9 @@ export const CANDIES: Table<Food> = {
   praline: modelled('pecan butter', praline, 7),
   truffle: cut(
     'chocolate* cocoa',
-    (random, material) => chunk(random, 14.5, 14.5, 13.5, 1, 1.1, material, 0.5),
+    (random, material) => chunk(random, 14.5, 14.5, 13.5, 1, 1.2, material, 0.5),
     cocoaDusted,
     16,
     SETTLED,
   ),
-  'peanut-cup': wholeBake('chocolate* peanut-butter', peanutCup, 6),
-  'halved-peanut-cup': modelled(
-    'chocolate* peanut-butter',
-    (random) => move(sectorOf(peanutCup, -0.65, PI - 0.65, random(0, 99)), -2, -8),
-    3,
-  ),
-  'fat-bomb': wholeBake('cocoa peanut-butter', fluted(21, 20, setChocolate), 10),
 };

@@ -1,36 +1,21 @@
-import { aerated, bakedDough, crackAt, whippedCream } from '../../materials/confections';
+import { aerated, bakedDough, whippedCream } from '../../materials/confections';
 import { plain } from '../../materials/families';
 import { chocolate } from '../../materials/ingredients';
 import { finish, grain, paint, ramp, stain } from '../../materials/surface';
 import { noise } from '../../math/noise';
-import { atan2, cos, gauss, hypot, sin, smoothstep, TAU } from '../../math/scalar';
+import { atan2, cos, sin, smoothstep, TAU } from '../../math/scalar';
 import type { Material } from '../../render/scene';
-import {
-  coffeeIce,
-  RHUBARB_RIPPLE,
-  rippled,
-  STRAWBERRY_RIPPLE,
-  zabaglione,
-} from '../../sauces/puddings';
+import { RHUBARB_RIPPLE, rippled, STRAWBERRY_RIPPLE, zabaglione } from '../../sauces/puddings';
 import { chunk, strand } from '../../shapes/bits';
-import { overDome, scoop } from '../../shapes/confections';
+import { overDome, piped, scoop } from '../../shapes/confections';
 import { dollop, shard } from '../../shapes/cuts';
 import { sliver } from '../../shapes/produce';
-import { type Round, wholeRound } from '../../shapes/round';
+import type { Round } from '../../shapes/round';
 import { move, warp } from '../../shapes/transform';
 import type { Table } from '../../tables';
 import { lathe } from '../../vessels/round';
 import { cut, FLAT, type Food, modelled, wholeBake } from '../food';
 import { strawberryHalf } from '../fruit/berries';
-
-const granitaFlake: Food['make'] = (random) =>
-  chunk(random, random(2.5, 6.5), random(1.5, 3.5), 0.9, 0.25, 0.5, coffeeIce, 1.6);
-
-const granita: Food['make'] = (random) => [
-  ...[dollop(68, 17)(random, coffeeIce)].flat(),
-  ...move(overDome(random, 34, 20, 620, granitaFlake), 0, 0, 3),
-  ...move(dollop(38, 13)(random, whippedCream), 0, 0, 22),
-];
 
 /** Three scoops in a bowl and one on top. */
 const scoops =
@@ -71,39 +56,6 @@ const etonMess: Food['make'] = (random) => [
     0,
     0,
     23,
-  ),
-];
-
-const mugCake: Round = {
-  radius: 39.5,
-  height: 13,
-  shoulder: 9,
-  ragged: 1.3,
-  step: 0.45,
-  relief: (x, y, fromEdge, seed) =>
-    8 * smoothstep(0, 24, fromEdge) +
-    2 * noise(x / 12, y / 12, seed) -
-    12 * gauss(hypot(x, y) / 16) -
-    1.5 * crackAt(x, y, 24, 0.09, seed),
-  crust(surface) {
-    const pores = smoothstep(0.15, 0.55, grain(surface, 1.5, 2));
-    ramp(surface, [0x643a24, 0x4c2818, 0x28120a], 0.3 + 0.5 * pores + 0.25 * grain(surface, 9, 2));
-    surface.bump = 0.15 * grain(surface, 0.8, 2) - 0.45 * pores;
-    finish(surface, 0.6, 0.25, 0.05);
-  },
-};
-
-/** The cream lies level in the hole that the spoon made. */
-const mugCakeWithCream: Food['make'] = (random) => [
-  wholeRound(mugCake, random(0, 99)),
-  lathe(
-    [
-      [0, 16.5],
-      [10, 16.5],
-      [18, 16],
-      [22, 12],
-    ],
-    plain([0xdcccb0, 0xd0bc9c], 0.3, 0.7, 0.7, 0),
   ),
 ];
 
@@ -155,7 +107,7 @@ const kulfi: Food['make'] = () => {
 };
 
 export const SPOONED_SWEETS: Table<Food> = {
-  'whipped-cream': cut('heavy-cream|coconut-cream', dollop(44, 21), whippedCream, 1),
+  'whipped-cream': cut('heavy-cream|coconut-cream', piped(52, 32, 2.3), whippedCream, 1),
   'chocolate-shavings': cut('chocolate*', sliver(13, 5, 0.7, 2.2), chocolate, 30),
   'zabaglione-foam': cut('egg-yolk wine-white', dollop(76, 15), zabaglione, 1),
   'rhubarb-fool': modelled(
@@ -179,7 +131,6 @@ export const SPOONED_SWEETS: Table<Food> = {
     1,
   ),
   'eton-mess': modelled('egg-white strawberry heavy-cream', etonMess, 1),
-  granita: modelled('espresso coconut-cream', granita, 1),
   'vanilla-scoops': modelled(
     'heavy-cream vanilla',
     scoops(aerated([0xf4e6bc, 0xecd8a4, 0xd4b87c], 0.06)),
@@ -190,7 +141,6 @@ export const SPOONED_SWEETS: Table<Food> = {
     scoops(aerated([0xc03c54, 0xa82844, 0x801830], 0.09, 0.5)),
     1,
   ),
-  'mug-cake': modelled('cocoa heavy-cream', mugCakeWithCream, 1),
   flan: wholeBake('egg allulose', flan, 1),
   'panna-cotta': wholeBake('heavy-cream gelatin', pannaCotta, 1),
   kulfi: modelled('pistachio saffron', kulfi, 4),

@@ -4,9 +4,11 @@ import { BISCUITS } from './biscuits';
 import { brownie } from './brownie';
 import { CAKES } from './cakes';
 import { CANDIES } from './candies';
+import { CHOCOLATE_CUPS } from './chocolate-cups';
 import { chipCookie } from './cookie';
 import { PASTRIES } from './pastries';
 import { PIES } from './pies';
+import { POTTED_SWEETS } from './potted';
 import { SPOONED_SWEETS } from './spooned';
 
 const BASICS: Table<Food> = {
@@ -17,9 +19,11 @@ const BASICS: Table<Food> = {
 export const SWEETS_FOODS: Table<Food> = mergeTables([
   PASTRIES,
   PIES,
+  POTTED_SWEETS,
   SPOONED_SWEETS,
   CAKES,
   BISCUITS,
   CANDIES,
+  CHOCOLATE_CUPS,
   BASICS,
 ]);

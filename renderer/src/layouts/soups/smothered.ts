@@ -1,4 +1,5 @@
-import { finish, grain, ramp } from '../../materials/surface';
+import { meltedCheese } from '../../materials/ingredients';
+import { finish, paint } from '../../materials/surface';
 import { fbm } from '../../math/noise';
 import { lerp, smoothstep } from '../../math/scalar';
 import { add, blurMap, readMap } from '../../plating/pile';
@@ -9,15 +10,11 @@ import { sheet, vertex, type Vertex } from '../../shapes/mesh';
 import type { Arrangement, Ingredients } from '../layout';
 import { stirFried } from '../platters/arrangements';
 
-/** Melted under a lid, so glossy and barely coloured. Reads v = thickness. */
+/** Melted under a lid, so less coloured than under a grill. Reads v = thickness. */
 const steamedCheese: Material = (surface) => {
-  ramp(
-    surface,
-    [0xb88440, 0xe0bc70, 0xe8d094, 0xecdcac],
-    surface.v * 0.75 + 0.35 * grain(surface, 14, 3),
-  );
-  surface.bump = 0.12 * grain(surface, 3.5, 2);
-  finish(surface, 0.3, 0.9, 0.6);
+  meltedCheese(surface);
+  paint(surface, 0xecd8a0, 0.45 * surface.v);
+  finish(surface, 0.3, 0.9, 0.5);
 };
 
 /** A stir-fry with cheese melted over its middle, sinking into the gaps. */
@@ -34,8 +31,8 @@ export function smothered(stage: Stage, ingredients: Ingredients<'main'>): Arran
       0.2,
       0.42 + fbm(x / 30, y / 22, 6, 2) - reachIn(zone, x, y) ** 5,
     );
-    const under = lerp(readMap(close, x, y), readMap(slumped, x, y), 0.45);
-    return vertex(x, y, under + lerp(-12, 6.5, thickness), 0, thickness);
+    const under = lerp(readMap(close, x, y), readMap(slumped, x, y), 0.25);
+    return vertex(x, y, under + lerp(-7, 5, thickness), 0, thickness);
   };
   add(
     stage,
