@@ -37,10 +37,10 @@ steps:
   - text: Sprinkle with the lemon juice and the last of the mint, and serve with the cucumber.
     uses: [lemon-juice, cucumber]
 picture:
-  vessel: plate
+  vessel: platter
   layout: lined
   main: seekh-kebab x4
+  mix: [cucumber-slice x7, lemon-wedge x2]
   garnish: [chopped-mint x70]
-  props: [cucumber-slice x6]
-  glaze: charcoal
+  glaze: navy
   table: oak

@@ -35,8 +35,9 @@ steps:
     uses: [parsley-fresh]
 picture:
   vessel: sheet-pan
-  layout: dotted
-  main: zaatar-drumstick x7
-  topping: [lemon x4]
-  garnish: [parsley x90]
+  layout: lined
+  main: zaatar-drumstick x5
+  mix: [lemon x4]
+  garnish: [sesame x200, parsley x90]
   table: marble
+  zoom: 1.05

@@ -42,8 +42,8 @@ picture:
   vessel: plate
   layout: cups
   main: lettuce-cup x3
-  mix: [pulled-chicken x180 in red-chilli-glaze]
-  garnish: [radish-slice x3, avocado-cube x6, chopped-cilantro x40]
+  mix: [pulled-chicken x240 in tomato-stew]
+  garnish: [radish-slice x3, avocado-cube x6, chopped-cilantro x60]
   table: marble
   glaze: navy
   zoom: 1.08

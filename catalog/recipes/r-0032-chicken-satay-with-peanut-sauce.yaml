@@ -40,9 +40,8 @@ steps:
   - text: Grill over medium-high heat for 3 to 4 minutes a side, until striped and 74°C (165°F). Serve with the warm sauce and the cucumber.
     uses: [cucumber]
 picture:
-  vessel: platter
+  vessel: board
   layout: lined
   main: satay x6
   mix: [cucumber-slice x6, dip-bowl in peanut-sauce]
-  glaze: charcoal
-  table: oak
+  table: slate

@@ -39,6 +39,7 @@ picture:
   layout: carved
   main: poached-chicken
   mix: [cucumber-slice x9]
-  topping: [spring-onion x34]
-  garnish: [ginger-shred x12]
-  glaze: navy
+  topping: [scallion-relish x700]
+  glaze: charcoal
+  table: oak
+  zoom: 1.1

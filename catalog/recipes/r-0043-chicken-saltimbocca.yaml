@@ -32,10 +32,12 @@ steps:
     uses: [wine-white, butter-unsalted, lemon-juice]
   - text: Remove the toothpicks and pour the sauce around the cutlets, leaving their tops crisp.
 picture:
-  vessel: plate
+  vessel: platter
   layout: lined
-  main: saltimbocca x2
-  sauce: wine-and-butter
-  glaze: navy
+  main: saltimbocca x3
+  sauce: brown-butter
+  mix: [lemon-wedge x2]
+  garnish: [cracked-pepper]
+  glaze: white
   table: walnut
-  zoom: 0.92
+  zoom: 0.96

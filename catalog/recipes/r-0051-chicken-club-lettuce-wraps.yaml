@@ -33,8 +33,8 @@ picture:
   vessel: plate
   layout: dotted
   main: club-wrap x3
-  table: marble
-  tilt: 42
+  table: oak
+  tilt: 36
   cloth: rust
   glaze: navy
-  zoom: 0.95
+  zoom: 1.04

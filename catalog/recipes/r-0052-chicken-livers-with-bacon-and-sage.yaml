@@ -35,9 +35,10 @@ steps:
     uses: [watercress]
 picture:
   vessel: pasta-bowl
-  layout: heaped
+  layout: tossed
   base: watercress x70
-  main: chicken-liver x12
-  mix: [bacon-bits x18]
-  topping: [sage x4]
+  mix: [chicken-liver x12]
+  topping: [caramelised-onion x14, sage x4]
+  garnish: [bacon-bits x16, flaky-salt]
   glaze: cream
+  zoom: 1.1

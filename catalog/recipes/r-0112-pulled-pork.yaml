@@ -41,8 +41,8 @@ steps:
 picture:
   vessel: skillet
   layout: stir-fried
-  main: pulled-pork x900
+  main: pulled-pork x1000
   garnish: [chilli-flakes]
-  topping: [pickle x4]
+  tucked: [pickle x5]
   table: oak
   cloth: rust

@@ -38,9 +38,9 @@ steps:
 picture:
   vessel: plate
   layout: stir-fried
-  main: pork-chunk x16
-  mix: [pulled-pork x300]
-  garnish: [onion-dice x20, chopped-cilantro x110]
-  topping: [lime-wedge x2]
+  main: pork-chunk x10
+  mix: [pulled-pork x520]
+  garnish: [chopped-cilantro x130]
+  tucked: [lime-wedge x2]
   glaze: teal
-  zoom: 1.15
+  zoom: 1.1

@@ -34,7 +34,7 @@ steps:
 picture:
   vessel: plate
   layout: dotted
-  main: pork-belly-cube x9
+  main: pork-belly-cube x10
   mix: [cucumber-slice x5, dip-bowl in mustard]
-  tilt: 50
+  tilt: 46
   glaze: charcoal

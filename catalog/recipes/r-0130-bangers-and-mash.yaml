@@ -40,9 +40,9 @@ steps:
 picture:
   vessel: plate
   layout: lined
+  base: cauliflower-mash x3
   main: sausage x3
-  mix: [cauliflower-mash]
   sauce: gravy
-  topping: [caramelised-onion x30]
+  topping: [caramelised-onion x22]
   garnish: [thyme-leaves]
-  glaze: celadon
+  glaze: navy

@@ -39,7 +39,7 @@ picture:
   layout: lined
   main: ham-steak x2
   mix: [dip-bowl in parsley-sauce]
-  sauce: parsley-sauce
-  garnish: [parsley x30]
-  glaze: charcoal
+  garnish: [parsley x50]
+  glaze: navy
   table: oak
+  zoom: 1.05

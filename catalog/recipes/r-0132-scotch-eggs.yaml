@@ -38,5 +38,7 @@ picture:
   layout: lined
   main: scotch-egg x3
   mix: [dip-bowl in mustard, whole-scotch-egg, watercress x25]
-  glaze: white
+  garnish: [cracked-pepper x60]
+  glaze: charcoal
+  table: oak
   tilt: 44

@@ -33,8 +33,9 @@ steps:
 picture:
   vessel: platter
   layout: piled
-  main: pork-belly-slice x16
+  main: grilled-belly x16
   mix: [kimchi x40, butter-lettuce x5]
   topping: [jalapeno x3, garlic-slice x6]
   glaze: charcoal
   table: oak
+  zoom: 1.04

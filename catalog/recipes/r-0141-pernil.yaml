@@ -40,7 +40,7 @@ picture:
   vessel: platter
   layout: stir-fried
   main: pork-chunk x8
-  mix: [pulled-pork x800]
+  mix: [pulled-pork x900]
   topping: [crackling x6, lime-wedge x2]
   garnish: [cilantro x11]
   glaze: white

@@ -37,9 +37,10 @@ steps:
     uses: [avocado-oil]
 picture:
   vessel: plate
-  layout: overlapped
+  layout: piled
   main: salmon-patty x5
-  mix: [dip-bowl in dill-cream]
+  mix: [dip-bowl in dill-cream, lemon-wedge x2]
   garnish: [chopped-dill x80]
   glaze: teal
   table: oak
+  zoom: 1.12

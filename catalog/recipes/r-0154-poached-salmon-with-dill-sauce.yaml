@@ -38,8 +38,8 @@ picture:
   vessel: plate
   layout: lined
   main: poached-salmon x2
-  mix: [cucumber-slice x8]
-  sauce: dill-cream
-  garnish: [dill x3]
+  mix: [cucumber-slice x7, dip-bowl in dill-cream]
+  topping: [lemon x2]
+  garnish: [dill x3, chopped-dill x60]
   glaze: navy
   table: marble

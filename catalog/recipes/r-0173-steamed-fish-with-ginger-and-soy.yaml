@@ -34,12 +34,12 @@ steps:
   - text: Heat the avocado oil in a small pan until it just smokes and pour it over the pile, at arm's length. Add the sauce round the edge and top with the cilantro.
     uses: [avocado-oil, cilantro]
 picture:
-  vessel: platter
+  vessel: pasta-bowl
   layout: lined
   main: steamed-fish x2
-  sauce: soy-dressing
-  topping: [ginger-shred x50, scallion-shred x60]
-  garnish: [cilantro x12]
-  glaze: white
+  sauce: dark-broth
+  topping: [ginger-shred x30, scallion-shred x50]
+  garnish: [cilantro x9]
+  glaze: celadon
   table: walnut
   cloth: blue

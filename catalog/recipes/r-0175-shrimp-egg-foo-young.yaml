@@ -36,9 +36,11 @@ steps:
   - text: Stack them, pour on the gravy and sprinkle with the rest of the scallion.
     uses: [scallion]
 picture:
-  vessel: plate
-  layout: lined
-  main: foo-young x2
-  sauce: gravy
-  garnish: [spring-onion x24]
+  vessel: side-plate
+  layout: stack
+  main: foo-young x3
+  sauce: sesame-gravy
+  topping: [small-shrimp x3]
+  garnish: [spring-onion x12]
   glaze: celadon
+  tilt: 48

@@ -43,7 +43,8 @@ steps:
     uses: [vinegar-cider, cilantro]
 picture:
   vessel: kadai
-  layout: nestled
+  layout: stewed
   sauce: red-coconut-broth
-  main: turmeric-fish x9
-  garnish: [cilantro x8, chopped-cilantro x60]
+  main: poached-fish-chunk x7
+  mix: [jalapeno x7]
+  garnish: [chopped-cilantro x70, paprika x300]

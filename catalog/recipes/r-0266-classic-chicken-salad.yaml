@@ -30,10 +30,11 @@ steps:
   - text: Fold it into the dressing with the celery, scallions and tarragon. Taste, and serve in mounds on the lettuce.
     uses: [celery, scallion, tarragon-fresh, lettuce-butter]
 picture:
-  vessel: bowl
-  layout: tossed
-  base: chicken-cube x48 in mayonnaise
-  topping: [celery-slice x14]
-  garnish: [spring-onion x16, tarragon x16, cracked-pepper]
-  glaze: terracotta
+  vessel: plate
+  layout: cups
+  main: lettuce-cup x2
+  mix: [chopped-chicken x90 in mayonnaise, chopped-chicken x24, celery-slice x16]
+  garnish: [celery-slice x6, spring-onion x12, tarragon x16, cracked-pepper]
+  glaze: navy
   table: marble
+  zoom: 1.05

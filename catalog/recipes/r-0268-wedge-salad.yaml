@@ -34,8 +34,9 @@ picture:
   vessel: side-plate
   layout: dotted
   main: iceberg-wedge in blue-cheese-dressing
-  garnish: [bacon-bits x15, blue-cheese x15, tomato-dice x12, chives]
+  topping: [blue-cheese x14]
+  garnish: [bacon-bits x15, tomato-dice x6, chives x40]
   glaze: navy
-  tilt: 32
-  zoom: 0.95
-  take: 2
+  table: oak
+  tilt: 38
+  zoom: 1.02

@@ -33,6 +33,8 @@ picture:
   vessel: pasta-bowl
   layout: swirled
   sauce: zaalouk
-  mix: [eggplant-cube x40 in zaalouk, eggplant-cube x9]
-  garnish: [chopped-cilantro, cilantro x6]
-  glaze: teal
+  mix: [eggplant-cube x34 in tomato-juices, tomato-dice x26]
+  tucked: [lemon-wedge x1]
+  garnish: [chopped-cilantro, cilantro x8]
+  glaze: cream
+  cloth: blue

@@ -33,8 +33,9 @@ steps:
 picture:
   vessel: pasta-bowl
   layout: tossed
-  base: butter-lettuce x30
-  topping: [watercress x12]
-  garnish: [chives x60, cracked-pepper]
-  glaze: navy
-  table: marble
+  base: butter-lettuce x26
+  mix: [watercress x46]
+  garnish: [red-onion x22, chives x70, cracked-pepper]
+  glaze: cream
+  table: walnut
+  zoom: 1.1

@@ -88,13 +88,10 @@ export const GLAZES_AND_PAN_SAUCES: Table<Sauce> = {
     pulp: 0.03,
   }),
   'parsley-sauce': thickSauce('heavy-cream parsley-fresh', {
-    colours: [0xe8e0bc, 0xdcd8a8, 0xc8c88c],
-    body: 0.9,
+    colours: [0xf0e6c8, 0xe8dcb4, 0xd8c894],
+    body: 1.2,
     pulp: 0.03,
-    bits: [
-      [0x3c6420, 3.2, 1.3, 0.6],
-      [0x6c8c34, 1.9, 0.6, 0.5],
-    ],
+    bits: [[0x4c7428, 4, 1.3, 0.6]],
   }),
   'aji-verde': thickSauce('mayonnaise cilantro', {
     colours: [0xb4c070, 0x9cb058, 0x849c44],

@@ -43,6 +43,18 @@ export const SEAFOOD_SAUCES: Table<Sauce> = {
     [0xe0bc50, 0xd0a438, 0xb88c28],
     [CHOPPED_HERBS],
   ),
+  'leek-cream': thickSauce('leek creme-fraiche', {
+    colours: [0xe8d8a8, 0xdcc888, 0xc4b068],
+    body: 1.4,
+    pulp: 0.05,
+    bits: [PEPPER],
+  }),
+  'sesame-gravy': oily(
+    'broth* tamari|soy-sauce sesame-oil',
+    [0xb88440, 0x9c6428, 0x744018],
+    0xc88828,
+    [],
+  ),
   'cheese-grits': thickSauce('cauliflower cheddar', {
     colours: [0xf2e0a8, 0xecd08c, 0xe0bc68],
     body: 2,
@@ -69,15 +81,12 @@ export const SEAFOOD_SAUCES: Table<Sauce> = {
   ]),
   'drawn-butter': oily('butter*', [0xecc850, 0xe0b034, 0xc89428], 0xf0dc90, []),
   zaalouk: thickSauce('eggplant tomato*', {
-    colours: [0xb88444, 0x98582c, 0x6c3418],
+    colours: [0xc88040, 0xac4c24, 0x7c2c16],
     body: 2.2,
     swirl: 0.9,
     pulp: 0.22,
     oil: 0xd0901c,
-    bits: [
-      [0x341c1c, 9, 2.6, 0.3],
-      [0xd8b068, 4, 0.8, 0.35],
-    ],
+    bits: [[0xd8b068, 4, 0.8, 0.35]],
   }),
   'brown-butter': clearFat('butter*', 0xe0a848, [[0x6c3410, 2.2, 0.5, 0.5]]),
   'herb-oil': clearFat('olive-oil parsley-fresh|oregano*', 0xe4d060, [CHOPPED_HERBS]),

@@ -8,12 +8,7 @@ import { tube, vertex } from './mesh';
  * Sets u = 1 on the cut faces, v = 0 at the heart to 1 at the skin, and w = -1..1 along it.
  */
 export const segment =
-  (
-    length: number,
-    radius: number,
-    spread: number,
-    relief = (_out: number, _along: number): number => 0,
-  ): Shape =>
+  (length: number, radius: number, spread: number): Shape =>
   (random, material) => {
     const [size, seed, tip] = [random(0.92, 1.06), random(0, 99), random(0.2, 0.45)];
     return tube(
@@ -29,7 +24,8 @@ export const segment =
         const turn = tip - spread * clamp(leg - 1);
         const r = reach * girth * radius * size;
         const lift =
-          (0.5 * noise(along * 4 + seed, reach * 3) + relief(out, along)) *
+          0.5 *
+          noise(along * 4 + seed, reach * 3) *
           smoothstep(1, 0.9, reach) *
           girth *
           (leg < 1.5 ? 1 : -1);

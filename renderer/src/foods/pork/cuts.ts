@@ -1,9 +1,10 @@
 import { crumbed, fibrous, HERB_RUB } from '../../materials/cooked';
 import { layer, plain, PORK, ROAST } from '../../materials/families';
-import { brighten, finish, grain, paint, ramp, specks } from '../../materials/surface';
+import { barMark, scorch } from '../../materials/seared';
+import { brighten, finish, grain, paint, ramp, specks, stain } from '../../materials/surface';
 import { findCell, noise } from '../../math/noise';
 import type { Random } from '../../math/random';
-import { abs, gauss, hypot, sin, smoothstep } from '../../math/scalar';
+import { abs, cos, gauss, hypot, max, sin, smoothstep } from '../../math/scalar';
 import type { Material, Mesh, Surface } from '../../render/scene';
 import { halved } from '../../shapes/bits';
 import type { Shape } from '../../shapes/cuts';
@@ -11,6 +12,7 @@ import { fleshy, slab } from '../../shapes/flesh';
 import { solid } from '../../shapes/mesh';
 import { sculpt } from '../../shapes/sculpt';
 import { move, warp } from '../../shapes/transform';
+import { streaky } from '../meat/sausages';
 
 const bone = plain([0x9c6c3c, 0xd0b080], 0.55, 0.4, 0.2, 0.15);
 
@@ -104,31 +106,53 @@ export function bellyLayers(surface: Surface, depth: number): void {
 
 export const roastBelly: Material = (surface) => {
   const depth = 16 - surface.z;
-  bellyLayers(surface, depth);
-  paint(surface, 0x74401c, 0.85 * smoothstep(26, 31, depth + 2 * grain(surface, 6)));
-  layer(surface, crackling, smoothstep(6.5, 5.5, depth + grain(surface, 4)));
+  // Uneven, roasted layers; level, pale ones look like cake.
+  bellyLayers(surface, depth * 0.85 + 2 + 2.2 * sin(surface.seed) + 2.5 * grain(surface, 17, 2));
+  stain(surface, 0xe0a884, 0.4 + 0.4 * grain(surface, 6, 3));
+  paint(surface, 0x60280e, 0.9 * smoothstep(20, 30, depth + 6 * grain(surface, 7, 3)));
+  layer(surface, crackling, smoothstep(7.5, 6.5, depth + 2 * grain(surface, 4)));
 };
 
 export const bellyCube: Shape = (random, material) =>
-  solid(random(17, 19), random(13, 15), 16, 0.22, 0.7, fleshy(random, 0.4), material);
+  solid(random(17, 21), random(11, 14), 16, 0.3, 0.7, fleshy(random, 0.85), material);
 
-const sausageMeat = plain([0x946440, 0xb88c60], 0.5, 0.5, 0.3, 0.35);
+const renderedBelly = streaky([0xb87448, 0x944820, 0x5c240c], [0xf0d8ac, 0xe0b068, 0xa86420]);
+
+/** A slice off the grill, browned across lean and fat alike. */
+export const grilledBelly: Material = (surface) => {
+  renderedBelly(surface);
+  const edge = max(abs(surface.v), abs(surface.w)) ** 6;
+  const heat = -0.14 + 0.15 * sin(surface.seed * 3) + 0.6 * grain(surface, 9, 3) + 0.55 * edge;
+  scorch(surface, heat + 0.55 * barMark(surface));
+};
+
+const sausageMeat = plain([0x9c6838, 0xc09460], 0.42, 0.8, 0.3, 0.5);
 const eggWhite = plain([0xd8ccb4, 0xe0d8c4], 0.35, 0.5, 0.7, 0.01);
-const yolk = plain([0xcc8c24, 0xe0b04c], 0.6, 0.2, 0.4, 0.15);
 const eggCrumb = crumbed(0.58);
+
+/** Fudgy at the centre, and paler towards the white, where `out` is 1. */
+function yolk(surface: Surface, out: number): void {
+  ramp(surface, [0xc87410, 0xdc9820, 0xe4bc58], out ** 2 + 0.3 * grain(surface, 4, 2));
+  surface.bump = 0.3 * grain(surface, 3, 2) - 0.6 * gauss((out - 1) / 0.08);
+  finish(surface, 0.36, 1 - 0.7 * out, 0.5);
+}
 
 export const scotchEggHalf = (random: Random): Mesh =>
   halved(
     random,
-    38,
-    33,
+    39,
+    31,
     27,
     0.08,
-    (x, y) => 0.4 * noise(x / 6, y / 6),
+    (x, y) =>
+      0.5 * noise(x / 6, y / 6) +
+      1.3 * smoothstep(0.5, 1, hypot(x / 39, y / 31)) * noise(x / 3, y / 3),
     (surface) => {
       if (surface.u < 0.5 || surface.v + 0.04 * grain(surface, 2) > 0.93) return eggCrumb(surface);
-      if (hypot(surface.x + 1.5, surface.y) + 0.6 * grain(surface, 3) < 13) return yolk(surface);
-      if (surface.v < 0.64) return eggWhite(surface);
+      const inYolk =
+        hypot(surface.x + 3 * sin(surface.seed), surface.y - 2 * cos(surface.seed)) / 14;
+      if (inYolk + 0.05 * grain(surface, 6) < 1) return yolk(surface, inYolk);
+      if (surface.v + 0.05 * grain(surface, 12, 2) < 0.66) return eggWhite(surface);
       sausageMeat(surface);
       brighten(surface, 1 + 0.25 * grain(surface, 1.8, 2));
       specks(surface, ...HERB_RUB);

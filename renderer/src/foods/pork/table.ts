@@ -1,4 +1,4 @@
-import { cooked, crumbed, fibrous, HERB_RUB, PAPRIKA_RUB, TANDOORI } from '../../materials/cooked';
+import { cooked, crumbed, HERB_RUB, PAPRIKA_RUB, TANDOORI } from '../../materials/cooked';
 import { browned, plain, PORK } from '../../materials/families';
 import { finish, grain, ramp, specks, stain } from '../../materials/surface';
 import { noise } from '../../math/noise';
@@ -6,7 +6,7 @@ import { sin } from '../../math/scalar';
 import type { Material } from '../../render/scene';
 import { chunk } from '../../shapes/bits';
 import { ball } from '../../shapes/cuts';
-import { morsel, pulled, ribbon, slab } from '../../shapes/flesh';
+import { morsel, ribbon, slab } from '../../shapes/flesh';
 import { sliver } from '../../shapes/produce';
 import { mergeTables, type Table } from '../../tables';
 import { CRISP, cut, FLAT, type Food, LIMP, modelled, SETTLED } from '../food';
@@ -16,14 +16,16 @@ import {
   bellyCube,
   crackling,
   fatRimmed,
+  grilledBelly,
   ribChop,
   roastBelly,
   scotchEggHalf,
   spareRib,
 } from './cuts';
-import { friedHam, hamRoll } from './ham';
+import { hamRoll, hamSteak } from './ham';
 import { PORK_JOINTS } from './joints';
 import { okonomiyaki } from './okonomiyaki';
+import { barked, pulledPork } from './slow-cooked';
 
 const LEAN = 'pork-loin|pork-tenderloin|pork-chop*';
 const STEWING = 'pork-shoulder|pork-belly';
@@ -86,13 +88,7 @@ const CUTS: Table<Food> = {
     { ...SETTLED, give: 0.14 },
   ),
   'pork-chunk': cut(STEWING, morsel(35), crusty, 14, SETTLED),
-  'pulled-pork': cut(
-    STEWING,
-    pulled,
-    fibrous([0xd0a478, 0xb07848, 0x844820, 0x48220e], 0.42),
-    420,
-    { ...SETTLED, give: 0.25 },
-  ),
+  'pulled-pork': cut(STEWING, pulledPork, barked, 420, { ...SETTLED, give: 0.25 }),
   crackling: cut(STEWING, slab([30, 17, 22, 15, 26], 6, 1.1), darkCrackling, 6, SETTLED),
   'pork-belly-cube': cut('pork-belly', bellyCube, roastBelly, 12, CRISP),
   'pork-belly-slice': cut(
@@ -102,6 +98,7 @@ const CUTS: Table<Food> = {
     14,
     SETTLED,
   ),
+  'grilled-belly': cut('pork-belly', ribbon(62, 27, 0.8, 7), grilledBelly, 14, SETTLED),
   'bbq-rib': cut(
     'pork-ribs*',
     spareRib,
@@ -127,7 +124,7 @@ const CUTS: Table<Food> = {
     SETTLED,
   ),
   'large-meatball': cut('ground-pork', ball(62, 1.7), browned(PORK, 0.55, 1), 5),
-  'ham-steak': cut('ham', slab([70, 54, 42, 52, 62, 46, 30, 46], 10, 0.6), friedHam, 3, FLAT),
+  'ham-steak': cut('ham', slab([68, 56, 48, 54, 64, 52, 42, 52], 15, 0.45), hamSteak, 3, CRISP),
   'ham-roll': modelled('ham endive gruyere', hamRoll, 5, CRISP),
   'scotch-egg': modelled('egg sausage*', scotchEggHalf, 6, CRISP),
   'whole-scotch-egg': cut('egg sausage*', ball(68, 0.8), crumbed(0.58), 1, CRISP),

@@ -93,6 +93,13 @@ const DUCK = boneless(
   },
 );
 
+/** Smooth, golden and brushed with sesame oil. */
+const poachedSkin: Material = (surface) => {
+  ramp(surface, [0xe4c484, 0xdcac54, 0xc48c34], 0.55 + 0.45 * grain(surface, 16, 2));
+  surface.bump = 0.03 * grain(surface, 1.6);
+  finish(surface, 0.26, 1.3, 0.6);
+};
+
 const THIGHS = 'chicken-thigh*|chicken-leg';
 
 export const POULTRY_JOINTS: Table<Food> = {
@@ -108,10 +115,7 @@ export const POULTRY_JOINTS: Table<Food> = {
   ),
   'poached-chicken': sliced(
     THIGHS,
-    thigh(
-      cooked({ colours: [0xe0c490, 0xdcb468, 0xcc9c48], level: 0.6, wet: 1.2 }),
-      carvedFace([0xd8b470, ...WHITE_MEAT.slice(2)]),
-    ),
+    thigh(poachedSkin, carvedFace([0xd8b060, 0xdcbc88, 0xe0c8a0, 0xe4d0ac])),
     6,
   ),
   'cordon-bleu': sliced(

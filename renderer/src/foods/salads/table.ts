@@ -1,11 +1,11 @@
-import { crumbed } from '../../materials/cooked';
+import { crumbed, fibrous } from '../../materials/cooked';
 import { browned, plain, ROAST, vegetable } from '../../materials/families';
 import { cheddar } from '../../materials/ingredients';
 import { grain } from '../../materials/surface';
 import { sin } from '../../math/scalar';
 import { chunk } from '../../shapes/bits';
 import { baton, cube, flake, pip, ring, shard } from '../../shapes/cuts';
-import { ribbon, slab } from '../../shapes/flesh';
+import { morsel, ribbon, slab } from '../../shapes/flesh';
 import { block, roundSlice, sliver } from '../../shapes/produce';
 import { segment } from '../../shapes/segment';
 import type { Table } from '../../tables';
@@ -15,13 +15,14 @@ import { brokenEgg } from './poached';
 import {
   artichoke,
   boiledEgg,
-  creamedLeek,
   crustedGoatCheese,
   freshCheese,
+  meltedLeek,
   rareBeef,
   rawCucumber,
   rawFennel,
   salami,
+  scallionRelish,
   smashedCucumber,
   steakSlice,
 } from './trimmings';
@@ -47,6 +48,12 @@ export const SALAD_FOODS: Table<Food> = {
     4,
     FLAT,
   ),
+  'chopped-chicken': cut(
+    'chicken-cooked',
+    morsel(17, 12, 9),
+    fibrous([0xecd8b4, 0xe0c090, 0xc08848], 0.3),
+    90,
+  ),
   'steak-slice': cut(
     'beef-sirloin|beef-strip-steak|beef-ribeye|beef-flank',
     steakSlice,
@@ -62,7 +69,8 @@ export const SALAD_FOODS: Table<Food> = {
     1,
     { tumble: 0.08, give: 0.15 },
   ),
-  'melted-leek': cut('leek', sliver(30, 6, 1.2, 2.4, 1), creamedLeek, 300, LIMP),
+  'melted-leek': cut('leek', sliver(26, 4, 1.6, 3.6, 1), meltedLeek, 300, LIMP),
+  'scallion-relish': cut('scallion ginger-fresh', flake(1.2, 2.6), scallionRelish, 900),
   'mozzarella-slice': cut('mozzarella-fresh', roundSlice(52, 6.5), freshCheese, 6, SETTLED),
   'crusted-goat-cheese': modelled('goat-cheese walnut', crustedGoatCheese, 2, {
     tumble: 0.08,

@@ -82,19 +82,19 @@ export function smashedCucumber(random: Random): Piece {
   return move(piece, 0, 0, 0, 0, 0, random(-1.4, 0.9));
 }
 
-export const creamedLeek: Material = (surface) => {
-  ramp(
-    surface,
-    [0x84983c, 0xbcc068, 0xe0d898],
-    0.5 + 0.5 * sin(surface.seed) + 0.2 * grain(surface, 6),
-  );
-  paint(
-    surface,
-    0xf0e4bc,
-    0.9 * smoothstep(-0.4, 0.4, noise(surface.worldX / 9, surface.worldY / 9)),
-  );
+export const meltedLeek: Material = (surface) => {
+  const shade = 0.5 + 0.45 * sin(surface.seed) + 0.2 * grain(surface, 6);
+  ramp(surface, [0x80903c, 0xb4b05c, 0xd8c47c], shade);
+  const cream = smoothstep(-0.6, 0.6, noise(surface.worldX / 14, surface.worldY / 14));
+  paint(surface, 0xe8d8a0, 0.7 * cream);
   surface.bump = 0.1 * grain(surface, 3);
-  finish(surface, 0.32, 1, 0.6);
+  finish(surface, 0.28, 1.2, 0.8);
+};
+
+/** Each fleck is scallion or ginger, wilted in hot oil. */
+export const scallionRelish: Material = (surface) => {
+  ramp(surface, [0x306014, 0x588820, 0x94a834, 0xd8b848], 0.45 + 0.55 * sin(surface.seed));
+  finish(surface, 0.26, 1.3, 0.6);
 };
 
 export const salami: Material = (surface) => {

@@ -25,6 +25,7 @@ const PORTION: FilletCut = { length: 144, width: 62, thickness: 28, flake: 8.2, 
 const LOIN: FilletCut = { length: 112, width: 60, thickness: 32, flake: 10.5, gape: 3.4 };
 const SIDE: FilletCut = { length: 178, width: 76, thickness: 17, flake: 7.5, gape: 1.6, tail: 1 };
 const CHUNK: FilletCut = { length: 44, width: 32, thickness: 22, flake: 10, gape: 1.7 };
+const LARGE_CHUNK = { ...CHUNK, length: 54, width: 38, gape: 2.6 };
 
 /** Skin or crumbs hold the flakes together. */
 const covered = (size: FilletCut): Shape => fillet({ ...size, gape: 0.25 });
@@ -150,12 +151,13 @@ export const FISH: Table<Food> = {
   ),
   'white-fish-flake': cut(
     WHITE,
-    fillet({ ...CHUNK, length: 25, width: 18, thickness: 9, flake: 6 }),
-    paleFish,
+    fillet({ ...CHUNK, length: 25, width: 18, thickness: 6, flake: 6 }),
+    flaky({ ...WHITE_FISH, colours: [0xfff4d4, 0xf8e4a8, 0xecc868, 0xdca440] }, 0.3),
     16,
     SETTLED,
   ),
   'white-fish-chunk': cut(WHITE, fillet(CHUNK), paleFish, 9, SETTLED),
+  'poached-fish-chunk': cut(WHITE, fillet(LARGE_CHUNK), paleFish, 8, SETTLED),
   'turmeric-fish': cut(
     `${WHITE} turmeric`,
     fillet({ ...CHUNK, length: 50, width: 36 }),
