@@ -35,8 +35,9 @@ steps:
     uses: [sesame-oil, sesame-seed, scallion]
 picture:
   vessel: plate
-  layout: overlapped
+  layout: piled
   main: tofu-slab x8 in red-chilli-glaze
-  garnish: [spring-onion x40, sesame x200, chilli-flakes x70]
+  sauce: red-broth
+  garnish: [spring-onion x30, sesame x200, chilli-flakes x70]
   glaze: white
   table: walnut

@@ -44,11 +44,11 @@ steps:
     uses: [basil-fresh]
 picture:
   vessel: bowl
-  layout: nestled
+  layout: stewed
   sauce: thai-red-broth
   main: tofu-triangle x7
-  mix: [bamboo-shoot x9, seared-red-pepper x6]
-  topping: [basil x4]
+  mix: [red-pepper-chunk x9, bamboo-shoot x3]
+  topping: [basil x3]
   garnish: [red-chilli x6]
   glaze: charcoal
   table: marble

@@ -32,13 +32,12 @@ steps:
   - text: Broil for 2 minutes to brown the corners, scatter with the parsley and serve from the dish with all its juices.
     uses: [parsley-fresh]
 picture:
-  vessel: pasta-bowl
+  vessel: gratin-dish
   layout: tossed
-  base: blistered-tomato x44
+  base: blistered-tomato x40
   mix: [green-olive x12]
   main: baked-feta
   garnish: [oregano x160, chilli-flakes x40, parsley x40]
-  glaze: cream
+  glaze: teal
   table: walnut
-  cloth: blue
-  zoom: 0.92
+  cloth: cream

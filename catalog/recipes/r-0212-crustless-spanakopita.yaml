@@ -37,7 +37,7 @@ picture:
   vessel: platter
   layout: dotted
   main: spanakopita x4
-  garnish: [sesame x420]
+  garnish: [sesame x300]
   glaze: teal
   table: marble
   cloth: blue

@@ -42,8 +42,9 @@ picture:
   layout: cut-round
   main: kuku x6
   props: [radish-slice x5]
-  garnish: [sumac]
+  garnish: [sumac, parsley x60]
   glaze: white
   table: walnut
   cloth: rust
-  zoom: 0.92
+  tilt: 52
+  zoom: 0.9

@@ -40,11 +40,12 @@ steps:
   - text: Drain, pull out the toothpicks and serve in a pool of the sauce with the cilantro.
     uses: [cilantro]
 picture:
-  vessel: pasta-bowl
-  layout: nestled
+  vessel: plate
+  layout: lined
   sauce: marinara
   main: chile-relleno x2
-  garnish: [cilantro x5]
+  garnish: [chopped-cilantro x30]
   glaze: cream
   table: walnut
   cloth: teal
+  zoom: 0.84

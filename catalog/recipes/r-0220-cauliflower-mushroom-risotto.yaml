@@ -39,9 +39,11 @@ steps:
     uses: [black-pepper, parsley-fresh, parmesan]
 picture:
   vessel: pasta-bowl
-  layout: mounded
-  base: fluffy-rice in risotto-cream
-  main: seared-mushroom x15
-  garnish: [parsley x60, parmesan x300, cracked-pepper]
+  layout: swirled
+  sauce: risotto
+  mix: [seared-mushroom x14, mushroom-half x12]
+  topping: [seared-mushroom x5]
+  garnish: [parsley x110, parmesan x300, cracked-pepper]
   glaze: charcoal
   table: walnut
+  take: 2

@@ -31,11 +31,11 @@ steps:
   - text: Turn out at once and dust with the paprika and parsley.
     uses: [paprika-smoked, parsley-fresh]
 picture:
-  vessel: pasta-bowl
-  layout: mounded
-  base: scrambled-egg x110
-  main: seared-mushroom x11
+  vessel: plate
+  layout: dotted
+  main: soft-scramble
+  topping: [seared-mushroom x9]
   garnish: [paprika, parsley x70]
-  table: slate
-  glaze: white
-  cloth: rust
+  table: oak
+  glaze: navy
+  cloth: cream

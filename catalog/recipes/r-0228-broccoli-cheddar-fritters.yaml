@@ -36,11 +36,11 @@ steps:
   - text: Stir the chives into the sour cream and serve it on the side.
     uses: [chives, sour-cream]
 picture:
-  vessel: side-plate
-  layout: stack
-  main: broccoli-fritter x4
-  topping: [sour-cream]
-  garnish: [chives x20]
+  vessel: plate
+  layout: overlapped
+  main: broccoli-fritter x3
+  tucked: [sour-cream]
+  garnish: [chives x24]
   table: oak
   glaze: charcoal
-  zoom: 0.92
+  tilt: 48

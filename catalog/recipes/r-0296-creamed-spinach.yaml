@@ -31,8 +31,8 @@ picture:
   vessel: bowl
   layout: swirled
   sauce: spinach-cream
-  mix: [creamed-spinach x110]
-  garnish: [parmesan x260]
-  glaze: charcoal
+  mix: [creamed-spinach x70]
+  garnish: [parmesan x200]
+  glaze: terracotta
   table: oak
   cloth: cream

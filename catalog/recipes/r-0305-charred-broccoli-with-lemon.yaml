@@ -33,7 +33,7 @@ picture:
   vessel: pasta-bowl
   layout: mounded
   base: charred-broccoli x44
-  topping: [garlic-chip x14]
+  topping: [garlic-chip x12]
   garnish: [lemon-zest, chilli-flakes]
   props: [lemon-half]
   table: walnut

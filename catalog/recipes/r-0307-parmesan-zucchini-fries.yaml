@@ -30,9 +30,9 @@ steps:
     uses: [egg]
   - text: Bake for 18 to 20 minutes, turning once, until deep gold. Give them 2 minutes to harden before lifting them off.
 picture:
-  vessel: parchment
+  vessel: plate
   layout: sheaf
   main: zucchini-fry x26
   garnish: [parmesan x250]
-  table: slate
-  zoom: 0.85
+  table: oak
+  glaze: navy

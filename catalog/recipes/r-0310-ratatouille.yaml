@@ -32,10 +32,11 @@ steps:
   - text: Return the browned vegetables and simmer uncovered for 25 minutes, stirring gently, until soft and no longer watery. Tear in the basil.
     uses: [basil-fresh]
 picture:
-  vessel: pasta-bowl
-  layout: mounded
-  base: eggplant-cube x30 in tomato-juices
-  mix: [zucchini-half-moon x8 in tomato-juices, zucchini-half-moon x13, red-pepper-chunk x10, onion-slice x10 in tomato-juices, tomato-dice x60 in marinara]
+  vessel: skillet
+  layout: stir-fried
+  main: zucchini-half-moon x26 in tomato-juices
+  mix: [eggplant-cube x36 in tomato-juices, red-pepper-chunk x24, tomato-dice x300 in tomato-stew, onion-slice x10 in tomato-stew]
   topping: [basil x4]
   garnish: [thyme-leaves]
-  glaze: white
+  table: oak
+  cloth: blue

@@ -34,7 +34,7 @@ picture:
   vessel: pasta-bowl
   layout: mounded
   base: turmeric-cabbage
-  mix: [grated-coconut x400]
-  garnish: [grated-coconut x120, mustard-seeds x110, jalapeno x3]
+  mix: [grated-coconut x500]
+  garnish: [grated-coconut x260, mustard-seeds x110]
   glaze: charcoal
   table: oak

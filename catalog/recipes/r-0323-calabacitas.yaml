@@ -32,10 +32,10 @@ steps:
   - text: Scatter with the queso fresco, cover for 1 minute off the heat to soften it and add the cilantro.
     uses: [queso-fresco, cilantro]
 picture:
-  vessel: pasta-bowl
-  layout: mounded
-  base: zucchini-dice x80
-  mix: [zucchini-dice x50 in tomato-juices, tomato-dice x70, green-pepper-dice x30]
-  garnish: [feta-crumbs x60, chopped-cilantro]
+  vessel: skillet
+  layout: stir-fried
+  main: zucchini-dice x150
+  mix: [tomato-dice x90, green-pepper-dice x30, onion-dice x50]
+  garnish: [feta-crumbs x44, chopped-cilantro]
   cloth: mustard
-  glaze: terracotta
+  table: oak

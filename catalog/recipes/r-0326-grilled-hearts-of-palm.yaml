@@ -26,10 +26,11 @@ steps:
     uses: [hearts-of-palm]
   - text: Grill over high heat for 2 to 3 minutes a side, moving them only once they have clear marks. Spoon the dressing on while they are hot.
 picture:
-  vessel: platter
+  vessel: plate
   layout: lined
-  main: heart-of-palm x8
-  sauce: chimichurri
-  garnish: [parsley x70, chilli-flakes x24]
+  main: heart-of-palm x6
+  sauce: herb-oil
+  garnish: [parsley x160, chilli-flakes x70, minced-garlic x20]
   glaze: charcoal
   table: oak
+  zoom: 0.92

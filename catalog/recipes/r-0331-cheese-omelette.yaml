@@ -32,8 +32,7 @@ picture:
   vessel: plate
   glaze: navy
   table: oak
-  layout: fanned
+  layout: helping
   main: omelette
-  garnish: [chives x70, cracked-pepper x60]
-  tilt: 46
-  zoom: 0.88
+  garnish: [chives x50, cracked-pepper x40]
+  tilt: 48

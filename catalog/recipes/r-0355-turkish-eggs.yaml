@@ -36,4 +36,4 @@ picture:
   layout: nestled
   sauce: yogurt-and-pepper-butter
   main: burst-egg x2
-  garnish: [chopped-dill x90, chilli-flakes x70]
+  garnish: [chopped-dill x50, chilli-flakes x70]

@@ -42,7 +42,7 @@ picture:
   glaze: navy
   layout: mounded
   base: curried-rice
-  main: egg-half x3
-  mix: [white-fish-flake x20, smoked-salmon-scrap x12]
+  main: egg-quarter x4
+  mix: [white-fish-flake x20, smoked-salmon-scrap x20]
   garnish: [parsley x110]
-  take: 2
+  take: 3

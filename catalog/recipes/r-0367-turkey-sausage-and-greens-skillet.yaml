@@ -34,9 +34,8 @@ steps:
   - text: Return the turkey, sprinkle with the vinegar and toss until hot.
     uses: [vinegar-cider]
 picture:
-  vessel: pasta-bowl
-  glaze: white
-  table: walnut
+  vessel: skillet
+  table: oak
   layout: stir-fried
-  main: turkey-lump x34
+  main: turkey-lump x44
   mix: [kale x70, zucchini-dice x50]

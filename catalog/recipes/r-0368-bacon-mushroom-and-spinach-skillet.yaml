@@ -26,9 +26,9 @@ steps:
   - text: Pile in the spinach and turn it for 1 minute, until just collapsed. Toss with the bacon, vinegar and pepper.
     uses: [spinach, vinegar-red-wine, black-pepper]
 picture:
-  vessel: pasta-bowl
-  glaze: cream
+  vessel: skillet
+  table: marble
   layout: stir-fried
-  main: bacon-piece x24
-  mix: [spinach x55, mushroom-half x12, mushroom-slice x24]
+  main: bacon-piece x26
+  mix: [spinach x90, mushroom-half x28, seared-mushroom x20]
   garnish: [thyme-leaves]

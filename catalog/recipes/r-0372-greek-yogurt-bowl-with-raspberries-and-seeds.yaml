@@ -28,7 +28,7 @@ steps:
     uses: [raspberry]
 picture:
   vessel: bowl
-  layout: filled
+  layout: swirled
   sauce: raspberry-yogurt
   topping: [raspberry x7]
-  garnish: [pumpkin-seed x36, hemp-hearts]
+  garnish: [pumpkin-seed x26, hemp-hearts]

@@ -26,9 +26,10 @@ steps:
   - text: Fold the whites into the yolks a third at a time, stopping as soon as the colour is even. Spoon out two mounds per serving and spread each to 10 cm (4 in).
   - text: Bake straight away for 25 to 30 minutes, until golden and dry on top. Cool on the sheet for 20 minutes, then peel off the paper.
 picture:
-  vessel: round-board
-  table: slate
+  vessel: plate
+  glaze: teal
+  table: oak
   cloth: cream
-  layout: dotted
-  main: cloud-bread x5
-  tilt: 46
+  layout: overlapped
+  main: cloud-bread x3
+  tilt: 48

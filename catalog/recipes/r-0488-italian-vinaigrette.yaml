@@ -29,6 +29,7 @@ picture:
   vessel: jar
   layout: swirled
   sauce: vinaigrette
-  garnish: [oregano x40, chilli-flakes x10]
-  props: [spoon in vinaigrette, garlic-bulb]
+  garnish: [oregano x30, chilli-flakes x8]
+  props: [garlic-bulb]
   table: marble
+  tilt: 62

@@ -3,28 +3,26 @@ import { grain, paint, ramp } from '../materials/surface';
 import { findCell } from '../math/noise';
 import { gauss, hypot, smoothstep } from '../math/scalar';
 import type { Shows } from '../plating/shows';
+import { furrowAt } from '../shapes/produce';
 import type { Table } from '../tables';
 import { type Sauce, streaks, thickSauce } from './sauce';
 
-const YOGURT = { colours: [0xeee8d8, 0xe8e0cc, 0xdcd0b4], body: 2.2, pulp: 0.02, swirl: 1 };
+const YOGURT = { colours: [0xeee8d8, 0xe8e0cc, 0xdcd0b4], body: 2.2, pulp: 0.02, swirl: 1.4 };
 
 const yogurt = thickSauce('yogurt-greek', YOGURT);
 
-/** A sauce with something else rippled through it, or pooled in its hollows. */
-const rippled = (shows: Shows, base: Sauce, colours: number[], amount: number): Sauce => ({
+/** A sauce with something thinner spooned round it in a spiral, and gathered in its hollows. */
+const rippled = (shows: Shows, base: Sauce, colours: number[], from: number): Sauce => ({
   ...base,
   shows,
   material(surface) {
     base.material(surface);
-    const reach = hypot(surface.worldX, surface.worldY);
-    const depth = streaks(surface, 46) + amount + 0.6 * surface.v - smoothstep(55, 95, reach);
-    ramp(
-      surface,
-      colours,
-      depth * 2 + 0.2 * grain(surface, 2, 2),
-      smoothstep(-0.02, 0.1, depth) * 0.92,
-    );
-    surface.wet += 0.3 * smoothstep(0, 0.1, depth);
+    const { worldX: x, worldY: y } = surface;
+    const spiral = 0.75 * furrowAt(x, y, 5.5, 3) + 0.3 * streaks(surface, 34);
+    const depth = spiral + 0.3 * surface.v - from - 0.6 * smoothstep(56, 80, hypot(x, y));
+    const cover = smoothstep(-0.08, 0.2, depth);
+    ramp(surface, colours, depth * 1.6 + 0.2 * grain(surface, 1.6, 2), cover * 0.92);
+    surface.wet += 0.3 * cover;
   },
 });
 
@@ -78,13 +76,13 @@ export const BREAKFAST_SAUCES: Table<Sauce> = {
     'yogurt-greek butter paprika*',
     yogurt,
     [0xecb040, 0xdc7820, 0xb84414],
-    -0.02,
+    0.46,
   ),
   'raspberry-yogurt': rippled(
     'yogurt-greek raspberry',
     yogurt,
     [0xe8a8b0, 0xcc4c68, 0xa82040],
-    -0.12,
+    0.66,
   ),
   'cottage-cheese': curdled(thickSauce('cottage-cheese', { ...YOGURT, swirl: 0, body: 3 }), 5.5),
   porridge: withCinnamon(

@@ -123,13 +123,6 @@ export const CONDIMENTS: Table<Sauce> = {
       [0x2c2010, 8, 1.1, 0.3],
     ],
   }),
-  vinaigrette: thickSauce('olive-oil vinegar*|lemon-juice', {
-    colours: [0xccb050, 0xb8943c, 0x9c6830],
-    body: 0.25,
-    pulp: 0.02,
-    oil: 0xd0b428,
-    bits: [[0x48501a, 3, 0.9, 0.55], [0x9c2c10, 7, 0.9, 0.3], [0xecdca8, 5.5, 0.9, 0.3], PEPPER],
-  }),
   gravy: thickSauce('broth*', {
     colours: [0x966838, 0x7a4e28, 0x583418],
     body: 0.6,

@@ -6,7 +6,9 @@ import type { Shows } from '../plating/shows';
 import type { Material } from '../render/scene';
 import type { Table } from '../tables';
 import { CONDIMENTS } from './condiments';
+import { RISOTTO } from './risotto';
 import { clearSauce, type Sauce, streaks, thickSauce } from './sauce';
+import { VINAIGRETTE } from './vinaigrette';
 
 /** The same sauce with oil or melted butter lying in its furrows. */
 function pooled(sauce: Sauce, shows: Shows, colour: number): Sauce {
@@ -42,6 +44,17 @@ const withCream = (sauce: Sauce): Sauce => ({
     const turn = sin(hypot(x, y) / 4.6 - atan2(y, x) + 1.6 * noise(x / 22, y / 22));
     const thread = smoothstep(0.82, 0.98, turn + 0.12 * grain(surface, 9, 2));
     paint(surface, 0xf0e8c8, 0.9 * thread * smoothstep(76, 60, hypot(x, y)));
+  },
+});
+
+/** The same sauce, thick with chopped leaves that rise through it and sink back under. */
+const withLeaves = (sauce: Sauce): Sauce => ({
+  ...sauce,
+  material(surface) {
+    sauce.material(surface);
+    const leaves = 0.6 * streaks(surface, 13) + 0.6 * grain(surface, 6, 2) + 0.14;
+    ramp(surface, [0xa8b868, 0x648434, 0x3c601c], leaves * 1.7, smoothstep(-0.2, 0.3, leaves));
+    surface.bump += 1.8 * leaves;
   },
 });
 
@@ -104,11 +117,6 @@ export const PUREES: Table<Sauce> = {
     oil: 0xc83c0c,
     bits: [[0xa02c0c, 3.4, 0.6, 0.35]],
   }),
-  'risotto-cream': thickSauce('parmesan mascarpone', {
-    colours: [0xfcf0cc, 0xfce8bc, 0xf0d8a0],
-    body: 1,
-    pulp: 0.04,
-  }),
   'buffalo-cheese': broiled(
     thickSauce('hot-sauce cream-cheese', {
       colours: [0xeca458, 0xe08438, 0xc86020],
@@ -124,16 +132,16 @@ export const PUREES: Table<Sauce> = {
     body: 1,
     pulp: 0.02,
   }),
-  'spinach-cream': thickSauce('spinach* heavy-cream', {
-    colours: [0xe8e0b0, 0xccd094, 0x9cac68],
-    body: 2.5,
-    swirl: 1,
-    pulp: 0.2,
-    bits: [
-      [0x446420, 6, 3, 0.75],
-      [0x2c4c14, 7.5, 3.4, 0.7],
-    ],
-  }),
+  'spinach-cream': withLeaves(
+    thickSauce('spinach* heavy-cream', {
+      colours: [0xe8e0ac, 0xd4d498, 0xb0b874],
+      body: 2.8,
+      swirl: 1,
+      pulp: 0.08,
+    }),
+  ),
+  risotto: RISOTTO,
+  vinaigrette: VINAIGRETTE,
   tapenade: thickSauce('olive-black', {
     colours: [0x5c4028, 0x3c2820, 0x241618],
     body: 2.4,

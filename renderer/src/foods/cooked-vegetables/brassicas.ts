@@ -140,9 +140,10 @@ export const charredBroccoli = (random: Random): Mesh[] =>
     material: (surface) => {
       mesh.material(surface);
       // Every bud is a mesh of its own, so the patches must be laid out in the scene.
-      const patch = fbm(surface.worldX / 15, surface.worldY / 15, surface.worldZ / 15, 2);
-      paint(surface, 0x8ca038, 0.22);
-      paint(surface, 0x5c4414, smoothstep(0, 0.35, patch) * 0.7);
-      paint(surface, 0x28180a, smoothstep(0.25, 0.55, patch) * 0.85);
+      const patch = fbm(surface.worldX / 8, surface.worldY / 8, surface.worldZ / 8, 3);
+      paint(surface, 0x9cb040, 0.34);
+      paint(surface, 0x8c641c, smoothstep(-0.15, 0.4, patch) * 0.6);
+      paint(surface, 0x48280c, smoothstep(0.25, 0.7, patch) * 0.7);
+      surface.wet = 0.9;
     },
   }));

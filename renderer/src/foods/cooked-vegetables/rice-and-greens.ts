@@ -1,5 +1,6 @@
 import { plain, seeded, vegetable } from '../../materials/families';
 import { carrot } from '../../materials/ingredients';
+import { scorch } from '../../materials/seared';
 import { finish, grain, paint, ramp } from '../../materials/surface';
 import { fbm, noise } from '../../math/noise';
 import type { Random } from '../../math/random';
@@ -16,7 +17,6 @@ import { curd, setEgg } from '../eggs/beaten';
 import { cut, type Food, modelled, SETTLED } from '../food';
 import { PIECES, TANGLED } from './habits';
 import { DARK_GREENS, wilted } from './leaves';
-import { softOnion } from './onions';
 
 const grainOf: Shape = (random, material) =>
   chunk(random, random(1.5, 3), random(1.1, 1.9), 1.2, 0.7, 0.6, material, 1.6);
@@ -79,6 +79,19 @@ function creamedLeaf(random: Random): Mesh {
   return { ...blade, material };
 }
 
+/** Each scrap comes from its own depth in the head: pale heart, or green outer leaf. */
+const thoranLeaf: Material = (surface) => {
+  const outer = 0.5 + 0.5 * sin(surface.seed * 7);
+  ramp(
+    surface,
+    [0xf8e8a0, 0xf4d868, 0xe8c848, 0xd8cc58, 0xa0b044],
+    outer + 0.2 * grain(surface, 6),
+  );
+  scorch(surface, -0.5 + 0.7 * grain(surface, 9, 2));
+  surface.bump = 0.15 * grain(surface, 2);
+  finish(surface, 0.4, 0.6, 0.7);
+};
+
 export const RICE_AND_GREENS: Table<Food> = {
   'fluffy-rice': rice([0xfcf0d0, 0xf6e4b8, 0xe0bc78]),
   'curried-rice': rice([0xf8dc80, 0xecc050, 0xd09c30]),
@@ -117,13 +130,10 @@ export const RICE_AND_GREENS: Table<Food> = {
     give: 0.12,
     drape: 9,
   }),
-  'turmeric-cabbage': cut(
-    'cabbage* turmeric',
-    sliver(20, 4, 1.2, 1.2, 0.8),
-    softOnion([0xf8e898, 0xecc858, 0xa8b448]),
-    1300,
-    { tumble: 0.5, give: 0.16 },
-  ),
+  'turmeric-cabbage': cut('cabbage* turmeric', sliver(16, 4.4, 1, 0.7, 1.2), thoranLeaf, 1900, {
+    tumble: 0.7,
+    give: 0.16,
+  }),
   'grated-coconut': cut(
     'coconut-shredded',
     shard(3),

@@ -44,12 +44,9 @@ const ovenFry: Material = (surface) => {
 
 const crustedZucchini: Material = (surface) => {
   zucchiniFlesh(surface);
-  const bare = 0.6 * smoothstep(0.8, 0.95, surface.w);
-  layer(
-    surface,
-    crumbed(0.4, [HERB_RUB]),
-    smoothstep(-0.1, 0.05, grain(surface, 7, 3) + 0.42 - bare),
-  );
+  // A faint green under the crumbs would read as mould, so the skin is either bare or covered.
+  const bare = smoothstep(0.8, 0.95, surface.w) * smoothstep(0.04, -0.08, grain(surface, 1.6, 2));
+  layer(surface, crumbed(0.42, [HERB_RUB]), 1 - bare);
 };
 
 /** Rough with its coating, and lying on any of its sides. */

@@ -2,12 +2,12 @@ import { flatOn, type Plane } from '../../materials/dough';
 import { crumb } from '../../materials/families';
 import { scorch } from '../../materials/seared';
 import { blackPepper, brighten, finish, grain, paint, ramp } from '../../materials/surface';
-import { fbm, findCell, noise } from '../../math/noise';
+import { findCell, noise } from '../../math/noise';
 import { abs, gauss, min, smoothstep } from '../../math/scalar';
 import type { Material } from '../../render/scene';
 import { chunk } from '../../shapes/bits';
 import type { Shape } from '../../shapes/cuts';
-import { oblong, type Round, wavy } from '../../shapes/round';
+import { type Round, wavy } from '../../shapes/round';
 import { warp } from '../../shapes/transform';
 
 const BEATEN = [0xf0dc94, 0xecca60, 0xe4b43c];
@@ -52,23 +52,6 @@ export const scrambled = (flecks: Fleck[]): Round => ({
   },
   crust: flecked(setEgg(0, 1), flecks),
 });
-
-export const ROLLED_OMELETTE: Round = {
-  radius: 92,
-  height: 24,
-  shoulder: 62,
-  tuck: 8,
-  ragged: 0.6,
-  outline: oblong(0.4, 2.1, 0.06),
-  // The last fold lies along the near side.
-  relief: (x, y, _fromEdge, seed) =>
-    1.8 * noise(x / 11, y / 26, seed) +
-    3 * smoothstep(-2, 0.5, y + 13 - (x * x) / 900 + 4 * fbm(x / 16, seed, 1, 3)),
-  crust(surface) {
-    setEgg(0.2, 0.9)(surface);
-    blackPepper(surface, 0.12);
-  },
-};
 
 /** Colour, gap, size and density of something chopped and stirred in. */
 export type Fleck = [number, number, number, number];

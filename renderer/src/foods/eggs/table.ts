@@ -1,7 +1,7 @@
 import { mergeTables, type Table } from '../../tables';
 import { squareOf } from '../breads/slabs';
-import { CRISP, cut, type Food, modelled, SETTLED, sliced, wholeBake } from '../food';
-import { curd, ROLLED_OMELETTE, scrambled, setEgg, SPINACH_FRITTATA } from './beaten';
+import { CRISP, type Food, modelled, sliced, wholeBake } from '../food';
+import { scrambled, SPINACH_FRITTATA } from './beaten';
 import { eggHalf } from './boiled';
 import {
   EGG_MEATLOAF,
@@ -12,6 +12,7 @@ import {
   softBoiledEgg,
   STEAMED_EGG,
 } from './dishes';
+import { cheeseOmelette } from './omelette';
 import { halvedBurrito, TAMAGOYAKI } from './rolled';
 import { BAKED_EGG, BURST_EGG, FRIED_EGG, POACHED_EGG } from './whole';
 
@@ -20,7 +21,6 @@ const BASICS: Table<Food> = {
   'fried-egg': wholeBake('egg', FRIED_EGG, 2, { tumble: 0, give: 0.03, drape: 9 }),
   'baked-egg': wholeBake('egg', BAKED_EGG, 4, { tumble: 0, give: 0.2, drape: 7 }),
   'poached-egg': wholeBake('egg', POACHED_EGG, 2, { tumble: 0.03, give: 0.1 }),
-  'scrambled-egg': cut('egg', curd, setEgg(0, 1), 30, { tumble: 0.4, give: 0.35 }),
   'soft-scramble': wholeBake('egg', scrambled([]), 1),
   'tomato-scramble': wholeBake(
     'egg tomato scallion',
@@ -30,8 +30,8 @@ const BASICS: Table<Food> = {
     ]),
     1,
   ),
-  'burst-egg': wholeBake('egg', BURST_EGG, 2, { tumble: 0.03, give: 0.1 }),
-  omelette: wholeBake('egg', ROLLED_OMELETTE, 1, SETTLED),
+  'burst-egg': wholeBake('egg butter paprika*', BURST_EGG, 2, { tumble: 0.03, give: 0.1 }),
+  omelette: modelled('egg gruyere', cheeseOmelette, 1, CRISP),
   'spinach-frittata': wholeBake('egg spinach*', SPINACH_FRITTATA, 6),
   'quiche-lorraine': wholeBake('egg bacon* gruyere', QUICHE_LORRAINE, 6),
   'casserole-square': wholeBake('egg sausage* cheddar', squareOf(SAUSAGE_CASSEROLE, 78), 2),

@@ -112,6 +112,8 @@ export const BURST_EGG: Round = {
   crust(surface) {
     POACHED_EGG.crust(surface);
     const spill = spillAt(surface.x, surface.y);
+    // Butter has run down its folds, and parts it from the white yogurt behind.
+    stain(surface, 0xf0a040, 0.75 * smoothstep(-0.05, 0.45, grain(surface, 16, 2)));
     layer(surface, plain(YOLK, 0.2, 1.2, 0.6, 0), smoothstep(-0.3, 0.6, spill));
     surface.bump += smoothstep(0, 5, spill);
   },

@@ -95,7 +95,7 @@ const CRAB = [0xf0e4cc, 0xf0e0c4, 0xecc8a0, 0xdc6834];
 
 export const PREPARED_FISH: Table<Food> = {
   'smoked-salmon': cut('salmon-smoked', ribbon(74, 30, 3, 2), curedSalmon, 4, SETTLED),
-  'smoked-salmon-scrap': cut('salmon-smoked', ribbon(30, 15, 2, 1.6), curedSalmon, 8, SETTLED),
+  'smoked-salmon-scrap': cut('salmon-smoked', ribbon(17, 8, 2, 1.6), curedSalmon, 8, SETTLED),
   gravlax: cut('salmon dill-fresh', ribbon(80, 38, 0.8, 2.4), gravlax, 9, SETTLED),
   'raw-salmon': cut('salmon', cube(17), marbled([0xe88448, 0xd86430, 0xbc5024], 6), 24),
   'seared-tuna': sliced('tuna-steak sesame-seed', SEARED_TUNA, 9, CRISP),

@@ -1,8 +1,8 @@
 import { fibrous } from '../../materials/cooked';
 import { layer, plain, ROAST } from '../../materials/families';
 import { scorch } from '../../materials/seared';
-import { brighten, finish, grain, ramp } from '../../materials/surface';
-import { findCell, noise } from '../../math/noise';
+import { brighten, finish, grain, paint, ramp } from '../../materials/surface';
+import { fbm, findCell, noise } from '../../math/noise';
 import { cos, max, sin, smoothstep, sqrt } from '../../math/scalar';
 import type { Material } from '../../render/scene';
 import { chunk } from '../../shapes/bits';
@@ -11,19 +11,22 @@ import type { Table } from '../../tables';
 import { eggBake, eggCrumb, type Fleck, flecked, setEgg } from '../eggs/beaten';
 import { CRISP, type Food, modelled, wholeBake } from '../food';
 
-const herbBatter = flecked(plain([0x7c9030, 0xa8a840], 0.45, 0.5, 0.4, 0.2), [
-  [0x4c7020, 4.6, 2.6, 0.85],
-  [0x2c4c14, 6.5, 2.8, 0.65],
+const herbBatter = flecked(plain([0x94a43c, 0xbcb850], 0.45, 0.5, 0.4, 0.2), [
+  [0x5c8428, 3, 1.6, 0.85],
+  [0x3c641c, 4.4, 1.6, 0.6],
 ]);
 
+/** Fried on both sides: an even brown lace, which keeps so much green from looking like moss. */
 const KUKU: Round = {
   ...eggBake(94, 28, 0, []),
   shoulder: 10,
   crust(surface) {
     herbBatter(surface);
-    const lace = 0.6 * grain(surface, 17, 3) + 0.25 * grain(surface, 2.5, 2) + 0.25 * surface.v;
-    const fried = 0.2 + 0.4 * smoothstep(22, 0, surface.w) + lace;
-    ramp(surface, [0xa08828, 0x845418, 0x4c2c0c], fried, 0.8 * smoothstep(0, 0.6, fried));
+    const lace = 0.22 * grain(surface, 24, 2) + 0.2 * grain(surface, 2.2, 2) + 0.2 * surface.v;
+    const fried = 0.36 + 0.25 * smoothstep(26, 4, surface.w) + lace;
+    const onFace = smoothstep(-0.25, 0.5, surface.u);
+    ramp(surface, [0xd0a43c, 0xb0741e, 0x844410, 0x54280a], fried, onFace * (0.62 + 0.55 * fried));
+    finish(surface, 0.36, 0.9, 0.3);
   },
   inside: herbBatter,
 };
@@ -84,15 +87,20 @@ const square =
       layer(surface, top, smoothstep(0.2, 0.6, surface.u + 0.2 * grain(surface, 4)));
     });
 
-const spinachAndFeta = flecked(plain([0xe0d494, 0xc8c074], 0.5, 0.4, 0.5, 0.2), [
-  [0x587028, 7, 4.6, 0.9],
-  [0x30481a, 9, 4.6, 0.75],
-  [0xf4ecd4, 15, 5, 0.55],
-]);
+/** Leaves settle in layers as they bake, so they are long across and thin from top to bottom. */
+const spinachAndFeta: Material = (surface) => {
+  const leaves = fbm(surface.x / 9 + surface.seed, surface.y / 9, surface.z / 3.4, 3);
+  ramp(surface, [0x3c601c, 0x5c8028, 0xa8b058, 0xecdc94], 0.5 + 0.95 * leaves);
+  const feta = smoothstep(0.3, 0.38, grain(surface, 8, 2));
+  paint(surface, 0xfcf4dc, feta);
+  surface.bump = 0.5 * leaves + 0.6 * feta;
+  finish(surface, 0.42, 0.6, 0.5);
+};
 
 const sesameTop: Material = (surface) => {
   spinachAndFeta(surface);
-  scorch(surface, 0.02 + 0.5 * grain(surface, 20, 3) + 0.5 * smoothstep(0.98, 0.6, surface.u));
+  layer(surface, setEgg(0.3), 0.62 + 0.6 * grain(surface, 9, 2));
+  scorch(surface, 0.06 + 0.3 * grain(surface, 16, 3) + 0.4 * smoothstep(0.98, 0.6, surface.u));
 };
 
 const GREENS: Fleck[] = [

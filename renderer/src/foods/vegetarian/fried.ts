@@ -1,10 +1,10 @@
 import { crumbed, TURMERIC } from '../../materials/cooked';
 import { plain, ROAST } from '../../materials/families';
-import { scorch, seared } from '../../materials/seared';
+import { scorch } from '../../materials/seared';
 import { finish, grain, ramp } from '../../materials/surface';
 import { fbm, noise } from '../../math/noise';
 import type { Random } from '../../math/random';
-import { abs, clamp, gauss, hypot, lerp, max, PI, smoothstep, sqrt } from '../../math/scalar';
+import { abs, clamp, gauss, lerp, max, PI, smoothstep, sqrt } from '../../math/scalar';
 import type { Material, Mesh } from '../../render/scene';
 import { chunk, halved, strand } from '../../shapes/bits';
 import { ball, patty } from '../../shapes/cuts';
@@ -15,6 +15,7 @@ import type { Table } from '../../tables';
 import { softGreenPepper } from '../cooked-vegetables/pieces';
 import { FRIED_EGG } from '../eggs/whole';
 import { CRISP, cut, type Food, modelled, SETTLED, wholeBake } from '../food';
+import { BROCCOLI_FRITTER } from './fritter';
 
 /** Herbs showing green wherever the crust is thin. */
 const herbCrust =
@@ -55,25 +56,18 @@ const gnudo: Material = (surface) => {
   scorch(surface, -0.4 + 0.6 * grain(surface, 14, 2) + 0.25 * surface.up);
 };
 
-const poblano = seared(plain([0x2c4814, 0x4c681c], 0.35, 0.9, 0.3), 0.25);
-
-/** A poblano in puffed egg batter, with its shoulder and stalk bare. */
+/** A poblano in puffed egg batter, with its stalk bare. */
 function chileRelleno(random: Random): Mesh[] {
   const batter: Material = (surface) => {
-    const slit = slitAt(surface.x, surface.y) * smoothstep(0, 0.4, surface.u);
-    if (slit > 0.72) return molten(surface);
-    if (slit > 0.38) return poblano(surface);
     ramp(
       surface,
       ROAST,
-      0.2 + 0.26 * surface.u + 0.22 * grain(surface, 18, 3) + 0.1 * grain(surface, 2, 2),
+      0.22 + 0.27 * surface.u + 0.2 * grain(surface, 18, 3) + 0.1 * grain(surface, 2, 2),
     );
     surface.bump = 0.3 * grain(surface, 2.4, 2);
     finish(surface, 0.6, 0.25, 0.4);
   };
   const seed = random(0, 99);
-  const slitAt = (x: number, y: number): number =>
-    gauss(hypot((x + 6) / 42, (y - x * x * 0.002) / 13) + 0.25 * noise(x / 9, y / 9, seed));
   const body = solid(
     62,
     31,
@@ -83,16 +77,12 @@ function chileRelleno(random: Random): Mesh[] {
     (x, y, z, nx, ny, nz) => {
       const taper = 1 - (0.42 * x) / 62;
       const across = y * taper + x * x * 0.002;
-      const slit = slitAt(x, across) * smoothstep(0, 0.4, nz);
-      const out =
-        4 * abs(noise(x / 17 + seed, y / 17, z / 17)) -
-        4 * smoothstep(0.3, 0.45, slit) +
-        2.5 * smoothstep(0.7, 1, slit);
+      const out = 5 * abs(noise(x / 15 + seed, y / 15, z / 15));
       return vertex(x + nx * out, across + ny * out, z * sqrt(taper) + nz * out, nz);
     },
     batter,
   );
-  const shoulder = move(chunk(random, 11, 18, 12, 1, 2.5, softGreenPepper), -56, 7, 5);
+  const shoulder = move(chunk(random, 13, 15, 11, 1, 2.5, softGreenPepper), -56, 7, 4);
   const stalk = move(
     strand(random, 34, 3, 0.8, plain([0x4c5420, 0x747434], 0.5, 0.4, 0.2)),
     -77,
@@ -175,13 +165,7 @@ export const FRIED_AND_BAKED: Table<Food> = {
     CRISP,
   ),
   'falafel-half': modelled('hemp-hearts parsley-fresh', falafelHalf, 2, SETTLED),
-  'broccoli-fritter': cut(
-    'broccoli cheddar egg',
-    patty(74, 14, 2, 4),
-    herbCrust(0.38, 0.13, 9),
-    7,
-    CRISP,
-  ),
+  'broccoli-fritter': wholeBake('broccoli cheddar egg', BROCCOLI_FRITTER, 6, CRISP),
   gnudi: cut('ricotta spinach*', ball(37, 0.9), gnudo, 10, SETTLED),
   'chile-relleno': modelled('chile-poblano egg', chileRelleno, 2, SETTLED),
   'fried-cheese': modelled(
