@@ -238,6 +238,7 @@ test('a week’s shopping has each food once, in an amount that can be bought', 
       ticks: new Map(),
       inCupboard: new Map(),
       openUses: [TODAY],
+      pastUses: [],
     });
     const lines = [...aisles.flatMap((aisle) => aisle.lines), ...cupboard];
     expect(new Set(lines.map(({ food }) => food.id)).size).toBe(lines.length);

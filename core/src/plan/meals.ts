@@ -7,6 +7,15 @@ export interface PlannedMeal extends MealEntry {
   id: string;
 }
 
+/** The planner's ids name the place, so two phones that each plan offline do not double the week. */
+export function placeId(date: string, slot: string, position: number): string {
+  return `${date}/${slot}/${position}`;
+}
+
+export function isPlaceId(id: string): boolean {
+  return id.includes('/');
+}
+
 export type RecipesById = ReadonlyMap<string, RecipeOutline>;
 
 /** Undefined for food eaten elsewhere, and for a recipe that has left the catalogue. */

@@ -21,6 +21,7 @@ export interface Planning {
 /** The part that a dish plays in a day: the centre of a meal, or a side. */
 export type Role = Meal | 'side';
 
+export const MAIN_SLOTS: readonly Meal[] = ['breakfast', 'lunch', 'dinner'];
 const SNACK_COURSES = ['snack', 'dessert', 'drink'];
 /** Lighter than this, a snack is not worth making for a plan. */
 const LEAST_SNACK_KCAL = 60;

@@ -4,10 +4,17 @@ import type { PlainDate } from './dates';
 import { totalOf } from './day-totals';
 import type { OpenDay } from './draw-day';
 import { batchesOf, keepsUntil, mealsOf, recipeOf, type Batch, type PlannedMeal } from './meals';
-import { allowedRecipes, canCookOn, roleOf, suits, type Planning, type Role } from './menu';
+import {
+  allowedRecipes,
+  canCookOn,
+  MAIN_SLOTS,
+  roleOf,
+  suits,
+  type Planning,
+  type Role,
+} from './menu';
 import { freshCosts, leftoverCost, mostEatings, type Option } from './taste';
 
-const MAIN_SLOTS: readonly Meal[] = ['breakfast', 'lunch', 'dinner'];
 const MOST_SNACKS = 2;
 
 /** The recipes that the cook may eat, by the part that they can play, lowest in carbs first. */

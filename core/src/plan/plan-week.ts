@@ -1,7 +1,7 @@
 import { avoidedIn } from '../catalog/avoid';
 import { weekFrom, type PlainDate } from './dates';
 import { drawDay, type DrawnDay, type OpenDay } from './draw-day';
-import { batchesOf, mealsOf, type PlannedMeal } from './meals';
+import { batchesOf, mealsOf, placeId, type PlannedMeal } from './meals';
 import type { Planning } from './menu';
 import { openDay, pantryOf } from './open-day';
 import { dayCost } from './taste';
@@ -53,10 +53,9 @@ async function bestDay(day: OpenDay, request: PlanRequest): Promise<DrawnDay | u
   return best?.day;
 }
 
-/** Ids name the place, so two phones that each plan offline end with one plan and not both. */
 function freeId(date: PlainDate, slot: string, meals: readonly PlannedMeal[]): string {
   for (let place = 0; ; place++) {
-    const id = `${date}/${slot}/${place}`;
+    const id = placeId(date, slot, place);
     if (!meals.some((meal) => meal.id === id)) return id;
   }
 }

@@ -32,6 +32,7 @@ function listOf(cookings: Cooking[], changes: Partial<Shopping> = {}) {
     ticks: new Map(),
     inCupboard: new Map(),
     openUses: ['monday', 'tuesday'],
+    pastUses: [],
     ...changes,
   });
 }
@@ -76,7 +77,7 @@ test('one lemon gives both its zest and its juice', () => {
   ).toEqual(['2 lemons']);
 });
 
-test('a tick outlives a change of plan, unless more is needed or its day has passed', () => {
+test('a tick outlives a change of plan, unless more is needed or its week has passed', () => {
   const needing = (grams: number, use: string) => [
     cooking('Salad', [anIngredient(avocado, grams)], 4, use),
   ];
@@ -86,6 +87,32 @@ test('a tick outlives a change of plan, unless more is needed or its day has pas
     { isTicked: false, text: '3 avocados', alreadyHave: '2' },
   ]);
   expect(linesOf(needing(100, 'tuesday'), { ticks, openUses: ['tuesday'] })).toMatchObject([
+    { isTicked: false, alreadyHave: null },
+  ]);
+});
+
+test('food that was bought for a day gone by stays ticked unless it was cooked', () => {
+  const salad = (use: string) => cooking(`Salad on ${use}`, [anIngredient(avocado, 300)], 4, use);
+  const onTuesday = {
+    ticks: new Map([['avocado', { bought: { monday: 300 } }]]),
+    pastUses: ['sunday', 'monday'],
+    openUses: ['tuesday'],
+  };
+  expect(linesOf([salad('sunday'), salad('tuesday')], onTuesday)).toMatchObject([
+    { text: '2 avocados', isTicked: true, recipeTitles: ['Salad on tuesday'] },
+  ]);
+  expect(linesOf([salad('monday'), salad('tuesday')], onTuesday)).toMatchObject([
+    { text: '2 avocados', isTicked: false, alreadyHave: null },
+  ]);
+  expect(linesOf([salad('monday')], onTuesday)).toEqual([]);
+});
+
+test('food that was cooked sooner than planned is not counted again', () => {
+  const salad = (use: string) => cooking('Salad', [anIngredient(avocado, 300)], 4, use);
+  const ticks = new Map(linesOf([salad('tuesday')]).map(({ food, tick }) => [food.id, tick]));
+  const onTuesday = { ticks, pastUses: ['monday'], openUses: ['tuesday'] };
+  expect(linesOf([salad('tuesday')], onTuesday)).toMatchObject([{ isTicked: true }]);
+  expect(linesOf([salad('monday'), salad('tuesday')], onTuesday)).toMatchObject([
     { isTicked: false, alreadyHave: null },
   ]);
 });

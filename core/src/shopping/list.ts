@@ -44,18 +44,36 @@ export interface Shopping {
   inCupboard: ReadonlyMap<string, boolean>;
   /**
    * The uses whose food has not been eaten yet: each day of the plan from today, planned or not, and
-   * each added recipe. So a tick outlives a change of plan, but not the week that it was bought for.
+   * each added recipe. So a tick outlives a change of plan.
    */
   openUses: readonly string[];
+  /** The last few days, in order. What was bought for them and not cooked is still in the kitchen. */
+  pastUses: readonly string[];
+}
+
+/** Sums of the same weights can differ by binary noise, which is not food. */
+const LEAST_GRAMS = 0.001;
+
+function gramsFor(uses: readonly string[], byUse: Need['grams'] = {}): number {
+  return uses.reduce((total, use) => total + (byUse[use] ?? 0), 0);
+}
+
+function gramsInKitchen(food: Food, cooked: readonly Need[], shopping: Shopping): number {
+  const { ticks, openUses, pastUses } = shopping;
+  const bought = ticks.get(food.id)?.bought ?? {};
+  const first = pastUses.findIndex((use) => use in bought);
+  const since = first < 0 ? [] : pastUses.slice(first);
+  const eaten = gramsFor(since, cooked.find((need) => need.food === food)?.grams);
+  const left = gramsFor([...since, ...openUses], bought) - eaten;
+  return left > LEAST_GRAMS ? left : 0;
 }
 
 function lineOf(
   { food, grams, recipeTitles }: Need,
-  { system, ticks, openUses }: Shopping,
+  bought: number,
+  { system, openUses }: Shopping,
 ): ShoppingLine {
-  const sum = (byUse: Record<string, number> = {}): number =>
-    openUses.reduce((total, use) => total + (byUse[use] ?? 0), 0);
-  const [needed, bought] = [sum(grams), sum(ticks.get(food.id)?.bought)];
+  const needed = gramsFor(openUses, grams);
   const isTicked =
     bought > 0 && purchaseOf(food, needed).amount <= purchaseOf(food, bought).amount + 0.01;
   return {
@@ -64,13 +82,20 @@ function lineOf(
     recipeTitles,
     isTicked,
     alreadyHave: bought > 0 && !isTicked ? purchaseLine(food, bought, system).amount : null,
-    tick: { bought: grams },
+    // Every open use is named, so the first tells on which day the food was bought.
+    tick: { bought: Object.fromEntries(openUses.map((use) => [use, grams[use] ?? 0])) },
   };
 }
 
 export function shoppingList(shopping: Shopping): ShoppingList {
-  const lines = needsOf(shopping.cookings, shopping.foods)
-    .map((need) => lineOf(need, shopping))
+  const needsFor = (uses: readonly string[]): Need[] =>
+    needsOf(
+      shopping.cookings.filter(({ use }) => uses.includes(use)),
+      shopping.foods,
+    );
+  const cooked = needsFor(shopping.pastUses);
+  const lines = needsFor(shopping.openUses)
+    .map((need) => lineOf(need, gramsInKitchen(need.food, cooked, shopping), shopping))
     .sort((a, b) => byTitle({ titleSort: a.name }, { titleSort: b.name }));
   const isAside = ({ food }: ShoppingLine): boolean =>
     shopping.inCupboard.get(food.id) ?? food.staple;

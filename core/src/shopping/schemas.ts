@@ -2,7 +2,11 @@ import { z } from 'zod';
 import { nameSchema } from '../plan/schemas';
 
 /** A recipe put on the list from its own page. */
-export const listedRecipeSchema = z.object({ servings: z.number().positive() });
+export const listedRecipeSchema = z.object({
+  servings: z.number().positive(),
+  /** Names this adding for its ticks, so that they do not cover the recipe if it is added again. */
+  use: z.string().min(1),
+});
 
 /** Something that the cook typed. */
 export const ownItemSchema = z.object({ name: nameSchema, ticked: z.boolean() });

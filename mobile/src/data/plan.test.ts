@@ -1,8 +1,9 @@
-import type { PlannedMeal } from '@keto/core/plan/meals';
+import { placeId, type PlannedMeal } from '@keto/core/plan/meals';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { changePlan, undoOf } from './plan';
+import { changePlan, editOf, undoOf } from './plan';
 import type { RecordStore } from './records/store';
+import { createLocalBackend } from './sync/local-backend';
 import { openTestDevice } from './testing/device';
 
 function meal(id: string, dish = 'r-0001'): PlannedMeal {
@@ -55,6 +56,21 @@ test('Undo leaves alone what was planned in the meantime', async () => {
 
   await changePlan(store, undoOf(change, before));
   expect(await planIn(store)).toEqual(byId([meal('a'), meal('b', 'r-0002'), meal('c')]));
+});
+
+test('a meal that was locked here outlives a later plan from a phone that had not heard', async () => {
+  const [here, there] = [await openTestDevice(), await openTestDevice()];
+  const planned = meal(placeId('2027-07-19', 'dinner', 0));
+  await changePlan(here.store, { put: [planned] });
+  await changePlan(here.store, editOf(planned, { locked: true }, 'by-hand'));
+  expect((await planIn(here.store)).size).toBe(1);
+  for (const dish of ['r-0001', 'r-0002', 'r-0003'])
+    await changePlan(there.store, { put: [meal(planned.id, dish)] });
+
+  await createLocalBackend(here).push((await createLocalBackend(there).pull(null)).records);
+  const dishes = [...(await planIn(here.store)).values()].map(({ dish, locked }) => [dish, locked]);
+  expect(dishes).toContainEqual(['r-0003', false]);
+  expect(dishes).toContainEqual(['r-0001', true]);
 });
 
 test('a change of which one meal cannot be stored changes nothing', async () => {

@@ -1,4 +1,4 @@
-import type { PlannedMeal } from '@keto/core/plan/meals';
+import { isPlaceId, type PlannedMeal } from '@keto/core/plan/meals';
 import type { RecordStore } from './records/store';
 import type { RecordChange } from './records/write';
 
@@ -17,6 +17,18 @@ export function changePlan(
     ...remove.map(({ id }): RecordChange => ({ kind: 'meal', id, value: null })),
     ...put.map(({ id, ...value }): RecordChange => ({ kind: 'meal', id, value })),
   ]);
+}
+
+/** Locking takes a meal off its place's id, which another phone's plan could overwrite. */
+export function editOf(
+  meal: PlannedMeal,
+  part: Partial<PlannedMeal>,
+  handId: string,
+): PlanChange & { put: [PlannedMeal] } {
+  const edited = { ...meal, ...part };
+  return edited.locked && isPlaceId(meal.id)
+    ? { remove: [meal], put: [{ ...edited, id: handId }] }
+    : { put: [edited] };
 }
 
 /** The change that takes `change` back, given the meals as they were before it. */

@@ -1,5 +1,7 @@
-import { missesOf, rounded, type Figures } from '@keto/core/plan/day-totals';
-import type { Targets } from '@keto/core/plan/targets';
+import { missesOf, rounded, totalOf } from '@keto/core/plan/day-totals';
+import type { Planning } from '@keto/core/plan/menu';
+import type { MealEntry } from '@keto/core/plan/schemas';
+import { dayWarnings } from '@keto/core/plan/warnings';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../ui/layout';
@@ -13,7 +15,15 @@ const BARS = [
 ] as const;
 
 /** A day's net carbs against the budget, with its energy and protein. */
-export function DayBars({ total, targets }: { total: Figures; targets: Targets }): ReactNode {
+export function DayBars({
+  meals,
+  planning,
+}: {
+  meals: MealEntry[];
+  planning: Planning;
+}): ReactNode {
+  const { recipes, targets } = planning;
+  const total = totalOf(meals, recipes);
   const shown = rounded(total);
   const over = missesOf(total, targets).netCarbsG;
   return (
@@ -40,12 +50,11 @@ export function DayBars({ total, targets }: { total: Figures; targets: Targets }
           );
         })}
       </Row>
-      {over > 0 && (
-        <Text
-          variant="label"
-          color="danger"
-        >{`${rounded({ ...total, netCarbsG: over }).netCarbsG} g over the net carb limit`}</Text>
-      )}
+      {dayWarnings(meals, planning).map((warning) => (
+        <Text key={warning} variant="label" color="danger">
+          {warning}
+        </Text>
+      ))}
     </Column>
   );
 }

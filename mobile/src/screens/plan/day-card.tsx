@@ -1,7 +1,6 @@
 import { MEALS } from '@keto/core/catalog/vocabulary';
 import { dayAndMonth, dayName, type PlainDate } from '@keto/core/plan/dates';
-import { totalOf } from '@keto/core/plan/day-totals';
-import type { Batch, PlannedMeal } from '@keto/core/plan/meals';
+import { recipeOf, type Batch, type PlannedMeal } from '@keto/core/plan/meals';
 import type { Planning } from '@keto/core/plan/menu';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -23,7 +22,11 @@ interface Props {
 }
 
 export function DayCard({ date, planning, batches, onAdd, onEdit }: Props): ReactNode {
-  const meals = planning.meals.filter((meal) => meal.date === date);
+  const isSide = (meal: PlannedMeal): boolean =>
+    recipeOf(meal, planning.recipes)?.course === 'side';
+  const meals = planning.meals
+    .filter((meal) => meal.date === date)
+    .sort((a, b) => Number(isSide(a)) - Number(isSide(b)));
   const name = dayName(date, planning.today);
   return (
     <View role="group" aria-label={`${name}, ${dayAndMonth(date)}`}>
@@ -31,7 +34,7 @@ export function DayCard({ date, planning, batches, onAdd, onEdit }: Props): Reac
         <Card>
           {meals.length > 0 && (
             <View style={styles.bars}>
-              <DayBars total={totalOf(meals, planning.recipes)} targets={planning.targets} />
+              <DayBars meals={meals} planning={planning} />
             </View>
           )}
           {MEALS.map((slot, index) => (

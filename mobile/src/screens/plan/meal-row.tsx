@@ -8,6 +8,7 @@ import {
   type RecipesById,
 } from '@keto/core/plan/meals';
 import type { Planning } from '@keto/core/plan/menu';
+import { timeWarning } from '@keto/core/plan/warnings';
 import { VANISHED_TITLE } from '@keto/core/share/text';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Lock from 'lucide-react-native/icons/lock';
@@ -56,9 +57,11 @@ export function MealRow({ meal, batch, planning, onEdit }: Props): ReactNode {
   const avoided = useAvoided();
   const recipe = recipeOf(meal, planning.recipes);
   const title = titleOf(meal, planning.recipes);
-  const warning = recipe && avoided(recipe);
   const { netCarbsG, kcal } = rounded(totalOf([meal], planning.recipes));
   const isLeftover = batch !== undefined && batch.cooked.id !== meal.id;
+  const warning =
+    (recipe && avoided(recipe)) ??
+    (batch && !isLeftover ? timeWarning(batch, planning.targets) : undefined);
 
   /** The recipe opens scaled to what the plan says to make, unless the cook is already at work on it. */
   function scaleRecipe(): void {

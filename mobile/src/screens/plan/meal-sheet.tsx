@@ -6,7 +6,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { PlanChange } from '../../data/plan';
+import { editOf, type PlanChange } from '../../data/plan';
 import { Button } from '../../ui/button';
 import { ActionRow, SwitchRow } from '../../ui/rows';
 import { Sheet } from '../../ui/sheet';
@@ -17,6 +17,8 @@ import { RecipeChoices } from './recipe-choices';
 
 interface Props {
   meal: PlannedMeal;
+  /** The id that the meal takes if it is locked or moved here. */
+  handId: string;
   planning: Planning;
   /** A change with a message closes the sheet, and can be undone. */
   onChange: (change: PlanChange, message?: string) => void;
@@ -46,11 +48,11 @@ function Swapping({ meal, planning, onChange }: Props): ReactNode {
   );
 }
 
-function Moving({ meal, planning, onChange }: Props): ReactNode {
+function Moving({ meal, handId, planning, onChange }: Props): ReactNode {
   const [place, setPlace] = useState<Place>({ date: meal.date, slot: meal.slot });
   const move = (): void =>
     onChange(
-      { remove: [meal], put: [placedByHand({ ...meal, ...place })] },
+      { remove: [meal], put: [placedByHand(handId, { ...meal, ...place })] },
       `Moved ${titleOf(meal, planning.recipes)}`,
     );
   return (
@@ -75,7 +77,7 @@ function canBeLeftover(meal: PlannedMeal, { meals, recipes }: Planning): boolean
 }
 
 export function MealSheet(props: Props): ReactNode {
-  const { planning, onChange, onClose } = props;
+  const { handId, planning, onChange, onClose } = props;
   // A quick second tap must build on the first, which may not have been read back yet.
   const [edits, setEdits] = useState<Partial<PlannedMeal>>({});
   const meal = { ...props.meal, ...edits };
@@ -83,8 +85,9 @@ export function MealSheet(props: Props): ReactNode {
   const title = titleOf(meal, planning.recipes);
 
   function edit(part: Partial<PlannedMeal>): void {
-    setEdits({ ...edits, ...part });
-    onChange({ put: [{ ...meal, ...part }] });
+    const change = editOf(meal, part, handId);
+    setEdits({ ...edits, ...part, id: change.put[0].id });
+    onChange(change);
   }
 
   return (
@@ -104,7 +107,7 @@ export function MealSheet(props: Props): ReactNode {
             checked={meal.locked}
             onChange={(locked) => edit({ locked })}
           />
-          {canBeLeftover(meal, planning) && (
+          {canBeLeftover(props.meal, planning) && (
             <SwitchRow
               label="Leftovers"
               detail="Eat it from the earlier batch"

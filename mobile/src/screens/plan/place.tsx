@@ -5,7 +5,6 @@ import type { MealEntry } from '@keto/core/plan/schemas';
 import { PORTION_RANGE } from '@keto/core/plan/targets';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { newId } from '../../platform/ids';
 import { Choices } from '../../ui/chip';
 import { Row } from '../../ui/layout';
 import { Stepper } from '../../ui/stepper';
@@ -22,10 +21,12 @@ export const SLOT_NAMES: Record<Meal, string> = {
 };
 const SLOTS = MEALS.map((value) => ({ value, label: SLOT_NAMES[value] }));
 
+/** A sheet makes its id as it opens, so that a double tap places one meal. */
 export function placedByHand(
+  id: string,
   meal: Place & Pick<MealEntry, 'dish'> & Partial<MealEntry>,
 ): PlannedMeal {
-  return { portion: 1, leftover: false, ...meal, id: newId(), locked: true };
+  return { portion: 1, leftover: false, ...meal, id, locked: true };
 }
 
 /** "½ serving", "1½ servings". */

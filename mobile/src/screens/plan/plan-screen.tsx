@@ -7,6 +7,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { changePlan, undoOf, type PlanChange } from '../../data/plan';
 import { useServices } from '../../data/services';
+import { newId } from '../../platform/ids';
 import { Button, IconButton } from '../../ui/button';
 import { useIsWide } from '../../ui/layout';
 import { BackButton, Body, Footer, Screen } from '../../ui/screen';
@@ -23,7 +24,10 @@ import { usePlanning } from './use-planning';
 /** Older meals have no leftovers to give, and would only fill the account. */
 const DAYS_KEPT = 30;
 
-type OpenSheet = { name: 'targets' } | { name: 'add'; place: Place } | { name: 'meal'; id: string };
+type OpenSheet =
+  | { name: 'targets' }
+  | { name: 'add'; place: Place; handId: string }
+  | { name: 'meal'; id: string; handId: string };
 
 function Week({ planning }: { planning: Planning }): ReactNode {
   const { records } = useServices();
@@ -40,7 +44,9 @@ function Week({ planning }: { planning: Planning }): ReactNode {
       ),
     [meals, recipes],
   );
-  const edited = sheet?.name === 'meal' ? meals.find(({ id }) => id === sheet.id) : undefined;
+  const edited =
+    sheet?.name === 'meal' &&
+    (meals.find(({ id }) => id === sheet.handId) ?? meals.find(({ id }) => id === sheet.id));
   const close = (): void => setSheet(null);
 
   async function apply(change: PlanChange, message?: string): Promise<void> {
@@ -72,8 +78,8 @@ function Week({ planning }: { planning: Planning }): ReactNode {
               date={date}
               planning={planning}
               batches={batches}
-              onAdd={(place) => setSheet({ name: 'add', place })}
-              onEdit={({ id }) => setSheet({ name: 'meal', id })}
+              onAdd={(place) => setSheet({ name: 'add', place, handId: newId() })}
+              onEdit={({ id }) => setSheet({ name: 'meal', id, handId: newId() })}
             />
           </View>
         ))}
@@ -94,13 +100,16 @@ function Week({ planning }: { planning: Planning }): ReactNode {
         <AddMealSheet
           place={sheet.place}
           planning={planning}
-          onAdd={(dish) => apply({ put: [placedByHand({ ...sheet.place, dish })] }).then(close)}
+          onAdd={(dish) =>
+            apply({ put: [placedByHand(sheet.handId, { ...sheet.place, dish })] }).then(close)
+          }
           onClose={close}
         />
       )}
-      {edited && (
+      {sheet?.name === 'meal' && edited && (
         <MealSheet
           meal={edited}
+          handId={sheet.handId}
           planning={planning}
           onChange={(change, message) => attempt(apply(change, message))}
           onClose={close}

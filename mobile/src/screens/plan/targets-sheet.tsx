@@ -1,3 +1,4 @@
+import type { Avoid } from '@keto/core/catalog/avoid';
 import { adviceFor } from '@keto/core/plan/advice';
 import type { Planning } from '@keto/core/plan/menu';
 import { planWeek } from '@keto/core/plan/plan-week';
@@ -52,18 +53,17 @@ interface Props {
 
 export function TargetsSheet({ planning, onPlanned, onClose }: Props): ReactNode {
   const { records } = useServices();
-  const [targets, setTargets] = useState(planning.targets);
-  const [avoid, setAvoid] = useState(planning.avoid);
+  // Only the cook's own changes are held, so that what a pull brings meanwhile is not written over.
+  const [changed, setChanged] = useState<Partial<Targets>>();
+  const [changedAvoid, setAvoid] = useState<Avoid>();
+  const targets = { ...planning.targets, ...changed };
+  const avoid = changedAvoid ?? planning.avoid;
   const [editsAvoid, setEditsAvoid] = useState(false);
 
   function saveSettings(): Promise<void> {
     return records.write([
-      ...(targets === planning.targets
-        ? []
-        : [{ kind: 'setting', id: 'targets', value: targets } as const]),
-      ...(avoid === planning.avoid
-        ? []
-        : [{ kind: 'setting', id: 'avoid', value: avoid } as const]),
+      ...(changed ? [{ kind: 'setting', id: 'targets', value: targets } as const] : []),
+      ...(changedAvoid ? [{ kind: 'setting', id: 'avoid', value: avoid } as const] : []),
     ]);
   }
 
@@ -79,7 +79,7 @@ export function TargetsSheet({ planning, onPlanned, onClose }: Props): ReactNode
     },
   });
 
-  const change = (part: Partial<Targets>): void => setTargets({ ...targets, ...part });
+  const change = (part: Partial<Targets>): void => setChanged({ ...changed, ...part });
   function close(): void {
     attempt(saveSettings(), 'Your targets could not be saved');
     onClose();

@@ -1,12 +1,12 @@
 import type { Recipe } from '@keto/core/catalog/schema';
 import { dayName } from '@keto/core/plan/dates';
-import { totalOf } from '@keto/core/plan/day-totals';
 import { formatServings } from '@keto/core/quantities/scaled-recipe';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useState, type ReactNode } from 'react';
 import { changePlan } from '../../data/plan';
 import { useServices } from '../../data/services';
+import { newId } from '../../platform/ids';
 import { showToast } from '../../platform/toast';
 import { Button, IconButton } from '../../ui/button';
 import { Card } from '../../ui/layout';
@@ -29,10 +29,11 @@ function AddToPlanSheet({ recipe, onClose }: { recipe: Recipe; onClose: () => vo
       : (recipe.meals[0] ?? 'dinner');
   const [place, setPlace] = useState<Place>({ date: today, slot: usualSlot });
   const [portion, setPortion] = useState(1);
-  const entry = { ...place, dish: recipe.id, portion, locked: true, leftover: false };
+  const [id] = useState(newId);
+  const meal = placedByHand(id, { ...place, dish: recipe.id, portion });
 
   async function add(): Promise<void> {
-    await changePlan(records, { put: [placedByHand(entry)] });
+    await changePlan(records, { put: [meal] });
     onClose();
     showToast(`Added to ${SLOT_NAMES[place.slot]}, ${dayName(place.date, today)}`, 'done');
   }
@@ -49,11 +50,11 @@ function AddToPlanSheet({ recipe, onClose }: { recipe: Recipe; onClose: () => vo
         <Card style={{ gap: 6, paddingVertical: 12 }}>
           <Text variant="label">That day, with this meal</Text>
           <DayBars
-            total={totalOf(
-              [...planning.meals.filter(({ date }) => date === place.date), entry],
-              planning.recipes,
-            )}
-            targets={planning.targets}
+            meals={[
+              ...planning.meals.filter((other) => other.date === place.date && other.id !== id),
+              meal,
+            ]}
+            planning={planning}
           />
         </Card>
       )}
@@ -67,7 +68,8 @@ export function PlanningButtons({ recipe }: { recipe: Recipe }): ReactNode {
   const [isPlanning, setIsPlanning] = useState(false);
 
   async function addToList(): Promise<void> {
-    await records.write([{ kind: 'listed', id: recipe.id, value: { servings } }]);
+    const use = (await records.get('listed', recipe.id))?.value.use ?? newId();
+    await records.write([{ kind: 'listed', id: recipe.id, value: { servings, use } }]);
     showToast(`On the list, for ${formatServings(servings)}`, 'done');
   }
 

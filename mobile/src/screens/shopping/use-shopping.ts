@@ -1,4 +1,4 @@
-import { weekFrom } from '@keto/core/plan/dates';
+import { addDays, weekFrom } from '@keto/core/plan/dates';
 import { batchesOf, servingsToCook } from '@keto/core/plan/meals';
 import { shoppingList, type ShoppingList } from '@keto/core/shopping/list';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
@@ -31,21 +31,18 @@ export function useShopping(): { shopping: ShoppingState | undefined; queries: A
   const wanted = useMemo(() => {
     if (!planning || !listed.data) return undefined;
     const week = weekFrom(planning.today);
+    const lastWeek = weekFrom(addDays(planning.today, -week.length));
     const planned = batchesOf(planning.meals, planning.recipes)
-      .filter(({ cooked }) => week.includes(cooked.date))
+      .filter(({ cooked }) => [...lastWeek, ...week].includes(cooked.date))
       .map((batch) => ({
         id: batch.recipe.id,
         servings: servingsToCook(batch, planning.targets.people),
         use: batch.cooked.date,
       }));
-    // A recipe that is taken off and added again is a new use, which old ticks do not cover.
-    const added = listed.data.map(({ id, value, createdAt }) => ({
-      id,
-      servings: value.servings,
-      use: `${id} ${createdAt}`,
-    }));
+    const added = listed.data.map(({ id, value }) => ({ id, ...value }));
     return {
-      planned,
+      plannedDishes: planned.filter(({ use }) => week.includes(use)).length,
+      pastUses: lastWeek,
       all: [...planned, ...added],
       openUses: [...week, ...added.map(({ use }) => use)],
     };
@@ -79,12 +76,13 @@ export function useShopping(): { shopping: ShoppingState | undefined; queries: A
       foods: planning.foods,
       system,
       openUses: wanted.openUses,
+      pastUses: wanted.pastUses,
       ticks: new Map(ticks.data.map(({ id, value }) => [id, value])),
       inCupboard: new Map(staples.data.map(({ id, value }) => [id, value.inCupboard])),
     });
     return {
       ...list,
-      plannedDishes: wanted.planned.length,
+      plannedDishes: wanted.plannedDishes,
       listed: listed.data.map((record) => ({
         ...record,
         title: planning.recipes.get(record.id)?.title,

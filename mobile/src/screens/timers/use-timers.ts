@@ -6,14 +6,15 @@ import {
   type Timer,
   type TimerRequest,
 } from '@keto/core/timers/timer';
+import { Platform } from 'react-native';
 import { useServices } from '../../data/services';
 import { createObservable } from '../../data/observable';
 import { cancelAlarm, scheduleAlarm } from '../../platform/alarms';
 import { tick } from '../../platform/haptics';
 import { attempt } from '../shared/attempt';
 
-/** False once the system has declined to ring while the app is away. */
-export const ringsWhenAway = createObservable(true);
+/** False in a browser, and once a phone has declined to ring while the app is away. */
+export const ringsWhenAway = createObservable(Platform.OS !== 'web');
 
 interface TimerCommands {
   /** Starting a step's time again restarts its timer, since the id is the same. */
