@@ -14,13 +14,12 @@ import {
 } from './dishes';
 import { cheeseOmelette } from './omelette';
 import { halvedBurrito, TAMAGOYAKI } from './rolled';
-import { BAKED_EGG, BURST_EGG, FRIED_EGG, POACHED_EGG } from './whole';
+import { BAKED_EGG, BURST_EGG, FRIED_EGG } from './whole';
 
 const BASICS: Table<Food> = {
   'egg-half': modelled('egg', eggHalf, 4),
   'fried-egg': wholeBake('egg', FRIED_EGG, 2, { tumble: 0, give: 0.03, drape: 9 }),
   'baked-egg': wholeBake('egg', BAKED_EGG, 4, { tumble: 0, give: 0.2, drape: 7 }),
-  'poached-egg': wholeBake('egg', POACHED_EGG, 2, { tumble: 0.03, give: 0.1 }),
   'soft-scramble': wholeBake('egg', scrambled([]), 1),
   'tomato-scramble': wholeBake(
     'egg tomato scallion',

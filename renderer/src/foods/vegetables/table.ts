@@ -1,20 +1,21 @@
 import { browned, plain, ROAST, seeded, vegetable } from '../../materials/families';
 import { carrot, courgette } from '../../materials/ingredients';
 import { chunk } from '../../shapes/bits';
-import { ball, baton, coin, cube, noodle, pod, ring } from '../../shapes/cuts';
+import { ball, baton, coin, cube, noodle, ring } from '../../shapes/cuts';
 import { mergeTables, type Table } from '../../tables';
-import { cut, FLAT, type Food, LIMP, modelled, SETTLED, TUMBLED } from '../food';
+import { cut, type Food, LIMP, modelled, SETTLED, TUMBLED } from '../food';
 import { avocadoSlice } from './avocado';
 import { garlicClove } from './garlic';
 import { choppedLettuce, lettuceCup, romaineLeaf, wiltedSpinach } from './greens';
 import { mushroomSlice } from './mushroom';
 import { chilliSlice, greenPepper, redPepper } from './peppers';
-import { asparagusSpear, broccoliFloret, charredStalk } from './stalks';
-import { cherryTomato, YELLOW_TOMATO } from './tomato';
+import { RAW_VEGETABLES } from './raw';
+import { SALAD_LEAVES } from './salad-leaves';
+import { asparagusSpear, broccoliFloret } from './stalks';
+import { cherryTomato } from './tomato';
 
 const BASICS: Table<Food> = {
   asparagus: modelled('asparagus', asparagusSpear, 10),
-  'green-bean': cut('green-beans', pod(92, 7.6), charredStalk(false, 0.8), 22, FLAT),
   broccoli: modelled('broccoli', broccoliFloret, 12, TUMBLED),
   'mushroom-slice': modelled('mushroom*', mushroomSlice, 22),
   'cauliflower-rice': cut('cauliflower', cube(5), browned(ROAST, 0.08, 0.2), 2400),
@@ -80,7 +81,6 @@ const BASICS: Table<Food> = {
     7,
     { tumble: 0.3, give: 0.05 },
   ),
-  'red-pepper-dice': cut('bell-pepper-red|roasted-red-pepper', cube(8), redPepper, 24),
   'green-pepper-dice': cut('bell-pepper-green|chile-poblano', cube(9), greenPepper, 18),
   'carrot-shred': cut('carrot', baton(30, 2.4, 1.8, 0.2), carrot, 26, LIMP),
   'tomato-dice': cut(
@@ -90,11 +90,6 @@ const BASICS: Table<Food> = {
     24,
   ),
   'cherry-tomato': modelled('tomato-cherry', (random) => cherryTomato(random, true), 6),
-  'yellow-cherry-tomato': modelled(
-    'tomato-cherry',
-    (random) => cherryTomato(random, true, YELLOW_TOMATO),
-    3,
-  ),
   'sun-dried-tomato': cut(
     'tomato-sun-dried',
     (random, m) => chunk(random, 9, 5, 2.6, 0.9, 1.8, m),
@@ -105,4 +100,4 @@ const BASICS: Table<Food> = {
   'minced-garlic': cut('garlic', cube(2.8), browned(ROAST, 0.2), 50),
 };
 
-export const VEGETABLES_FOODS: Table<Food> = mergeTables([BASICS]);
+export const VEGETABLES_FOODS: Table<Food> = mergeTables([SALAD_LEAVES, RAW_VEGETABLES, BASICS]);
