@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { Accelerometer } from 'expo-sensors';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import Share from 'react-native-share';
-import type { ListEntry } from '../../src/screens/shared/recipe-list';
+import type { ListEntry } from '../../src/screens/common/recipe-list';
 import { accelerometer, moveAppTo, shakePhone } from '../native/phone';
 import {
   currentPath,

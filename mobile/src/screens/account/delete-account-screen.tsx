@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { showToast } from '../../platform/toast';
 import { CheckRow } from '../../ui/rows';
 import { goBack } from '../../ui/screen';
-import { Form } from '../shared/form';
-import type { CloudProps } from '../shared/with-cloud';
+import { Form } from '../common/form';
+import type { CloudProps } from '../common/with-cloud';
 import { PASSWORD } from './fields';
 import { FormScreen } from './form-screen';
 

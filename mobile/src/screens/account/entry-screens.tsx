@@ -6,10 +6,10 @@ import { Button } from '../../ui/button';
 import { goBack } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { attempt } from '../shared/attempt';
-import { Form } from '../shared/form';
-import type { CloudProps } from '../shared/with-cloud';
-import { counted } from '../shared/words';
+import { attempt } from '../common/attempt';
+import { Form } from '../common/form';
+import type { CloudProps } from '../common/with-cloud';
+import { counted } from '../common/words';
 import { EMAIL, NEW_PASSWORD, PASSWORD } from './fields';
 import { FormScreen } from './form-screen';
 

@@ -1,5 +1,5 @@
 import { MIN_PASSWORD_LENGTH } from '@keto/core/accounts/password';
-import type { Field } from '../shared/form';
+import type { Field } from '../common/form';
 
 export const EMAIL: Field = { label: 'Email address', inputMode: 'email', autoComplete: 'email' };
 

@@ -1,7 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 import { BackButton, Body, Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { WithCloud, type CloudProps } from '../shared/with-cloud';
+import { WithCloud, type CloudProps } from '../common/with-cloud';
 
 interface Props {
   title: string;

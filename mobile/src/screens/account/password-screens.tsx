@@ -8,8 +8,8 @@ import { useState, type ReactNode } from 'react';
 import { showToast } from '../../platform/toast';
 import { goBack } from '../../ui/screen';
 import { Notice } from '../../ui/states';
-import { Form } from '../shared/form';
-import type { CloudProps } from '../shared/with-cloud';
+import { Form } from '../common/form';
+import type { CloudProps } from '../common/with-cloud';
 import { EMAIL, NEW_PASSWORD, PASSWORD } from './fields';
 import { FormScreen } from './form-screen';
 

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { useServices } from '../../data/services';
 import { showToast } from '../../platform/toast';
 import { goBack } from '../../ui/screen';
-import { Form } from '../shared/form';
-import type { CloudProps } from '../shared/with-cloud';
+import { Form } from '../common/form';
+import type { CloudProps } from '../common/with-cloud';
 import { FormScreen } from './form-screen';
 
 const ADDRESS = z.object({ address: z.string() });

@@ -7,8 +7,8 @@ import { useOutlines } from '../../data/queries/catalog';
 import { Fill } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Pending } from '../../ui/states';
-import { PlanningLinks } from '../shared/planning-links';
-import { RecipeList, type ListEntry } from '../shared/recipe-list';
+import { PlanningLinks } from '../common/planning-links';
+import { RecipeList, type ListEntry } from '../common/recipe-list';
 import { LetterIndex } from './letter-index';
 
 function underLetters(recipes: RecipeOutline[]): ListEntry[] {

@@ -10,8 +10,8 @@ import { SearchField } from '../../ui/fields';
 import { Card, Row, Section } from '../../ui/layout';
 import { SwitchRow } from '../../ui/rows';
 import { Text } from '../../ui/text';
-import { AllergenChips } from '../shared/allergen-chips';
-import { capitalised } from '../shared/words';
+import { AllergenChips } from '../common/allergen-chips';
+import { capitalised } from '../common/words';
 
 function isNamed({ name, plural, british, britishPlural, aliases }: Food, needle: string): boolean {
   return fold([name, plural, british, britishPlural, ...aliases].join('\n')).includes(needle);

@@ -1,7 +1,7 @@
 import type { Avoid } from '@keto/core/catalog/avoid';
 import type { FoodsById } from '@keto/core/catalog/schema';
 import { ALLERGEN_NAMES } from '@keto/core/catalog/vocabulary';
-import { capitalised } from '../shared/words';
+import { capitalised } from '../common/words';
 
 /** "Milk, pork, cilantro". */
 export function describeAvoid(

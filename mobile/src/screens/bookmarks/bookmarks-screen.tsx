@@ -18,10 +18,10 @@ import { EmptyState, Loading, Pending } from '../../ui/states';
 import { IS_TEXT_LARGE } from '../../ui/text';
 import { MARGIN } from '../../ui/tokens';
 import { useUndo } from '../../ui/undo';
-import { attempt } from '../shared/attempt';
-import { useEmail } from '../shared/use-email';
-import { useSetting } from '../shared/use-setting';
-import { counted } from '../shared/words';
+import { attempt } from '../common/attempt';
+import { useEmail } from '../common/use-email';
+import { useSetting } from '../common/use-setting';
+import { counted } from '../common/words';
 import { useKept, type Kept, type Shelf } from './use-kept';
 
 // Swiping needs the gesture and animation libraries, which are a third of the web app's script.

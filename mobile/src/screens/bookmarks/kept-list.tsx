@@ -8,9 +8,9 @@ import { List } from '../../ui/list';
 import { CheckRow } from '../../ui/rows';
 import { SwipeToRemove } from '../../ui/swipe-to-remove';
 import { MARGIN } from '../../ui/tokens';
-import { BookmarkButton } from '../shared/bookmark';
-import { LinkRow } from '../shared/recipe-row';
-import { useAvoided } from '../shared/use-avoided';
+import { BookmarkButton } from '../common/bookmark';
+import { LinkRow } from '../common/recipe-row';
+import { useAvoided } from '../common/use-avoided';
 import { KeptSummary } from './kept-summary';
 import type { Kept, Shelf } from './use-kept';
 

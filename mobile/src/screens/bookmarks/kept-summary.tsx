@@ -6,7 +6,7 @@ import { Icon } from '../../ui/icon';
 import { Fill, Row } from '../../ui/layout';
 import { BESIDE_PICTURE, Text } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
-import { RecipeSummary, THUMBNAIL } from '../shared/recipe-row';
+import { RecipeSummary, THUMBNAIL } from '../common/recipe-row';
 import type { Kept } from './use-kept';
 
 interface Props {

@@ -8,9 +8,9 @@ import { Pending } from '../../ui/states';
 import { IS_TEXT_LARGE, Text } from '../../ui/text';
 import { MARGIN, PAGE_WIDTH, RADIUS } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { Photo } from '../shared/photo';
-import { PlanningLinks } from '../shared/planning-links';
-import { counted } from '../shared/words';
+import { Photo } from '../common/photo';
+import { PlanningLinks } from '../common/planning-links';
+import { counted } from '../common/words';
 
 const GAP = 12;
 const LEAST_TILE_WIDTH = 220;

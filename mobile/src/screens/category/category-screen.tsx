@@ -4,8 +4,8 @@ import { useCategories, useOutlines } from '../../data/queries/catalog';
 import { BackButton, Screen } from '../../ui/screen';
 import { Pending } from '../../ui/states';
 import { NotFoundScreen } from '../not-found/not-found-screen';
-import { PlanningLinks } from '../shared/planning-links';
-import { RecipeList } from '../shared/recipe-list';
+import { PlanningLinks } from '../common/planning-links';
+import { RecipeList } from '../common/recipe-list';
 
 export function CategoryScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

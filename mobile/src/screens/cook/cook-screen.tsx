@@ -11,12 +11,12 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
 import { MARGIN } from '../../ui/tokens';
-import { IngredientList } from '../shared/ingredient-list';
-import { NoteCard } from '../shared/note-card';
-import { ScalingNote } from '../shared/scaling-note';
-import { useCooking } from '../shared/use-cooking';
-import { useScreenOn } from '../shared/use-screen-on';
-import { WithRecipe, type RecipeProps } from '../shared/with-recipe';
+import { IngredientList } from '../common/ingredient-list';
+import { NoteCard } from '../common/note-card';
+import { ScalingNote } from '../common/scaling-note';
+import { useCooking } from '../common/use-cooking';
+import { useScreenOn } from '../common/use-screen-on';
+import { WithRecipe, type RecipeProps } from '../common/with-recipe';
 import { StepText } from '../timers/step-text';
 import { TimerCards } from '../timers/timer-cards';
 

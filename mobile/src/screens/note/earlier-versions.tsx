@@ -6,8 +6,8 @@ import { useServices } from '../../data/services';
 import { Button } from '../../ui/button';
 import { Card, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { attempt } from '../shared/attempt';
-import { dateAndTime } from '../shared/words';
+import { attempt } from '../common/attempt';
+import { dateAndTime } from '../common/words';
 
 interface Props {
   recipeId: string;

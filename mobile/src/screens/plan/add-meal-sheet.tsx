@@ -10,8 +10,8 @@ import { SearchField } from '../../ui/fields';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useSearch, useSettled } from '../search/use-search';
-import { attempt } from '../shared/attempt';
-import { Form } from '../shared/form';
+import { attempt } from '../common/attempt';
+import { Form } from '../common/form';
 import { SLOT_NAMES, type Place } from './place';
 import { RecipeChoices } from './recipe-choices';
 

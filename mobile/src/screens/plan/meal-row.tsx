@@ -22,10 +22,10 @@ import { Row } from '../../ui/layout';
 import { BESIDE_PICTURE, Text } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { attempt } from '../shared/attempt';
-import { Photo } from '../shared/photo';
-import { useAvoided } from '../shared/use-avoided';
-import { counted } from '../shared/words';
+import { attempt } from '../common/attempt';
+import { Photo } from '../common/photo';
+import { useAvoided } from '../common/use-avoided';
+import { counted } from '../common/words';
 import { formatPortion } from './place';
 
 export function titleOf(meal: PlannedMeal, recipes: RecipesById): string {

@@ -13,7 +13,7 @@ import { useIsWide } from '../../ui/layout';
 import { BackButton, Body, Footer, Screen } from '../../ui/screen';
 import { Notice, Pending } from '../../ui/states';
 import { useUndo } from '../../ui/undo';
-import { attempt } from '../shared/attempt';
+import { attempt } from '../common/attempt';
 import { AddMealSheet } from './add-meal-sheet';
 import { DayCard } from './day-card';
 import { MealSheet } from './meal-sheet';

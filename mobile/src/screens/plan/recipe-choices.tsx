@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
-import { RecipeSummary } from '../shared/recipe-row';
-import { useAvoided } from '../shared/use-avoided';
+import { RecipeSummary } from '../common/recipe-row';
+import { useAvoided } from '../common/use-avoided';
 
 const PAGE = 15;
 

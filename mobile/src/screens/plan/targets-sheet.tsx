@@ -19,7 +19,7 @@ import { Stepper } from '../../ui/stepper';
 import { Text } from '../../ui/text';
 import { AvoidEditor } from '../avoid/avoid-editor';
 import { describeAvoid } from '../avoid/describe-avoid';
-import { attempt } from '../shared/attempt';
+import { attempt } from '../common/attempt';
 
 const STEPPERS = [
   { name: 'netCarbsG', label: 'Net carbs, at most', noun: 'net carbs', unit: ' g' },

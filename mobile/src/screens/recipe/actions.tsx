@@ -10,9 +10,9 @@ import { Icon, type Glyph } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
-import { useBookmark } from '../shared/bookmark';
-import { useEmail } from '../shared/use-email';
-import { useScreenOn } from '../shared/use-screen-on';
+import { useBookmark } from '../common/bookmark';
+import { useEmail } from '../common/use-email';
+import { useScreenOn } from '../common/use-screen-on';
 
 interface ActionProps {
   label: string;

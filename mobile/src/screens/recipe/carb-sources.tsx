@@ -8,9 +8,9 @@ import { IS_TEXT_LARGE, Text } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
 import { TOUCH } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { useUnits } from '../shared/use-setting';
-import type { RecipeProps } from '../shared/with-recipe';
-import { capitalised, counted } from '../shared/words';
+import { useUnits } from '../common/use-setting';
+import type { RecipeProps } from '../common/with-recipe';
+import { capitalised, counted } from '../common/words';
 
 const BAR_WIDTH = 84;
 

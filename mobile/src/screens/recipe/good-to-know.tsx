@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Column, Section } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import type { RecipeProps } from '../shared/with-recipe';
-import { counted, listed } from '../shared/words';
+import type { RecipeProps } from '../common/with-recipe';
+import { counted, listed } from '../common/words';
 
 const UNDERCOOKED: Record<Caution, string> = {
   'raw-egg': 'The egg is raw or barely cooked, so use pasteurised eggs.',

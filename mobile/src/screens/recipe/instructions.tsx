@@ -7,11 +7,11 @@ import { Column, Fill, Row, Section } from '../../ui/layout';
 import { Stepper } from '../../ui/stepper';
 import { Text } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
-import { IngredientList } from '../shared/ingredient-list';
-import { ScalingNote } from '../shared/scaling-note';
-import { UnitsChoice } from '../shared/units-choice';
-import { useCooking } from '../shared/use-cooking';
-import type { RecipeProps } from '../shared/with-recipe';
+import { IngredientList } from '../common/ingredient-list';
+import { ScalingNote } from '../common/scaling-note';
+import { UnitsChoice } from '../common/units-choice';
+import { useCooking } from '../common/use-cooking';
+import type { RecipeProps } from '../common/with-recipe';
 import { StepText } from '../timers/step-text';
 
 export function Ingredients({ recipe, foods }: RecipeProps): ReactNode {

@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { Card, Column, Row, Section } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { themedStyles, useColors } from '../../ui/theme';
-import type { RecipeProps } from '../shared/with-recipe';
-import { listed } from '../shared/words';
+import type { RecipeProps } from '../common/with-recipe';
+import { listed } from '../common/words';
 
 const PARTS = [
   { part: 'fat', label: 'Fat', color: 'fat' },

@@ -10,8 +10,8 @@ import { Notice } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
 import { RADIUS } from '../../ui/tokens';
-import { useAvoided } from '../shared/use-avoided';
-import { listed } from '../shared/words';
+import { useAvoided } from '../common/use-avoided';
+import { listed } from '../common/words';
 
 function Figure({
   value,

@@ -16,8 +16,8 @@ import { DayBars } from '../plan/day-bars';
 import { placedByHand, PlacePicker, PortionRow, SLOT_NAMES, type Place } from '../plan/place';
 import { usePlanning } from '../plan/use-planning';
 import { useToday } from '../plan/use-today';
-import { attempt } from '../shared/attempt';
-import { useCooking } from '../shared/use-cooking';
+import { attempt } from '../common/attempt';
+import { useCooking } from '../common/use-cooking';
 
 function AddToPlanSheet({ recipe, onClose }: { recipe: Recipe; onClose: () => void }): ReactNode {
   const { records } = useServices();

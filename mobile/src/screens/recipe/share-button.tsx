@@ -11,10 +11,10 @@ import { Button, IconButton } from '../../ui/button';
 import { CheckRow } from '../../ui/rows';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { attempt } from '../shared/attempt';
-import { useCooking } from '../shared/use-cooking';
-import { sayIfCopied } from '../shared/use-email';
-import type { RecipeProps } from '../shared/with-recipe';
+import { attempt } from '../common/attempt';
+import { useCooking } from '../common/use-cooking';
+import { sayIfCopied } from '../common/use-email';
+import type { RecipeProps } from '../common/with-recipe';
 
 function ShareSheet({ recipe, foods, onClose }: RecipeProps & { onClose: () => void }): ReactNode {
   const { servings, system } = useCooking(recipe);

@@ -8,8 +8,8 @@ import { Row } from '../../ui/layout';
 import { SwitchRow } from '../../ui/rows';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { AllergenChips } from '../shared/allergen-chips';
-import { counted } from '../shared/words';
+import { AllergenChips } from '../common/allergen-chips';
+import { counted } from '../common/words';
 
 const ANY = { value: undefined, label: 'Any' };
 const CARBS = [

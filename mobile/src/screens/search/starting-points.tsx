@@ -7,8 +7,8 @@ import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { Row, Section } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { useRandomRecipe } from '../shared/use-random-recipe';
-import { useSetting } from '../shared/use-setting';
+import { useRandomRecipe } from '../common/use-random-recipe';
+import { useSetting } from '../common/use-setting';
 
 export function RecentSearches({ onChoose }: { onChoose: (query: string) => void }): ReactNode {
   const [recent, setRecent] = useSetting('recentSearches');

@@ -11,9 +11,9 @@ import { ActionRow, CheckRow } from '../../ui/rows';
 import { Sheet } from '../../ui/sheet';
 import { Notice } from '../../ui/states';
 import { Text } from '../../ui/text';
-import { attempt } from '../shared/attempt';
-import type { CloudProps } from '../shared/with-cloud';
-import { counted } from '../shared/words';
+import { attempt } from '../common/attempt';
+import type { CloudProps } from '../common/with-cloud';
+import { counted } from '../common/words';
 
 function SignOutSheet({ cloud, onClose }: CloudProps & { onClose: () => void }): ReactNode {
   const { pending } = useSyncState(cloud);

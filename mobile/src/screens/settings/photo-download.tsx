@@ -9,8 +9,8 @@ import { Card, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Notice } from '../../ui/states';
 import { Text } from '../../ui/text';
-import { attempt } from '../shared/attempt';
-import { counted } from '../shared/words';
+import { attempt } from '../common/attempt';
+import { counted } from '../common/words';
 
 const START_LABELS = {
   idle: 'Download all photos',

@@ -7,8 +7,8 @@ import { Button } from '../../ui/button';
 import { Card, Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/states';
 import { Text } from '../../ui/text';
-import type { CloudProps } from '../shared/with-cloud';
-import { counted, dateAndTime } from '../shared/words';
+import type { CloudProps } from '../common/with-cloud';
+import { counted, dateAndTime } from '../common/words';
 
 export function SyncStatus({ cloud }: CloudProps): ReactNode {
   const { enabled, email, lastSyncedAt, lastError, pending, syncing } = useSyncState(cloud);

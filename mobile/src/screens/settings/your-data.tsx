@@ -13,9 +13,9 @@ import { Card } from '../../ui/layout';
 import { ActionRow } from '../../ui/rows';
 import { Confirm } from '../../ui/sheet';
 import { Notice } from '../../ui/states';
-import { attempt } from '../shared/attempt';
-import type { CloudProps } from '../shared/with-cloud';
-import { counted } from '../shared/words';
+import { attempt } from '../common/attempt';
+import type { CloudProps } from '../common/with-cloud';
+import { counted } from '../common/words';
 
 function describeImport({ added, keptAsEarlier, unchanged }: ImportSummary): string {
   const differing =

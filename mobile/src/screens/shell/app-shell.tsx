@@ -11,7 +11,7 @@ import { ToastHost } from '../../platform/toast';
 import { EmptyState, Failure } from '../../ui/states';
 import { ColorsProvider, useColors } from '../../ui/theme';
 import { DARK } from '../../ui/tokens';
-import { messageOf } from '../shared/attempt';
+import { messageOf } from '../common/attempt';
 import { OpenApp } from './open-app';
 import { openServices } from './open-services';
 

@@ -4,7 +4,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { usePreference } from '../../data/queries/preferences';
 import { useServices } from '../../data/services';
 import { DisclaimerScreen } from '../disclaimer/disclaimer-screen';
-import { attempt } from '../shared/attempt';
+import { attempt } from '../common/attempt';
 import { TimerBar } from '../timers/timer-bar';
 import { ScreenStack } from './navigators';
 import { ShakeToRandomise } from './shake-to-randomise';

@@ -4,7 +4,7 @@ import { usePreference } from '../../data/queries/preferences';
 import { tick } from '../../platform/haptics';
 import { onShake } from '../../platform/shake';
 import { isSheetOpen } from '../../ui/open-sheets';
-import { useRandomRecipe } from '../shared/use-random-recipe';
+import { useRandomRecipe } from '../common/use-random-recipe';
 
 /** The tabs, a category and a recipe: never an editor, a form or cook mode. */
 const BROWSING = /^\/(all|bookmarks|search|settings|category\/[^/]+|recipe\/([^/]+))?$/;

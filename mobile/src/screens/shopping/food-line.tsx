@@ -8,7 +8,7 @@ import { IconButton } from '../../ui/button';
 import { Fill, Row } from '../../ui/layout';
 import { CheckRow } from '../../ui/rows';
 import { Text } from '../../ui/text';
-import { attempt } from '../shared/attempt';
+import { attempt } from '../common/attempt';
 
 interface Props {
   line: ShoppingLine;

@@ -10,7 +10,7 @@ import { IconButton } from '../../ui/button';
 import { Input } from '../../ui/fields';
 import { Card, Column, Fill, Row } from '../../ui/layout';
 import { CheckRow } from '../../ui/rows';
-import { attempt } from '../shared/attempt';
+import { attempt } from '../common/attempt';
 
 interface Props {
   items: UserRecord<'item'>[];

@@ -8,7 +8,7 @@ import type { UserRecord } from '../../data/records/store';
 import { useServices } from '../../data/services';
 import type { Awaiting } from '../../ui/states';
 import { usePlanning } from '../plan/use-planning';
-import { useUnits } from '../shared/use-setting';
+import { useUnits } from '../common/use-setting';
 
 export interface ShoppingState extends ShoppingList {
   /** How many dishes the plan has still to cook. */

@@ -11,7 +11,7 @@ import { useServices } from '../../data/services';
 import { createObservable } from '../../data/observable';
 import { cancelAlarm, scheduleAlarm } from '../../platform/alarms';
 import { tick } from '../../platform/haptics';
-import { attempt } from '../shared/attempt';
+import { attempt } from '../common/attempt';
 
 /** False in a browser, and once a phone has declined to ring while the app is away. */
 export const ringsWhenAway = createObservable(Platform.OS !== 'web');
