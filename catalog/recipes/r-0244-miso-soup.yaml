@@ -1,7 +1,7 @@
 id: r-0244
 title: Miso Soup
 summary: Silken tofu and seaweed in a light miso broth built on shiitake instead of fish stock.
-categories: [soups, vegetarian]
+categories: [soups]
 cuisine: japanese
 course: starter
 meals: [breakfast, lunch, dinner]

@@ -1,7 +1,7 @@
 id: r-0331
 title: Cheese Omelette
 summary: A pale, tender rolled omelette with Gruyère melting through the middle.
-categories: [breakfast, vegetarian]
+categories: [breakfast]
 cuisine: french
 course: breakfast
 meals: [breakfast, lunch]

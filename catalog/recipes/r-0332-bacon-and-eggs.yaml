@@ -1,7 +1,7 @@
 id: r-0332
 title: Bacon and Eggs
 summary: Crisp bacon started in a cold pan, and lacy-edged eggs fried in what it leaves behind.
-categories: [breakfast, pork]
+categories: [breakfast]
 cuisine: american
 course: breakfast
 meals: [breakfast]

@@ -1,7 +1,7 @@
 id: r-0334
 title: Spinach and Feta Frittata
 summary: A thick, green-flecked frittata with salty pockets of feta, good warm or cold.
-categories: [breakfast, vegetarian]
+categories: [breakfast]
 cuisine: italian
 course: breakfast
 meals: [breakfast, lunch]

@@ -1,7 +1,7 @@
 id: r-0336
 title: Shakshuka
 summary: Eggs poached in a thick tomato and pepper sauce, warm with cumin and harissa.
-categories: [breakfast, vegetarian]
+categories: [breakfast]
 cuisine: north-african
 course: breakfast
 meals: [breakfast, lunch, dinner]

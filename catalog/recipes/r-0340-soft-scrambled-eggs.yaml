@@ -1,7 +1,7 @@
 id: r-0340
 title: Soft Scrambled Eggs
 summary: Eggs stirred slowly with butter into small, glossy curds and stopped with cold crème fraîche.
-categories: [breakfast, vegetarian]
+categories: [breakfast]
 cuisine: french
 course: breakfast
 meals: [breakfast]

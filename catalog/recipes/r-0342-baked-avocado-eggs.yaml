@@ -1,7 +1,7 @@
 id: r-0342
 title: Baked Avocado Eggs
 summary: Eggs baked in avocado halves until just set, with smoked paprika and chives.
-categories: [breakfast, vegetarian]
+categories: [breakfast]
 cuisine: american
 course: breakfast
 meals: [breakfast]

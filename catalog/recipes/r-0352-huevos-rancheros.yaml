@@ -1,7 +1,7 @@
 id: r-0352
 title: Huevos Rancheros
 summary: Fried eggs and a quick serrano salsa on crisp cheese rounds in place of tortillas.
-categories: [breakfast, vegetarian]
+categories: [breakfast]
 cuisine: mexican
 course: breakfast
 meals: [breakfast, lunch]

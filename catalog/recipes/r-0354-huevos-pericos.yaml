@@ -1,7 +1,7 @@
 id: r-0354
 title: Huevos Pericos
 summary: Colombia's everyday scramble, streaked red and green with tomato and scallion.
-categories: [breakfast, vegetarian]
+categories: [breakfast]
 cuisine: latin-american
 course: breakfast
 meals: [breakfast]

@@ -1,7 +1,7 @@
 id: r-0355
 title: Turkish Eggs
 summary: Poached eggs on garlicky yogurt, with foaming red pepper butter poured over them.
-categories: [breakfast, vegetarian]
+categories: [breakfast]
 cuisine: middle-eastern
 course: breakfast
 meals: [breakfast, lunch]

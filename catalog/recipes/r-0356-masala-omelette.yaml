@@ -1,7 +1,7 @@
 id: r-0356
 title: Masala Omelette
 summary: A flat, well-browned street-stall omelette full of onion, green chile and cilantro.
-categories: [breakfast, vegetarian]
+categories: [breakfast]
 cuisine: indian
 course: breakfast
 meals: [breakfast, lunch]

@@ -1,7 +1,7 @@
 id: r-0357
 title: Tamagoyaki
 summary: Thin layers of lightly sweet, soy-seasoned egg rolled into a log and sliced.
-categories: [breakfast, vegetarian]
+categories: [breakfast]
 cuisine: japanese
 course: breakfast
 meals: [breakfast, lunch]

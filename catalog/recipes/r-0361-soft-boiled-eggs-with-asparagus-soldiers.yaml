@@ -1,7 +1,7 @@
 id: r-0361
 title: Soft-Boiled Eggs with Asparagus Soldiers
 summary: Runny eggs in their shells, with blistered asparagus spears for dipping.
-categories: [breakfast, vegetarian]
+categories: [breakfast]
 cuisine: british
 course: breakfast
 meals: [breakfast]

@@ -1,7 +1,7 @@
 id: r-0365
 title: Tofu Scramble
 summary: Golden, savoury curds of tofu with spinach, kept moist by a spoonful of tahini.
-categories: [breakfast, vegetarian]
+categories: [breakfast]
 cuisine: american
 course: breakfast
 meals: [breakfast, lunch]

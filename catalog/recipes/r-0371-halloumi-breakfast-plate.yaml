@@ -1,7 +1,7 @@
 id: r-0371
 title: Halloumi Breakfast Plate
 summary: Hot, golden halloumi with cool cucumber, tomatoes, olives and a sumac and sesame oil.
-categories: [breakfast, vegetarian]
+categories: [breakfast]
 cuisine: middle-eastern
 course: breakfast
 meals: [breakfast, lunch]

@@ -1,7 +1,7 @@
 id: r-0373
 title: Savoury Cottage Cheese Bowl
 summary: Peppered cottage cheese with avocado, crunchy vegetables and a pool of olive oil.
-categories: [breakfast, vegetarian]
+categories: [breakfast]
 cuisine: american
 course: breakfast
 meals: [breakfast, lunch]

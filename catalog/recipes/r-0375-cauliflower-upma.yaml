@@ -1,7 +1,7 @@
 id: r-0375
 title: Cauliflower Upma
 summary: Soft grains of cauliflower with popped mustard seeds, ginger, peanuts and coconut.
-categories: [breakfast, vegetarian]
+categories: [breakfast]
 cuisine: indian
 course: breakfast
 meals: [breakfast, lunch]

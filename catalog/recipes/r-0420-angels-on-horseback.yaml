@@ -1,7 +1,7 @@
 id: r-0420
 title: Angels on Horseback
 summary: The Victorian savoury of plump oysters broiled in bacon.
-categories: [snacks, seafood]
+categories: [snacks]
 cuisine: british
 course: snack
 meals: [snack]

@@ -18,3 +18,12 @@ test('the book meets every coverage figure', () => {
   expect(goals.length).toBeGreaterThan(28);
   expect(goals.filter(({ has, atLeast }) => has < atLeast)).toEqual([]);
 });
+
+// A tile shows its category's first recipe, so a guest from another category would misname it.
+test('each category begins with one of its own recipes', () => {
+  const ids = [...new Set(recipes.flatMap(({ categoryIds }) => categoryIds))];
+  const homes = ids.map(
+    (id) => recipes.find(({ categoryIds }) => categoryIds.includes(id))?.categoryIds[0],
+  );
+  expect(homes).toEqual(ids);
+});
