@@ -31,6 +31,8 @@ export interface Preferences {
   /** Whether "Download all photos" should go on, after a restart too. */
   wantsAllPhotos: boolean;
   timers: Timer[];
+  /** False once the system has declined to ring while the app is away, as a browser always does. */
+  ringsWhenAway: boolean;
   /** By recipe id. */
   cooking: Partial<Record<string, CookingProgress>>;
   /** By recipe id. */
@@ -47,6 +49,7 @@ const DEFAULTS: Preferences = {
   catalogCheckedAt: 0,
   wantsAllPhotos: false,
   timers: [],
+  ringsWhenAway: true,
   cooking: {},
   noteDrafts: {},
 };

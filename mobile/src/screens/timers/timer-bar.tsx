@@ -1,9 +1,10 @@
 import { formatClock, isFinished, remainingMs, type Timer } from '@keto/core/timers/timer';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Stopwatch from 'lucide-react-native/icons/timer';
-import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePreference } from '../../data/queries/preferences';
 import { ring } from '../../platform/alarms';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
@@ -15,7 +16,7 @@ import { MARGIN, TOUCH } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { TimerCards } from './timer-cards';
 import { useNow } from './use-now';
-import { ringsWhenAway, useTimerCommands } from './use-timers';
+import { useTimerCommands } from './use-timers';
 
 /** A timer that ended longer ago than this shows as finished, but no longer sounds. */
 const RING_FOR_MS = 5 * 60 * 1000;
@@ -32,7 +33,7 @@ export function TimerBar({ timers, isShown }: Props): ReactNode {
   const { top } = useSafeAreaInsets();
   const now = useNow();
   const { remove } = useTimerCommands();
-  const isHeardAway = useSyncExternalStore(ringsWhenAway.subscribe, ringsWhenAway.get);
+  const isHeardAway = usePreference('ringsWhenAway');
   const [isOpen, setIsOpen] = useState(false);
 
   const isRinging = timers.some(

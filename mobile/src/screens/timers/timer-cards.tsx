@@ -4,7 +4,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Stopwatch from 'lucide-react-native/icons/timer';
 import X from 'lucide-react-native/icons/x';
-import { useSyncExternalStore, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { usePreference } from '../../data/queries/preferences';
 import { Button, IconButton } from '../../ui/button';
@@ -12,7 +12,7 @@ import { Icon } from '../../ui/icon';
 import { Card, Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useNow } from './use-now';
-import { ringsWhenAway, useTimerCommands } from './use-timers';
+import { useTimerCommands } from './use-timers';
 
 const IN_APP_ONLY =
   Platform.OS === 'web'
@@ -72,7 +72,7 @@ function TimerCard({ timer }: { timer: Timer }): ReactNode {
 /** Every timer with its controls. */
 export function TimerCards(): ReactNode {
   const timers = usePreference('timers');
-  const isHeardAway = useSyncExternalStore(ringsWhenAway.subscribe, ringsWhenAway.get);
+  const isHeardAway = usePreference('ringsWhenAway');
   if (timers.length === 0) return null;
   return (
     <Column gap={8}>

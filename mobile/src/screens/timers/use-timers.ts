@@ -6,15 +6,11 @@ import {
   type Timer,
   type TimerRequest,
 } from '@keto/core/timers/timer';
-import { Platform } from 'react-native';
+import type { PreferenceStore } from '../../data/preferences';
 import { useServices } from '../../data/services';
-import { createObservable } from '../../data/observable';
 import { cancelAlarm, scheduleAlarm } from '../../platform/alarms';
 import { tick } from '../../platform/haptics';
 import { attempt } from '../common/attempt';
-
-/** False in a browser, and once a phone has declined to ring while the app is away. */
-export const ringsWhenAway = createObservable(Platform.OS !== 'web');
 
 interface TimerCommands {
   /** Starting a step's time again restarts its timer, since the id is the same. */
@@ -24,7 +20,7 @@ interface TimerCommands {
   remove: (timer: Timer) => void;
 }
 
-async function setAlarm(timer: Timer): Promise<void> {
+async function setAlarm(timer: Timer, preferences: PreferenceStore): Promise<void> {
   if (timer.state === 'paused') return cancelAlarm(timer.id);
   const outcome = await scheduleAlarm({
     id: timer.id,
@@ -32,7 +28,7 @@ async function setAlarm(timer: Timer): Promise<void> {
     title: 'Time is up',
     body: timer.label,
   });
-  ringsWhenAway.set(outcome === 'scheduled');
+  await preferences.set('ringsWhenAway', outcome === 'scheduled');
 }
 
 /** Each command stores the timer and keeps the system's alarm in step with it. */
@@ -46,7 +42,7 @@ export function useTimerCommands(): TimerCommands {
       ? timers.map((other) => (other.id === timer.id ? timer : other))
       : [...timers, timer];
     attempt(preferences.set('timers', next), 'The timer will not survive a restart');
-    attempt(setAlarm(timer), 'The alarm could not be set');
+    attempt(setAlarm(timer, preferences), 'The alarm could not be set');
   }
 
   return {
