@@ -31,17 +31,22 @@ export async function lockAccounts(db: Db, accountIds: string[]): Promise<Map<st
 export async function readRecords(
   db: Db,
   ledgers: Map<string, Ledger>,
-  wanted: [accountId: string, key: string][],
+  wanted: { accountId: string; records: SyncRecord[] }[],
 ): Promise<void> {
-  if (wanted.length === 0) return;
+  // The keys go as the names in an object, which both databases give as text with no more parsing.
+  const keysByAccount: Record<string, Record<string, 0>> = {};
+  for (const { accountId, records } of wanted) {
+    for (const { key } of records) (keysByAccount[accountId] ??= {})[key] = 0;
+  }
+  if (Object.keys(keysByAccount).length === 0) return;
   // A subquery for each key is an index look-up on both databases; a join may become a scan.
   const { rows } = await sql<{ account_id: string; body: string }>`
     with found as materialized (
-      select given.value ->> 0 as account_id, (
+      select account.key as account_id, (
         select body from sync_records stored
-        where stored.account_id = given.value ->> 0 and stored.key = given.value ->> 1
+        where stored.account_id = account.key and stored.key = given.key
       ) as body
-      from ${table(wanted)}
+      from jsonb_each(${JSON.stringify(keysByAccount)}) as account, jsonb_each(account.value) as given
     )
     select * from found where body is not null`.execute(db);
   for (const { account_id, body } of rows) {

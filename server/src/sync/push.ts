@@ -11,18 +11,12 @@ export interface Push {
 /** The records for which there was no room, or null if the account no longer exists. */
 export type PushOutcome = SyncRecord[] | null;
 
-function keysOf(pushes: Push[]): [string, string][] {
-  return pushes.flatMap(({ accountId, records }) =>
-    records.map(({ key }): [string, string] => [accountId, key]),
-  );
-}
-
 async function enterAll(
   db: Database['db'],
   ledgers: Map<string, Ledger>,
   pushes: Push[],
 ): Promise<PushOutcome[]> {
-  await readRecords(db, ledgers, keysOf(pushes));
+  await readRecords(db, ledgers, pushes);
   return pushes.map(({ accountId, records }) => {
     const ledger = ledgers.get(accountId);
     return ledger ? records.filter((record) => !enter(ledger, record)) : null;
