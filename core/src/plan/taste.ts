@@ -2,7 +2,7 @@ import type { RecipeOutline } from '../catalog/outline';
 import type { Meal } from '../catalog/vocabulary';
 import { daysBetween, isWeekend, type PlainDate } from './dates';
 import type { Figures } from './day-totals';
-import { servingsEaten, type Batch } from './meals';
+import { servingsEaten, servingsToCook, type Batch } from './meals';
 import { proteinOf, type Planning, type Role } from './menu';
 
 /**
@@ -28,7 +28,12 @@ export function mostEatings(recipe: RecipeOutline, role: Role): number {
 export function leftoverCost(batch: Batch, role: Role, { targets }: Planning): number {
   const isSpare = servingsEaten(batch, targets.people) < batch.recipe.leastServings;
   const welcome = { lunch: -7, dinner: 1, breakfast: -1.5, side: -2.5, snack: -2 }[role];
-  return welcome + 1.5 * batch.leftovers.length - (isSpare ? 3 : 0);
+  // One more meal must not mean a second chicken or cake, most of which nobody eats.
+  const larger = { ...batch, leftovers: [...batch.leftovers, batch.cooked] };
+  const wasteOf = (made: Batch): number =>
+    servingsToCook(made, targets.people) - servingsEaten(made, targets.people);
+  const addedWaste = Math.max(0, wasteOf(larger) - wasteOf(batch) - 1);
+  return welcome + 1.5 * batch.leftovers.length - (isSpare ? 3 : 0) + 5 * addedWaste;
 }
 
 /** The cost of cooking a recipe on this day, given the batches of the rest of the week. */
