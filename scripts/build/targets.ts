@@ -53,7 +53,12 @@ export const TARGETS = {
     title: 'Building the server',
     // It also compresses the files that it will serve.
     inputs: ['server/src', 'server/build.ts', 'catalog/dist/catalog.json', 'mobile/dist'],
-    outputs: ['server/dist/main.js', 'catalog/dist/.compressed', 'mobile/dist/.compressed'],
+    outputs: [
+      'server/dist/main.js',
+      'server/dist/writer.js',
+      'catalog/dist/.compressed',
+      'mobile/dist/.compressed',
+    ],
     make: () => run([...tool('tsx'), 'server/build.ts']),
   },
 } satisfies Record<string, Target>;

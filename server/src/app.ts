@@ -18,6 +18,7 @@ import { commonHeaders } from './http/security';
 import { logToConsole, type Log } from './log';
 import { serveFiles, type Folders } from './static/routes';
 import { syncRoutes } from './sync/routes';
+import type { WriterThread } from './sync/writer-thread';
 
 const BODY_LIMIT_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -25,6 +26,8 @@ const REQUEST_TIMEOUT_MS = 120_000;
 export interface AppOptions {
   database: Database;
   secret: string;
+  /** Without it, pushes are stored on this thread. */
+  writer?: WriterThread;
   /** Without them, only the API is served. */
   folders?: Folders;
   publicUrl?: string;
@@ -37,7 +40,7 @@ export interface AppOptions {
   now?: () => number;
 }
 
-/** The whole server, not yet listening. The caller closes the database after closing it. */
+/** The whole server, not yet listening. The caller closes the writer and the database after closing it. */
 export async function createApp(options: AppOptions): Promise<FastifyInstance> {
   const { database, secret, trustProxy, log = logToConsole, now = Date.now } = options;
   const limits = { ...DEFAULT_LIMITS, ...options.limits };
@@ -114,7 +117,8 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
       request.accountId = accountId;
       await limiter.spend(request, reply);
     });
-    await scope.register(syncRoutes, { prefix: '/api/sync', database, now, log });
+    const storePush = options.writer?.storePush;
+    await scope.register(syncRoutes, { prefix: '/api/sync', database, now, log, storePush });
   });
 
   if (options.folders) serveFiles(app, options.folders);

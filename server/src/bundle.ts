@@ -1,10 +1,18 @@
+import { randomUUID } from 'node:crypto';
+import { rename } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
+import { WRITER_SCRIPT } from './sync/writer-thread';
 
-/** Bundles an entry point so that it needs only Node and better-sqlite3, which is native. */
-export async function bundle(entryPoint: string, outfile: string): Promise<void> {
+const WRITER_SOURCE = fileURLToPath(new URL('sync/writer-main.ts', import.meta.url));
+
+async function bundleOne(entryPoint: string, outfile: string): Promise<void> {
+  // The old file may be in use, so it is replaced in one step.
+  const draft = `${outfile}.${randomUUID()}`;
   await build({
     entryPoints: [entryPoint],
-    outfile,
+    outfile: draft,
     bundle: true,
     platform: 'node',
     format: 'esm',
@@ -18,4 +26,13 @@ export async function bundle(entryPoint: string, outfile: string): Promise<void>
     },
     logLevel: 'warning',
   });
+  await rename(draft, outfile);
+}
+
+/** Bundles a server and its writer, so that they need only Node and better-sqlite3, which is native. */
+export async function bundle(entryPoint: string, outfile: string): Promise<void> {
+  await Promise.all([
+    bundleOne(entryPoint, outfile),
+    bundleOne(WRITER_SOURCE, join(dirname(outfile), WRITER_SCRIPT)),
+  ]);
 }

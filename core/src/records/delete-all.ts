@@ -6,7 +6,10 @@ export const DELETE_ALL_KEY = 'setting:deleted-all';
 /** Keys that begin so outlive Delete all. */
 export const SPARED_PREFIX = 'setting:';
 
-export function isDeletedByAll(record: SyncRecord, deletedAllAt: string | null): boolean {
+export function isDeletedByAll(
+  record: Pick<SyncRecord, 'key' | 'updatedAt'>,
+  deletedAllAt: string | null,
+): boolean {
   if (deletedAllAt === null || record.key.startsWith(SPARED_PREFIX)) return false;
   return record.updatedAt < deletedAllAt;
 }

@@ -18,17 +18,20 @@ export const recordSchema = z.object({
   replaces: z.array(z.string().max(32)).max(8).optional(),
 });
 
-/** Returns the record, or what is wrong with it. */
-export function checkRecord(input: unknown): { record: SyncRecord } | { problem: string } {
+/** Returns the record and its JSON, or what is wrong with it. */
+export function checkRecord(
+  input: unknown,
+): { record: SyncRecord; json: string } | { problem: string } {
   const { data: record, error } = recordSchema.safeParse(input);
   if (!record) {
     const [issue] = error.issues;
     return { problem: `${issue?.path.join('.') || 'record'}: ${issue?.message}` };
   }
-  if (record.value === null) return { record };
+  const json = JSON.stringify(record);
+  if (record.value === null) return { record, json };
   const problem =
-    JSON.stringify(record.value).length > MAX_VALUE_LENGTH
+    json.length > MAX_VALUE_LENGTH && JSON.stringify(record.value).length > MAX_VALUE_LENGTH
       ? `value: Longer than ${MAX_VALUE_LENGTH} characters`
       : valueProblem(record.key, record.value);
-  return problem === null ? { record } : { problem };
+  return problem === null ? { record, json } : { problem };
 }

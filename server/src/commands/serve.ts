@@ -5,6 +5,7 @@ import { createApp } from '../app';
 import { CommandError, reasonOf } from '../command-error';
 import type { Settings } from '../settings';
 import type { Folders } from '../static/routes';
+import { startWriterThread } from '../sync/writer-thread';
 import { openStorage } from './storage';
 
 /** Under the ten seconds that Docker allows before it kills. */
@@ -33,7 +34,9 @@ function warnOfMissingFiles({ catalogDir, webDir }: Folders): void {
 /** Serves until SIGINT or SIGTERM, then finishes the requests under way. */
 export async function serve(settings: Settings, folders: Folders): Promise<void> {
   const { database, secret } = await openStorage(settings);
-  const app = await createApp({ ...settings, database, secret, folders });
+  const location = settings.database;
+  const writer = location.kind === 'sqlite' ? await startWriterThread(location.path) : undefined;
+  const app = await createApp({ ...settings, database, writer, secret, folders });
   // Never removed: under npm, Ctrl-C arrives twice, and the second must not cut the shutdown short.
   const stopRequested = new Promise((resolve) => {
     process.on('SIGINT', resolve).on('SIGTERM', resolve);
@@ -55,6 +58,7 @@ export async function serve(settings: Settings, folders: Folders): Promise<void>
     setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_MS).unref();
     setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
     await app.close();
+    await writer?.close();
     await database.db.destroy();
   }
 }

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-/** Bounds how long one transaction holds its locks, and on SQLite the event loop. */
+/** Bounds how long one transaction holds its locks. */
 const MAX_GROUP = 64;
 
 interface Waiting<Job, Outcome> {

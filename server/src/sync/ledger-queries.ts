@@ -2,6 +2,7 @@ import { SPARED_PREFIX } from '@keto/core/records/delete-all';
 import type { SyncRecord } from '@keto/core/records/record';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/open';
+import { entryOf, type Entry } from './entry';
 import { openLedger, type Ledger } from './ledger';
 import type { AccountRow } from './tables';
 import { writeRecords } from './write-records';
@@ -31,12 +32,12 @@ export async function lockAccounts(db: Db, accountIds: string[]): Promise<Map<st
 export async function readRecords(
   db: Db,
   ledgers: Map<string, Ledger>,
-  wanted: { accountId: string; records: SyncRecord[] }[],
+  wanted: { accountId: string; entries: Entry[] }[],
 ): Promise<void> {
   // The keys go as the names in an object, which both databases give as text with no more parsing.
   const keysByAccount: Record<string, Record<string, 0>> = {};
-  for (const { accountId, records } of wanted) {
-    for (const { key } of records) (keysByAccount[accountId] ??= {})[key] = 0;
+  for (const { accountId, entries } of wanted) {
+    for (const { key } of entries) (keysByAccount[accountId] ??= {})[key] = 0;
   }
   if (Object.keys(keysByAccount).length === 0) return;
   // A subquery for each key is an index look-up on both databases; a join may become a scan.
@@ -50,9 +51,9 @@ export async function readRecords(
     )
     select * from found where body is not null`.execute(db);
   for (const { account_id, body } of rows) {
-    const record = JSON.parse(body) as SyncRecord;
+    const entry = entryOf(JSON.parse(body) as SyncRecord, body);
     const known = ledgers.get(account_id)?.known;
-    if (!known?.has(record.key)) known?.set(record.key, record);
+    if (!known?.has(entry.key)) known?.set(entry.key, entry);
   }
 }
 

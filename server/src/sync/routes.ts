@@ -8,6 +8,7 @@ import type { Database } from '../database/open';
 import { describeError, type Log } from '../log';
 import { CURSOR_PATTERN } from './cursor';
 import { purgeTombstones } from './purge';
+import type { StorePush } from './push';
 import { startSyncService } from './service';
 
 const PURGE_EVERY_MS = 60 * 60 * 1000;
@@ -16,6 +17,7 @@ interface Options {
   database: Database;
   now: () => number;
   log: Log;
+  storePush: StorePush | undefined;
 }
 
 // Documented as records, but checked one by one in the service: a bad one is refused alone.
@@ -48,7 +50,7 @@ function purgeRegularly(app: FastifyInstance, { database, now, log }: Options): 
 }
 
 export const syncRoutes: FastifyPluginAsyncZod<Options> = async (app, options) => {
-  const service = await startSyncService(options.database, options.now);
+  const service = await startSyncService(options.database, options.now, options.storePush);
   purgeRegularly(app, options);
 
   app.post(

@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-import { isoTime, type SyncRecord } from '@keto/core/records/record';
 import { checkRecord } from '@keto/core/records/schema';
 import {
   MAX_RECORDS_PER_ACCOUNT,
@@ -10,9 +9,9 @@ import type { PushReply, Refusal, SyncStatus } from '@keto/core/sync/protocol';
 import type { Database } from '../database/open';
 import { ApiError } from '../http/api-error';
 import { parseCursor, START } from './cursor';
-import { groupCommit } from './group-commit';
+import { entryOf, type Entry } from './entry';
 import { pull } from './pull';
-import { storePushes, type Push } from './push';
+import { pushStore, type StorePush } from './push';
 
 export interface SyncService {
   push(accountId: string, records: unknown[]): Promise<PushReply>;
@@ -26,13 +25,13 @@ const ACCOUNT_FULL = `This account is full: it holds ${MAX_RECORDS_PER_ACCOUNT.t
 export async function startSyncService(
   database: Database,
   now: () => number,
+  storePush: StorePush = pushStore(database, now),
 ): Promise<SyncService> {
   const { db } = database;
   await db
     .updateTable('sync_epoch')
     .set({ epoch: randomBytes(9).toString('base64url') })
     .execute();
-  const store = groupCommit((pushes: Push[]) => storePushes(database, pushes, isoTime(now())));
 
   return {
     async push(accountId, inputs) {
@@ -44,24 +43,25 @@ export async function startSyncService(
         );
       }
       const refused: Refusal[] = [];
-      const indexes = new Map<SyncRecord, number>();
+      const entries: Entry[] = [];
+      const indexes: number[] = [];
       inputs.forEach((input, index) => {
         const checked = checkRecord(input);
-        if ('record' in checked) indexes.set(checked.record, index);
-        else refused.push({ index, code: 'INVALID_RECORD', message: checked.problem });
+        if ('problem' in checked) {
+          refused.push({ index, code: 'INVALID_RECORD', message: checked.problem });
+        } else {
+          entries.push(entryOf(checked.record, checked.json));
+          indexes.push(index);
+        }
       });
-      if (indexes.size === 0) return { refused };
+      if (entries.length === 0) return { refused };
 
-      const withoutRoom = await store({ accountId, records: [...indexes.keys()] });
+      const withoutRoom = await storePush({ accountId, entries });
       if (!withoutRoom) throw new ApiError(401, 'UNAUTHORIZED', 'This account no longer exists.');
       if (withoutRoom.length === inputs.length)
         throw new ApiError(409, 'ACCOUNT_FULL', ACCOUNT_FULL);
-      for (const record of withoutRoom) {
-        refused.push({
-          index: indexes.get(record) ?? 0,
-          code: 'ACCOUNT_FULL',
-          message: ACCOUNT_FULL,
-        });
+      for (const place of withoutRoom) {
+        refused.push({ index: indexes[place] ?? 0, code: 'ACCOUNT_FULL', message: ACCOUNT_FULL });
       }
       return { refused };
     },

@@ -26,12 +26,10 @@ export async function writeRecords(
 ): Promise<void> {
   const values: (string | number | null)[] = [];
   for (const { account, known, positions } of ledgers) {
-    for (const record of known.values()) {
-      const position = positions.get(record.key);
+    for (const { key, updatedAt, isTombstone, json } of known.values()) {
+      const position = positions.get(key);
       if (position === undefined) continue;
-      const deletedAt = record.value === null ? now : null;
-      const body = JSON.stringify(record);
-      values.push(account.account_id, position, record.key, record.updatedAt, deletedAt, body);
+      values.push(account.account_id, position, key, updatedAt, isTombstone ? now : null, json);
     }
   }
 

@@ -1,6 +1,4 @@
 import { spawn, type ChildProcess } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
-import { rename } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { bundle } from '../bundle';
 import { clientFor, type TestClient } from './client';
@@ -20,21 +18,14 @@ export interface ServerProcess extends TestClient {
 
 // As deep in the checkout as the built command, so that it finds the same things.
 const COMMAND = fileURLToPath(new URL('../../.cache/cli.js', import.meta.url));
+const SOURCE = fileURLToPath(new URL('../cli.ts', import.meta.url));
 let bundled: Promise<void> | undefined;
-
-/** The command as it ships. It starts several times faster than the source would. */
-async function bundleCommand(): Promise<void> {
-  // Other test files may be running the command, so it is replaced in one step.
-  const draft = `${COMMAND}.${randomUUID()}`;
-  await bundle(fileURLToPath(new URL('../cli.ts', import.meta.url)), draft);
-  await rename(draft, COMMAND);
-}
 
 async function start(
   args: string[],
   env: Environment,
 ): Promise<{ child: ChildProcess; output: () => string; exit: Promise<Exit> }> {
-  await (bundled ??= bundleCommand());
+  await (bundled ??= bundle(SOURCE, COMMAND));
   const child = spawn(process.execPath, [COMMAND, ...args], {
     env: { PATH: process.env.PATH, NODE_ENV: 'production', PORT: '0', ...env },
   });

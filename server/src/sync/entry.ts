@@ -1,0 +1,20 @@
+import type { SyncRecord } from '@keto/core/records/record';
+
+/**
+ * A record as it is stored: its JSON, and the fields that have columns. It passes between threads
+ * at little cost, and is parsed again only to be merged with another version.
+ */
+export interface Entry {
+  key: string;
+  updatedAt: string;
+  isTombstone: boolean;
+  json: string;
+}
+
+export function entryOf(record: SyncRecord, json = JSON.stringify(record)): Entry {
+  return { key: record.key, updatedAt: record.updatedAt, isTombstone: record.value === null, json };
+}
+
+export function recordOf({ json }: Entry): SyncRecord {
+  return JSON.parse(json) as SyncRecord;
+}
