@@ -59,7 +59,9 @@ function ingredientHits(
   hitAt: SearchHit[],
 ): SearchHit[] {
   const positions: number[] = [];
-  for (const { recipes, hits } of foods) {
+  for (const food of foods) {
+    const { recipes } = food;
+    const hits = food.hits();
     for (let next = 0, count = recipes.length; next < count; next++) {
       const position = recipes[next] as number;
       if (seen[position] === 1) continue;

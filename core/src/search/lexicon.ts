@@ -1,3 +1,4 @@
+import { once } from './once';
 import { PLACE, type Phrase } from './phrases';
 import { createSpeller, type Speller } from './spelling';
 import { stemOf } from './words';
@@ -29,32 +30,40 @@ function byPlace(a: Phrase, b: Phrase): number {
   return a.place - b.place;
 }
 
+function pairsInFoodNames(phrases: readonly Phrase[]): Set<string> {
+  const pairs = new Set<string>();
+  for (const { place, words } of phrases) {
+    if (place !== PLACE.ingredient || words.length < 2) continue;
+    const stems = words.map(stemOf);
+    for (let at = 1; at < stems.length; at++) pairs.add(`${stems[at - 1]} ${stems[at]}`);
+  }
+  return pairs;
+}
+
+function commonestFirst(byWord: ReadonlyMap<string, Phrase[]>): string[] {
+  return [...byWord]
+    .map(([word, list]) => ({
+      word,
+      uses: list.reduce((sum, { recipes }) => sum + recipes.length, 0),
+    }))
+    .sort((a, b) => b.uses - a.uses)
+    .map(({ word }) => word);
+}
+
 export function createLexicon(phrases: readonly Phrase[]): Lexicon {
   const byStem = new Map<string, Phrase[]>();
   const byWord = new Map<string, Phrase[]>();
-  const foodPairs = new Set<string>();
-
-  // Most words come up many times, and stemming is the costliest part of the build.
-  const stems = new Map<string, string>();
 
   function learn(word: string): Phrase[] {
     const stem = stemOf(word);
     const list = byStem.get(stem) ?? [];
-    stems.set(word, stem);
     byStem.set(stem, list);
     byWord.set(word, list);
     return list;
   }
 
   for (const phrase of phrases) {
-    let before: string | undefined;
-    for (const word of phrase.words) {
-      (byWord.get(word) ?? learn(word)).push(phrase);
-      if (phrase.place !== PLACE.ingredient) continue;
-      const stem = stems.get(word);
-      if (before) foodPairs.add(`${before} ${stem}`);
-      before = stem;
-    }
+    for (const word of phrase.words) (byWord.get(word) ?? learn(word)).push(phrase);
   }
 
   for (const [word, list] of byWord) {
@@ -66,16 +75,13 @@ export function createLexicon(phrases: readonly Phrase[]): Lexicon {
     ending.sort(byPlace);
   }
 
-  const commonestFirst = [...byWord]
-    .map(([word, list]) => ({
-      word,
-      uses: list.reduce((sum, { recipes }) => sum + recipes.length, 0),
-    }))
-    .sort((a, b) => b.uses - a.uses)
-    .map(({ word }) => word);
-  const wordList = ` ${commonestFirst.join(' ')} `;
+  const foodPairs = once(() => pairsInFoodNames(phrases));
+  const byUse = once(() => commonestFirst(byWord));
+  const speller = once(() => createSpeller(byUse()));
+  const listed = once(() => ` ${byUse().join(' ')} `);
 
   function phrasesAround(needle: string): Phrase[] {
+    const wordList = listed();
     const lists = new Set<Phrase[]>();
     for (let at = wordList.indexOf(needle); at >= 0; at = wordList.indexOf(needle, at + 1)) {
       const word = wordList.slice(wordList.lastIndexOf(' ', at) + 1, wordList.indexOf(' ', at + 1));
@@ -97,7 +103,7 @@ export function createLexicon(phrases: readonly Phrase[]): Lexicon {
         ? starting
         : phrasesAround(`${part} `);
     },
-    namesOneFood: (first, second) => foodPairs.has(`${stemOf(first)} ${stemOf(second)}`),
-    spell: createSpeller(commonestFirst),
+    namesOneFood: (first, second) => foodPairs().has(`${stemOf(first)} ${stemOf(second)}`),
+    spell: (typed) => speller()(typed),
   };
 }

@@ -2,6 +2,7 @@ import type { RecipeOutline } from '../catalog/outline';
 import type { Category, Food } from '../catalog/schema';
 import { fold } from '../text/fold';
 import type { SearchHit } from './hits';
+import { once } from './once';
 import { tagsOf } from './tags';
 import { wordsOf } from './words';
 
@@ -33,8 +34,8 @@ export interface UsedFood {
   food: Food;
   why: string;
   recipes: readonly number[];
-  /** One for each of those recipes, made once so that a search allocates none. */
-  hits: readonly SearchHit[];
+  /** One for each of those recipes, made once so that later searches allocate none. */
+  hits: () => readonly SearchHit[];
 }
 
 export const WITH = 'With ';
@@ -67,22 +68,24 @@ function positionsBy({ recipes }: Book, keysOf: KeysOf): Map<string, number[]> {
 }
 
 function withoutAsides(name: string): string {
-  return name.replace(/ \(.*?\)/g, '');
+  return name.includes('(') ? name.replace(/ \(.*?\)/g, '') : name;
 }
 
 /** The foods that some recipe uses. Short names come first, so "avocado" is named before "avocado oil". */
 export function usedFoods(book: Book): UsedFood[] {
   const positions = positionsBy(book, ({ foodIds }) => foodIds);
   return book.foods
-    .flatMap((food) => {
-      const recipes = positions.get(food.id);
-      if (!recipes) return [];
+    .filter(({ id }) => positions.has(id))
+    .map((food) => {
+      const recipes = positions.get(food.id) ?? [];
       const why = WITH + withoutAsides(food.plural ?? food.name);
-      const hits = recipes.map((position) => ({
-        recipe: book.recipes[position] as RecipeOutline,
-        why,
-      }));
-      return [{ food, why, recipes, hits }];
+      const hits = once(() =>
+        recipes.map((position) => ({
+          recipe: book.recipes[position] as RecipeOutline,
+          why,
+        })),
+      );
+      return { food, why, recipes, hits };
     })
     .sort((a, b) => a.food.name.length - b.food.name.length);
 }
@@ -107,7 +110,9 @@ function foodPhrases({ food, why, recipes }: UsedFood, foldedTitles: readonly st
   const family = familyOf(food);
   if (family) phrases.push(phraseOf(family, PLACE.ingredient, why, recipes));
 
-  const otherNames = [food.british ?? [], food.aliases].flat().map(withoutAsides);
+  const otherNames = (food.british ? [food.british, ...food.aliases] : food.aliases).map(
+    withoutAsides,
+  );
   if (otherNames.length === 0) return phrases;
   // "Courgette" should find Zucchini Noodles before a stew that has some zucchini in it.
   const noun = name.slice(name.lastIndexOf(' ') + 1).toLowerCase();
@@ -147,11 +152,11 @@ export function phrasesOf(
     keysOf: KeysOf,
     whyOf: (text: string) => string,
   ): Phrase[] =>
-    [...positionsBy(book, keysOf)].map(([text, recipes]) =>
+    Array.from(positionsBy(book, keysOf), ([text, recipes]) =>
       phraseOf(text, place, whyOf(text), recipes),
     );
   const categoryNames = new Map(dishCategories(book).map(({ id, name }) => [id, name]));
-  const ofFoods = foods.flatMap((food) => foodPhrases(food, foldedTitles));
+  const ofFoods = ([] as Phrase[]).concat(...foods.map((food) => foodPhrases(food, foldedTitles)));
 
   return [
     // Each word of the titles is a phrase of its own, which keeps a common word's list short.

@@ -21,10 +21,14 @@ const ALSO_TAGGED = new Map<string, readonly string[]>([
 
 /** The kinds of dish that a recipe is. Tortillas are eaten at dinner, but nobody who asks for dinner means them. */
 export function tagsOf({ cuisine, course, meals }: RecipeOutline): string[] {
-  const served = meals.filter(
-    (meal) =>
-      course === 'main' || (meal !== 'dinner' && (meal !== 'lunch' || course === 'starter')),
-  );
-  const tags: string[] = [cuisine, course, ...served];
-  return tags.concat(...tags.map((tag) => ALSO_TAGGED.get(tag) ?? []));
+  const tags: string[] = [cuisine, course];
+  for (const meal of meals) {
+    if (course === 'main' || (meal !== 'dinner' && (meal !== 'lunch' || course === 'starter')))
+      tags.push(meal);
+  }
+  for (let at = 0, count = tags.length; at < count; at++) {
+    const others = ALSO_TAGGED.get(tags[at] as string);
+    if (others) tags.push(...others);
+  }
+  return tags;
 }

@@ -20,8 +20,11 @@ const SPELLINGS = new Map([
   ['veggi', 'vegetabl'],
 ]);
 
+const ONE_WORD = /^[a-z]+$/;
+
 /** The words of folded text. "za'atar" is one word, and "stir-fry" is two. */
 export function wordsOf(folded: string): string[] {
+  if (ONE_WORD.test(folded)) return [folded];
   return folded.replace(/['’]/g, '').match(/[\p{L}\d]+/gu) ?? [];
 }
 
@@ -33,7 +36,8 @@ export function isFiller(word: string): boolean {
 export function stemOf(word: string): string {
   let stem = word;
   if (stem.length > 3 && stem.endsWith('s')) {
-    stem = stem.replace(/(ea|oa|al)ves$/, '$1f').replace(/([^su])s$/, '$1');
+    if (stem.endsWith('ves') && /(ea|oa|al)ves$/.test(stem)) stem = `${stem.slice(0, -3)}f`;
+    else if (!stem.endsWith('ss') && !stem.endsWith('us')) stem = stem.slice(0, -1);
   }
   if (stem.length > 4 && stem.endsWith('ed') && !/[ei]ed$/.test(stem)) stem = stem.slice(0, -2);
   else if (stem.length > 3 && stem.endsWith('e')) stem = stem.slice(0, -1);
