@@ -28,14 +28,18 @@ function wholeImageType(bytes: Uint8Array): string | null {
 }
 
 /** Rejects unless a whole picture arrives in time. */
-export async function fetchPhoto(url: string, signal?: AbortSignal): Promise<Photo> {
+export async function fetchPhoto(
+  url: string,
+  signal?: AbortSignal,
+  cache?: RequestCache,
+): Promise<Photo> {
   const request = new AbortController();
   const abort = (): void => request.abort();
   const timeout = setTimeout(abort, TIMEOUT_MS);
   signal?.addEventListener('abort', abort);
   if (signal?.aborted) abort();
   try {
-    const response = await fetch(url, { signal: request.signal, credentials: 'omit' });
+    const response = await fetch(url, { signal: request.signal, credentials: 'omit', cache });
     if (!response.ok) throw new Error(`The server has no photo there (HTTP ${response.status}).`);
     const bytes = new Uint8Array(await response.arrayBuffer());
     const mediaType = wholeImageType(bytes);

@@ -28,7 +28,8 @@ export const photoFiles: PhotoFiles = {
   },
 
   async download(url, name, signal) {
-    const { bytes, mediaType } = await fetchPhoto(url, signal);
+    // Otherwise the browser would keep a second copy, which Remove stored photos cannot free.
+    const { bytes, mediaType } = await fetchPhoto(url, signal, 'no-store');
     const key = new Request(keyOf(name), { headers: { [SIZE_HEADER]: String(bytes.length) } });
     const photo = new Response(bytes, { headers: { 'content-type': mediaType } });
     await (await photoCache()).put(key, photo);

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Pause from 'lucide-react-native/icons/pause';
-import { useCallback, useSyncExternalStore, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../data/services';
 import { Button } from '../../ui/button';
@@ -11,6 +11,7 @@ import { Notice } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { attempt } from '../common/attempt';
 import { counted } from '../common/words';
+import { usePhotoProgress } from './use-photo-progress';
 
 const START_LABELS = {
   idle: 'Download all photos',
@@ -21,10 +22,7 @@ const FAILURE = 'The stored photos could not be reached';
 
 export function PhotoDownloadCard(): ReactNode {
   const { photoDownload, photos } = useServices();
-  const { phase, stored, total, bytes } = useSyncExternalStore(
-    photoDownload.subscribe,
-    photoDownload.get,
-  );
+  const { phase, stored, total, bytes } = usePhotoProgress();
   useFocusEffect(useCallback(() => attempt(photoDownload.survey(), FAILURE), [photoDownload]));
   const progress = total > 0 ? `${stored} of ${total} photos stored` : 'Counting photos…';
   return (
