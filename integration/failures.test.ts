@@ -45,6 +45,44 @@ describe('the engine', () => {
     expect(a.delays()).toEqual([]);
   });
 
+  it('counts each write to one note, through a failed push and a restart', async () => {
+    const { phone, network } = await phoneBehindProxy();
+    const working = network.handle;
+    network.handle = (request, response) =>
+      request.method === 'POST' ? response.writeHead(502).end() : working(request, response);
+    for (const [index, text] of ['one', 'two', null].entries()) {
+      await phone.save('r-1', text);
+      await expect.poll(() => phone.sync.state().pending, PATIENCE).toBe(index + 1);
+    }
+    await phone.sync.syncNow();
+    expect(phone.sync.state()).toMatchObject({ pending: 3, lastError: expect.any(String) });
+    expect((await openDevice(null, { database: phone.database })).sync.state().pending).toBe(3);
+  });
+
+  it('goes on counting only the edits made during a push, and then starts from one', async () => {
+    const { phone, network } = await phoneBehindProxy();
+    const working = network.handle;
+    await phone.save('r-1', 'one');
+    await phone.save('r-1', 'two');
+    await phone.save('r-1', 'three');
+    network.handle = (request, response) => {
+      if (request.method !== 'POST') return working(request, response);
+      network.handle = (_request, later) => later.writeHead(502).end();
+      void phone
+        .save('r-1', 'four')
+        .then(() => phone.save('r-1', 'five'))
+        .then(() => working(request, response));
+    };
+    await phone.sync.syncNow();
+    expect(phone.sync.state().pending).toBe(2);
+
+    network.mend();
+    await syncAll(phone);
+    expect([phone.sync.state().pending, await phone.notes()]).toEqual([0, { 'r-1': 'five' }]);
+    await phone.save('r-1', 'six');
+    await expect.poll(() => phone.sync.state().pending, PATIENCE).toBe(1);
+  });
+
   it('retries after 30 s, 2 min and 10 min, and starts afresh after a success', async () => {
     const { phone, network } = await phoneBehindProxy();
     const failing: RequestListener = (_request, response) => response.writeHead(502).end();

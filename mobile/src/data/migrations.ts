@@ -1,5 +1,5 @@
 import type { Database } from './database';
-import { RECORD_TABLES } from './records/tables';
+import { RECORD_TABLES, WRITE_COUNTS } from './records/tables';
 
 // Lists and search need every outline at once, and one value crosses from SQLite far faster than
 // hundreds of rows. Small columns come first, so that reading them skips the large ones.
@@ -13,7 +13,10 @@ const PREFERENCE_TABLES = `
   create table preferences (name text primary key, value text not null) without rowid;`;
 
 /** Entry n takes a database from format n to n + 1. A released entry never changes. */
-const MIGRATIONS: readonly string[] = [CATALOG_TABLES + PREFERENCE_TABLES + RECORD_TABLES];
+const MIGRATIONS: readonly string[] = [
+  CATALOG_TABLES + PREFERENCE_TABLES + RECORD_TABLES,
+  WRITE_COUNTS,
+];
 
 export async function migrate(database: Database): Promise<void> {
   const [stored] = await database.all<{ user_version: number }>('pragma user_version');

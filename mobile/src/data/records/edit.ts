@@ -1,6 +1,6 @@
 import { isNote } from '@keto/core/records/earlier';
 import { isoTime, versionOf, type SyncRecord } from '@keto/core/records/record';
-import type { Row } from './rows';
+import { writesAfter, type Row } from './rows';
 
 /** Enough to see through a few lost replies. Beyond it, a replaced text is kept needlessly. */
 const REMEMBERED_VERSIONS = 4;
@@ -35,5 +35,5 @@ export function editedRow(
   };
   if (previous && isNote(key)) record.replaces = replacedVersions(previous);
   const notBefore = previous?.state === 'edited' ? (previous.notBefore ?? 0) : afterPrevious;
-  return { record, state: 'edited', notBefore };
+  return { record, state: 'edited', notBefore, writes: writesAfter(previous) };
 }

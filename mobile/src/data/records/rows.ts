@@ -15,11 +15,14 @@ export interface Row {
   state: RowState;
   /** While `edited`: no correction of the clock may move its time before this. */
   notBefore?: number;
+  /** While pending: how many writes this version stands for. One unless it is given. */
+  writes?: number;
 }
 
 export interface StoredRow extends Row {
   /** Rises with every write to the table. */
   position: number;
+  writes: number;
 }
 
 interface Columns {
@@ -31,12 +34,18 @@ interface Columns {
   replaces: string | null;
   state: RowState;
   not_before: number;
+  writes: number;
 }
 
 export const PENDING = `state in ('edited', 'unsent')`;
 
 export function isPending({ state }: Row): boolean {
   return state === 'edited' || state === 'unsent';
+}
+
+/** The count for a version that is written over `previous`. */
+export function writesAfter(previous: Row | undefined): number {
+  return previous && isPending(previous) ? (previous.writes ?? 1) + 1 : 1;
 }
 
 function toRow(columns: Columns): StoredRow {
@@ -51,6 +60,7 @@ function toRow(columns: Columns): StoredRow {
     record,
     state: columns.state,
     notBefore: columns.not_before,
+    writes: columns.writes,
     position: columns.position,
   };
 }
@@ -74,7 +84,7 @@ export async function rowsByKey(reader: Reader, keys: string[]): Promise<Map<str
 
 export async function putRows(transaction: Transaction, rows: Row[]): Promise<void> {
   if (rows.length === 0) return;
-  const columns = rows.map(({ record, state, notBefore }) => [
+  const columns = rows.map(({ record, state, notBefore, writes }) => [
     record.key,
     record.value && JSON.stringify(record.value),
     record.createdAt,
@@ -82,10 +92,13 @@ export async function putRows(transaction: Transaction, rows: Row[]): Promise<vo
     record.replaces ? JSON.stringify(record.replaces) : null,
     state,
     notBefore ?? 0,
+    writes ?? 1,
   ]);
   await transaction.run(
-    `insert or replace into records (key, value, created_at, updated_at, replaces, state, not_before)
-     select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
+    `insert or replace into records
+       (key, value, created_at, updated_at, replaces, state, not_before, writes)
+     select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
+       value ->> 6, value ->> 7
      from json_each(?)`,
     JSON.stringify(columns),
   );
@@ -104,9 +117,25 @@ export async function deleteRows(
   return removed.filter(({ live }) => live).map(({ key }) => key);
 }
 
+/**
+ * The server has stored these rows, so only the writes made since still count. Each row counts at
+ * least once until a pull brings its version back.
+ */
+export async function discountStoredWrites(
+  transaction: Transaction,
+  stored: StoredRow[],
+): Promise<void> {
+  await transaction.run(
+    `update records set writes = max(1, writes - (sent.value ->> 1)) from json_each(?) as sent
+     where records.key = sent.value ->> 0 and writes > 1`,
+    JSON.stringify(stored.map(({ record, writes }) => [record.key, writes])),
+  );
+}
+
+/** The writes that the server has not acknowledged. */
 export async function countPending(reader: Reader): Promise<number> {
   const [row] = await reader.all<{ count: number }>(
-    `select count(*) as count from records where ${PENDING}`,
+    `select coalesce(sum(writes), 0) as count from records where ${PENDING}`,
   );
   return row?.count ?? 0;
 }

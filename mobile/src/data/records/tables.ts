@@ -23,3 +23,6 @@ export const RECORD_TABLES = `
     chosen_server_url text
   );
   insert into sync_state default values;`;
+
+export const WRITE_COUNTS = `
+  alter table records add column writes integer not null default 1;`;

@@ -4,7 +4,7 @@ import type { SyncBackend } from '@keto/core/sync/protocol';
 import type { Transaction } from '../database';
 import type { Device } from '../records/device';
 import { readLink, type Link } from '../records/link';
-import { selectRows } from '../records/rows';
+import { discountStoredWrites, selectRows } from '../records/rows';
 import { applyPage } from './apply-page';
 
 const BATCH_RECORDS = 200;
@@ -98,6 +98,10 @@ async function pushAll(
     const { refused } = await connection.backend.push(batch);
     for (const { index, message } of refused) refusals.set(batch[index]?.key ?? '', message);
     storedAny ||= refused.length < batch.length;
+    const stored = rows.filter(({ record }) => batch.includes(record) && !refusals.has(record.key));
+    await whileLinked(device, connection, (transaction) =>
+      discountStoredWrites(transaction, stored),
+    );
   }
 }
 

@@ -1,7 +1,7 @@
 import { merge } from '@keto/core/sync/merge';
 import type { SyncBackend } from '@keto/core/sync/protocol';
 import type { Device } from '../records/device';
-import { putRows, rowsByKey, selectRows, type Row } from '../records/rows';
+import { putRows, rowsByKey, selectRows, writesAfter, type Row } from '../records/rows';
 
 /**
  * The sync interface over the device's own table, in use while no account is signed in. It reaches
@@ -17,9 +17,10 @@ export function createLocalBackend({ database, store, clock }: Device): SyncBack
         );
         const written = new Map<string, Row>();
         for (const record of records) {
-          const current = (written.get(record.key) ?? stored.get(record.key))?.record;
-          const { winner, earlier } = merge(record, current ?? record);
-          if (winner === record) written.set(record.key, { record, state: 'unsent' });
+          const current = written.get(record.key) ?? stored.get(record.key);
+          const { winner, earlier } = merge(record, current?.record ?? record);
+          if (winner === record)
+            written.set(record.key, { record, state: 'unsent', writes: writesAfter(current) });
           if (earlier) written.set(earlier.key, { record: earlier, state: 'unsent' });
         }
         await putRows(transaction, [...written.values()]);

@@ -57,7 +57,7 @@ export async function settleTimes(
     if (deletedAllAt && record.value && isDeletedByAll(record, deletedAllAt))
       record = movedTo(record, deletedAllAt);
     if (record.updatedAt !== row.record.updatedAt) moved.push(record.key);
-    return { record, state: 'unsent' };
+    return { record, state: 'unsent', writes: row.writes };
   });
   await putRows(transaction, settled);
   return moved;

@@ -4,7 +4,7 @@ export interface SyncState {
   lastSyncedAt: string | null;
   /** A sentence fit to show. */
   lastError: string | null;
-  /** How many records have changes that the server has not acknowledged. */
+  /** How many writes the server has not acknowledged. Two edits of one note are two. */
   pending: number;
   syncing: boolean;
   /** The account that this device's records belong to. It is kept after signing out. */
