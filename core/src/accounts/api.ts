@@ -11,15 +11,22 @@ const email = z
   .max(MAX_EMAIL_LENGTH, NOT_AN_EMAIL)
   .regex(z.regexes.email, NOT_AN_EMAIL);
 
+/** In UTF-16 units, as Better Auth counts. zod's own `max` counts an emoji as one. */
+function isShortEnough(password: string): boolean {
+  return password.length <= MAX_PASSWORD_LENGTH;
+}
+
 const password = z
   .string('Enter your password.')
   .min(1, 'Enter your password.')
-  .max(MAX_PASSWORD_LENGTH, `A password has at most ${MAX_PASSWORD_LENGTH} characters.`);
+  .refine(isShortEnough, `A password has at most ${MAX_PASSWORD_LENGTH} characters.`)
+  .meta({ maxLength: MAX_PASSWORD_LENGTH });
 
 const newPassword = z
   .string('Enter a password.')
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters for the password.`)
-  .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters for the password.`);
+  .refine(isShortEnough, `Use at most ${MAX_PASSWORD_LENGTH} characters for the password.`)
+  .meta({ maxLength: MAX_PASSWORD_LENGTH });
 
 const credential = z
   .enum(['bearer', 'cookie'])

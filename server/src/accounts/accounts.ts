@@ -96,8 +96,25 @@ export function createAccounts({ db, kind }: Database, secret: string): Accounts
     return session;
   }
 
+  async function signOut(session: Session): Promise<void> {
+    // Better Auth's own sign-out reports success even when the row could not be deleted.
+    await db.deleteFrom('session').where('id', '=', session.id).execute();
+  }
+
+  async function passwordHashOf(email: string): Promise<string | undefined> {
+    const row = await db
+      .withTables<{ account: { userId: string; password: string } }>()
+      .selectFrom('account')
+      .innerJoin('user', 'user.id', 'account.userId')
+      .select('account.password')
+      .where('user.email', '=', email)
+      .executeTakeFirst();
+    return row?.password;
+  }
+
   return {
     resume,
+    signOut,
 
     async signUp(email, password) {
       // Better Auth would hash inside its transaction, and hold up every sync on SQLite meanwhile.
@@ -118,12 +135,15 @@ export function createAccounts({ db, kind }: Database, secret: string): Accounts
       }
     },
 
-    signIn: (email, password) =>
-      sessionFrom(api.signInEmail({ body: { email, password }, returnHeaders: true })),
-
-    async signOut(session) {
-      // Better Auth's own sign-out reports success even when the row could not be deleted.
-      await db.deleteFrom('session').where('id', '=', session.id).execute();
+    async signIn(email, password) {
+      const checkedHash = await passwordHashOf(email);
+      const session = await sessionFrom(
+        api.signInEmail({ body: { email, password }, returnHeaders: true }),
+      );
+      // A reset that landed while the old password was being checked has missed this session.
+      if ((await passwordHashOf(email)) === checkedHash) return session;
+      await signOut(session);
+      throw refusal('WRONG_CREDENTIALS');
     },
 
     async changePassword(session, currentPassword, newPassword) {

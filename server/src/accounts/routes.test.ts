@@ -1,5 +1,6 @@
 import type { Grant } from '@keto/core/accounts/api';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { sql } from 'kysely';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { TEST_PASSWORD } from '../testing/client';
 import { createTestDatabase, DATABASE_KINDS, type TestDatabase } from '../testing/databases';
 import { spawnServer, type ServerProcess } from '../testing/process';
@@ -52,6 +53,21 @@ describe.each(DATABASE_KINDS)('accounts on %s', (kind) => {
     const wrong = await signIn(account.email, 'not the password');
     expect(wrong).toMatchObject({ status: 401, body: { code: 'WRONG_CREDENTIALS' } });
     expect((await signIn('nobody@example.com')).body).toEqual(wrong.body);
+  });
+
+  test('a password of emoji that is too long is refused in words, wherever it is given', async () => {
+    const { account, sessionToken } = await server.signUp();
+    const long = '🥑'.repeat(65);
+    for (const [name, body] of [
+      ['sign-up', { email: 'long@example.com', password: long }],
+      ['sign-in', { email: account.email, password: long }],
+      ['change-password', { currentPassword: TEST_PASSWORD, newPassword: long }],
+    ] as const) {
+      expect(await server.post(`/api/auth/${name}`, body, sessionToken)).toMatchObject({
+        status: 400,
+        body: { message: expect.stringContaining('at most 128 characters') },
+      });
+    }
   });
 
   test('an expired access token is refused, and the session gets a new one', async () => {
@@ -155,4 +171,19 @@ describe.each(DATABASE_KINDS)('accounts on %s', (kind) => {
     expect((await signIn(account.email)).status).toBe(401);
     expect((await server.signUp(account.email)).account.id).not.toBe(account.id);
   });
+});
+
+test('a sign-in with the old password leaves no session when a reset overtakes it', async () => {
+  const server = await startTestServer();
+  onTestFinished(() => server.close());
+  const { db } = server.database;
+  const { email } = (await server.signUp()).account;
+  // Does what a reset in another process does, after the password is checked and before the session is stored.
+  await sql`create trigger reset_meanwhile before insert on session begin
+    delete from session; update account set password = 'another hash';
+  end`.execute(db);
+
+  const { body } = await server.post('/api/auth/sign-in', { email, password: TEST_PASSWORD });
+  expect(body.code).toBe('WRONG_CREDENTIALS');
+  expect(await db.selectFrom('session').select('id').execute()).toEqual([]);
 });
