@@ -189,6 +189,11 @@ describe.each(DATABASE_KINDS)('two phones and a server on %s', (kind) => {
     expect(a.sync.state().lastError).toMatch(/^1 change is saved on this device only\. note:r-1/);
     await syncAll(b);
     expect(await b.notes()).toEqual({ 'r-2': 'fine' });
+
+    await a.save('r-1', 'y'.repeat(2001));
+    await a.sync.syncNow();
+    expect(a.sync.state().pending).toBe(2);
+    expect(a.sync.state().lastError).toMatch(/^2 changes are saved on this device only/);
   });
 
   it('carries a kind from a later release without reading it', async () => {

@@ -73,7 +73,7 @@ export async function selectRows(
   return (await reader.all<Columns>(`select * from records where ${where}`, ...params)).map(toRow);
 }
 
-export async function rowsByKey(reader: Reader, keys: string[]): Promise<Map<string, Row>> {
+export async function rowsByKey(reader: Reader, keys: string[]): Promise<Map<string, StoredRow>> {
   const rows = await selectRows(
     reader,
     'key in (select value from json_each(?))',

@@ -4,7 +4,7 @@ import type { SyncBackend } from '@keto/core/sync/protocol';
 import type { Transaction } from '../database';
 import type { Device } from '../records/device';
 import { readLink, type Link } from '../records/link';
-import { discountStoredWrites, selectRows } from '../records/rows';
+import { discountStoredWrites, rowsByKey, selectRows } from '../records/rows';
 import { applyPage } from './apply-page';
 
 const BATCH_RECORDS = 200;
@@ -128,6 +128,8 @@ export async function exchange(device: Device, connection: Connection): Promise<
 
   const [reason] = refusals.values();
   if (reason === undefined) return;
-  const subject = refusals.size === 1 ? '1 change is' : `${refusals.size} changes are`;
+  const refused = [...(await rowsByKey(device.database, [...refusals.keys()])).values()];
+  const changes = refused.reduce((sum, { writes }) => sum + writes, 0);
+  const subject = changes === 1 ? '1 change is' : `${changes} changes are`;
   throw new Error(`${subject} saved on this device only. ${reason}`);
 }
