@@ -107,6 +107,13 @@ describe('the engine', () => {
     expect(phone.delays()).toEqual([MINUTE / 2]);
   });
 
+  it('first retries after 30 s, however many syncs were asked for meanwhile', async () => {
+    const { phone, network } = await phoneBehindProxy();
+    network.handle = (_request, response) => response.writeHead(502).end();
+    for (let asked = 0; asked < 3; asked++) await phone.sync.syncNow();
+    expect(phone.delays()).toEqual([MINUTE / 2]);
+  });
+
   it.each<[string, RequestListener]>([
     ['never answers', () => undefined],
     [

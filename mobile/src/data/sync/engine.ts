@@ -31,7 +31,8 @@ export interface SyncEngine extends Sync {
 interface Lane {
   connection: Connection;
   isRemote: boolean;
-  failures: number;
+  /** Since the last success. Other syncs, such as the several that a start asks for, do not count. */
+  retries: number;
   last: Promise<void>;
   waiting: Promise<void> | null;
 }
@@ -75,9 +76,16 @@ export function createSyncEngine({ schedule, defaultServerUrl, ...device }: Opti
     };
   }
 
-  function syncIn(ms: number | null): void {
+  function syncIn(ms: number | null, start = syncNow): void {
     cancelTimer?.();
-    cancelTimer = ms === null ? null : schedule(() => void syncNow(), ms);
+    cancelTimer = ms === null ? null : schedule(() => void start(), ms);
+  }
+
+  function retryLater(own: Lane): void {
+    syncIn(retryDelay(own.retries), () => {
+      own.retries += 1;
+      return syncNow();
+    });
   }
 
   async function attempt(own: Lane): Promise<void> {
@@ -89,7 +97,7 @@ export function createSyncEngine({ schedule, defaultServerUrl, ...device }: Opti
       await exchange(device, own.connection);
       const stored = await readState();
       if (own !== lane) return;
-      own.failures = 0;
+      own.retries = 0;
       update({ ...stored, syncing: false, ...(own.isRemote && { lastError: null }) });
       if (own.isRemote && stored.pending) syncIn(AFTER_WRITE_MS);
     } catch (error) {
@@ -97,7 +105,7 @@ export function createSyncEngine({ schedule, defaultServerUrl, ...device }: Opti
       if (own !== lane) return;
       update(stored);
       report(error);
-      syncIn(retryDelay(++own.failures));
+      retryLater(own);
     }
   }
 
@@ -133,7 +141,7 @@ export function createSyncEngine({ schedule, defaultServerUrl, ...device }: Opti
       lane = {
         connection: connection ?? local,
         isRemote,
-        failures: 0,
+        retries: 0,
         last: Promise.resolve(),
         waiting: null,
       };
