@@ -38,7 +38,10 @@ async function refusing<Result>(call: Promise<Result>): Promise<Result> {
   try {
     return await call;
   } catch (error) {
-    throw (isAPIError(error) && refusalForCode(error.body?.code)) || error;
+    if (!isAPIError(error)) throw error;
+    const code = error.body?.code;
+    // It gives some failed writes a 4xx status, which would blame the client and reach no log.
+    throw refusalForCode(code) ?? Object.assign(new Error('Better Auth failed.'), { code });
   }
 }
 

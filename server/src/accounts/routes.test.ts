@@ -187,3 +187,19 @@ test('a sign-in with the old password leaves no session when a reset overtakes i
   expect(body.code).toBe('WRONG_CREDENTIALS');
   expect(await db.selectFrom('session').select('id').execute()).toEqual([]);
 });
+
+test('an account that the database cannot store is the server’s fault, and is logged', async () => {
+  const lines: string[] = [];
+  const server = await startTestServer({ log: (line) => lines.push(line) });
+  onTestFinished(() => server.close());
+  await sql`create trigger full_disk before insert on user begin select raise(abort, 'full'); end`.execute(
+    server.database.db,
+  );
+
+  const answer = await server.post('/api/auth/sign-up', {
+    email: 'cook@example.com',
+    password: TEST_PASSWORD,
+  });
+  expect(answer).toMatchObject({ status: 500, body: { code: 'SERVER_ERROR' } });
+  expect(lines.join()).toContain('FAILED_TO_CREATE_USER');
+});
