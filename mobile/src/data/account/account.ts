@@ -12,7 +12,7 @@ import type { SyncEngine } from '../sync/engine';
 import { createRequest, RequestError, type Request } from '../sync/request';
 import { foreignRecords, type ForeignRecords } from './ownership';
 import { parseServerAddress } from './server-address';
-import { emptySchema, SIGN_IN_ENDED, type Session } from './session';
+import { emptySchema, revokeSession, SIGN_IN_ENDED, type Session } from './session';
 import type { SessionOptions, Sessions } from './sessions';
 
 interface Credentials {
@@ -99,14 +99,7 @@ export function createAccount(
       ...foreign,
       answer: (choice) =>
         choice === 'cancel'
-          ? revoke(
-              request({
-                path: '/api/auth/sign-out',
-                body: {},
-                token: grant.sessionToken,
-                reply: emptySchema,
-              }),
-            )
+          ? revoke(revokeSession(request, grant.sessionToken))
           : sessions.begin(owner, grant, { clearDevice: choice === 'clear' }),
     };
   }

@@ -30,6 +30,11 @@ function isUnauthorized(error: unknown): boolean {
   return error instanceof RequestError && error.status === 401;
 }
 
+/** Without a token, it ends the session in the browser's cookie. */
+export async function revokeSession(request: Request, token: string | undefined): Promise<void> {
+  await request({ path: '/api/auth/sign-out', body: {}, token, reply: emptySchema });
+}
+
 export function createSession(options: Options): Session {
   const { request } = options;
   let { accessToken, sessionToken } = options;
@@ -91,13 +96,6 @@ export function createSession(options: Options): Session {
         }),
       );
     },
-    async revoke() {
-      await request({
-        path: '/api/auth/sign-out',
-        body: {},
-        token: sessionToken,
-        reply: emptySchema,
-      });
-    },
+    revoke: () => revokeSession(request, sessionToken),
   };
 }
