@@ -69,8 +69,12 @@ test('notes written before there was an account are uploaded', async ({ app, new
   await app.start('/settings');
   await expect(syncStatus(app)).toContainText('OffSign in to your cloud account to sync');
   for (const recipe of [CHICKEN, SECOND, THIRD]) await app.keep(recipe, { note: recipe.id });
+  await app.keep(THIRD, { note: 'edited' });
+  await app.tab('Settings');
+  await expect(syncStatus(app)).toContainText('4 changes waiting');
   const account = await createAccount(app);
   await syncNow(app);
+  await expect(syncStatus(app)).not.toContainText('waiting');
 
   const other = await newDevice();
   await other.start('/settings');
