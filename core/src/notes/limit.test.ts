@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { valueProblem } from '../records/kinds';
 import { NOTE_MAX_LENGTH, capNote } from './limit';
 
 it('caps 2,100 characters at 2,000 and leaves a short note alone', () => {
@@ -9,6 +10,13 @@ it('caps 2,100 characters at 2,000 and leaves a short note alone', () => {
 
 it('drops the half of a pair that a text field has cut', () => {
   expect(capNote(`${'a'.repeat(1999)}🥑`.slice(0, 2000))).toBe('a'.repeat(1999));
+});
+
+it('counts a stored note as the text field does', () => {
+  expect(valueProblem('note:r-0001', { text: '🥑'.repeat(1000) })).toBeNull();
+  expect(valueProblem('note:r-0001', { text: '🥑'.repeat(1001) })).toBe(
+    'value.text: Longer than 2000 characters',
+  );
 });
 
 it('keeps as many whole characters as fit', () => {

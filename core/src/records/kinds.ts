@@ -6,7 +6,13 @@ import { mealSchema, targetsSchema } from '../plan/schemas';
 import { listedRecipeSchema, ownItemSchema, stapleSchema, tickSchema } from '../shopping/schemas';
 import { splitKey } from './record';
 
-const noteSchema = z.object({ text: z.string().min(1).max(NOTE_MAX_LENGTH) });
+// zod's own `max` counts code points, and a text field counts UTF-16 units.
+const noteSchema = z.object({
+  text: z
+    .string()
+    .min(1)
+    .refine((text) => text.length <= NOTE_MAX_LENGTH, `Longer than ${NOTE_MAX_LENGTH} characters`),
+});
 
 const avoidSchema: z.ZodType<Avoid> = z.object({
   allergens: z.array(z.enum(ALLERGENS)),
