@@ -20,7 +20,7 @@ const cream = aFood('heavy cream', {
   measures: { cup: 238, tbsp: 15 },
 });
 const pork = aFood('pork');
-const egg = aFood('large egg', { plural: 'large eggs', measures: { each: 50 } });
+const egg = aFood('large egg', { plural: 'large eggs', kind: 'egg', measures: { each: 50 } });
 const avocado = aFood('avocado', { plural: 'avocados', measures: { each: 136 } });
 const garlic = aFood('garlic', { measures: { clove: 3, tsp: 2.8 } });
 const bay = aFood('bay leaf', { plural: 'bay leaves', measures: { leaf: 0.2 } });
@@ -56,7 +56,13 @@ describe('ingredientLine', () => {
     ['224 g ground almonds', flour, 1, 'cup', 2, 'metric'],
     ['4 large eggs', egg, 2, 'each', 2, 'metric'],
     ['1 large egg', egg, 2, 'each', 1 / 2, 'us'],
-    ['½ large egg', egg, 2, 'each', 1 / 4, 'us'],
+    ['½ large egg (25 g)', egg, 2, 'each', 1 / 4, 'us'],
+    ['1¼ large eggs (65 g)', egg, 1, 'each', 5 / 4, 'metric'],
+    ['2 large eggs', egg, 3, 'each', 3 / 4, 'metric'],
+    ['1 clove garlic', garlic, 1, 'clove', 5 / 4, 'metric'],
+    ['½ clove garlic', garlic, 1, 'clove', 1 / 2, 'metric'],
+    ['1 bay leaf', bay, 1, 'leaf', 1 / 4, 'metric'],
+    ['1½ avocados', avocado, 1, 'each', 3 / 2, 'metric'],
     ['3 g egg', egg, 1, 'each', 1 / 16, 'us'],
     ['60 g avocado', avocado, 60, 'g', 1, 'metric'],
     ['300 g avocados', avocado, 60, 'g', 5, 'metric'],

@@ -37,7 +37,7 @@ export interface IngredientLine {
   text: string;
 }
 
-type MeasuredFood = NamedFood & Pick<Food, 'measures' | 'form'>;
+type MeasuredFood = NamedFood & Pick<Food, 'measures' | 'form'> & Partial<Pick<Food, 'kind'>>;
 
 const A_LITTLE = 'a little';
 /** Nobody counts out more spoons than this, so metric turns to the scale or the jug. */
@@ -45,6 +45,12 @@ const MOST_SPOONS_ML = 8.25 * ML_IN.tbsp;
 /** Kitchen scales cannot weigh less. */
 const LEAST_WEIGHED_GRAMS = 2;
 const LEAST_COUNT = 0.11;
+/** A scaled count this close to a whole number becomes it: 4 eggs, not 3½. */
+const NEARLY_WHOLE = 0.12;
+/** From one up, a piece no heavier than a clove of garlic is not worth cutting. */
+const LIGHT_PIECE_GRAMS = 3;
+/** A leaf or a sprig is never cut. */
+const LEAF_GRAMS = 0.5;
 /** "4 salmon fillets", but "4 cloves garlic". */
 const UNITS_AFTER_NAME: readonly CountUnit[] = ['leaf', 'fillet', 'pod'];
 
@@ -85,6 +91,15 @@ function uncountedName(food: NamedFood, system: UnitSystem, isPlural: boolean): 
   return foodName(food, system, isPlural).replace(/^(large|medium|small) /, '');
 }
 
+/** The count that a cook would take for what scaling makes. */
+function practicalCount(exact: number, pieceGrams: number): number {
+  const whole = Math.max(1, Math.round(exact));
+  const isWhole =
+    pieceGrams <= (exact > 1 ? LIGHT_PIECE_GRAMS : LEAF_GRAMS) ||
+    Math.abs(whole - exact) <= NEARLY_WHOLE * exact;
+  return isWhole ? whole : exact;
+}
+
 function fromCount(
   count: number,
   unit: CountUnit,
@@ -120,7 +135,15 @@ function amountAndName(
   const name = uncountedName(food, system, isSeveral);
   if (isWeightUnit(unit)) return [fromWeight(scaled * GRAMS_IN[unit], food, system), name];
   if (isVolumeUnit(unit)) return [fromVolume(scaled, unit, food, system), name];
-  return fromCount(scaled, unit, food, system);
+  if (factor === 1) return fromCount(scaled, unit, food, system);
+
+  const pieceGrams = weightOf(1, unit, food) ?? Infinity;
+  const count = practicalCount(scaled, pieceGrams);
+  const [counted, countedName] = fromCount(count, unit, food, system);
+  // Part of an egg cannot be cut off, but it can be weighed.
+  return food.kind === 'egg' && count >= LEAST_COUNT && !Number.isInteger(count)
+    ? [counted, `${countedName} (${formatWeight(count * pieceGrams, 'metric')})`]
+    : [counted, countedName];
 }
 
 /** An ingredient as a cook would write it. The list, cook mode, email and print all use this. */
