@@ -2,8 +2,9 @@ import type { Recipe } from '@keto/core/catalog/schema';
 import type { App } from './support/app';
 import { CHICKEN, recipeWhere } from './support/book';
 import { expect, test } from './support/fixtures';
-import { leaveAndReturn } from './support/gestures';
+import { boxOf, leaveAndReturn } from './support/gestures';
 import { watchOutside } from './support/outside';
+import { doubleTextSize } from './support/tour';
 
 const SIX_PM = Date.parse('2027-07-19T18:00:00Z');
 const minutesPastSix = (minutes: number) => SIX_PM + minutes * 60_000;
@@ -159,4 +160,65 @@ test('find a recipe, scale it, cook it with a timer and finish, offline', async 
   await expect(app.toast('Enjoy your meal')).toBeVisible();
   await expect(app.link('Start cooking')).toBeVisible();
   await expect.poll(outside.isScreenOn).toBe(false);
+});
+
+test('a second tap on a time leaves its timer running, until it is up', async ({ app }) => {
+  const bar = app.find('region', 'Timers');
+  await app.page.clock.setFixedTime(SIX_PM);
+  await app.start(`/recipe/${SEVEN_MINUTES.id}`);
+  await app.press('Start a timer for 7 minutes');
+  await app.page.clock.setFixedTime(minutesPastSix(5));
+  await app.press('Start a timer for 7 minutes');
+  await expect(app.toast('That timer is already running')).toBeVisible();
+  await expect(bar).toContainText('2:00');
+  await app.page.clock.setFixedTime(minutesPastSix(8));
+  await app.press('Start a timer for 7 minutes');
+  await expect(bar).toContainText('7:00');
+});
+
+test('after a reload, a timer asks for the touch that lets it ring', async ({ app }) => {
+  const notice = app.page.getByText('Tap anywhere to let timers ring.');
+  await app.start(`/recipe/${SEVEN_MINUTES.id}`);
+  await app.press('Start a timer for 7 minutes');
+  await expect(app.find('region', 'Timers')).toBeVisible();
+  await expect(notice).toBeHidden();
+  for (const path of ['/all', `/cook/${SEVEN_MINUTES.id}`]) {
+    await app.storageIdle();
+    await app.goto(path);
+    await expect(notice).toBeInViewport();
+    await app.screen.getByRole('heading', { level: 1 }).tap();
+    await expect(notice).toBeHidden();
+  }
+});
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  async function startFirstTimer(app: App) {
+    await app.page.clock.setFixedTime(SIX_PM);
+    await app.start(`/recipe/${CHICKEN.id}`);
+    await app.link('Start cooking').click();
+    await app.press('Next');
+    await app.press('Start a timer for 10 minutes');
+  }
+
+  test('amounts, a timer’s buttons and the main button each keep to one line', async ({ app }) => {
+    await startFirstTimer(app);
+    const oil = app.screen.getByRole('checkbox').locator('[dir]');
+    expect((await boxOf(oil.last())).x).toBeGreaterThan((await boxOf(oil.first())).x);
+    await app.press('Leave cook mode');
+    expect((await boxOf(app.link('Continue at step 2'))).height).toBe(50);
+    await app.find('region', 'Timers').getByRole('button').click();
+    const clock = await boxOf(app.sheet.getByRole('timer'));
+    expect((await boxOf(app.button('Pause timer'))).x).toBeGreaterThan(clock.x + clock.width);
+  });
+
+  test('cook mode keeps a timer in sight at large text, and it can be stopped', async ({ app }) => {
+    await doubleTextSize(app);
+    await startFirstTimer(app);
+    await app.press('Next');
+    await expect(app.text('10:00')).toBeInViewport({ ratio: 1 });
+    await app.page.clock.setFixedTime(minutesPastSix(10));
+    await expect(app.button('Stop timer')).toBeInViewport({ ratio: 1 });
+  });
 });

@@ -61,6 +61,15 @@ export function cancelAlarm(id: string): Promise<void> {
   });
 }
 
+/** Only a browser holds sound back. */
+export function isSoundHeldBack(): boolean {
+  return false;
+}
+
+export function onSoundAllowed(_listener: () => void): () => void {
+  return () => undefined;
+}
+
 async function playChime(): Promise<() => void> {
   const { createAudioPlayer, setAudioModeAsync } = await import('expo-audio');
   // Like the clock's own timer, it sounds with the ringer off and over any music.

@@ -2,7 +2,10 @@ import { Vibration } from 'react-native';
 import { VIBRATION, type Alarm, type AlarmOutcome } from './alarm';
 import { CHIME_SAMPLE_RATE, CHIME_SECONDS, chimeSamples } from './chime';
 
+const GESTURES = ['click', 'keydown'];
+
 let audio: AudioContext | undefined;
+let hasBeenTouched = false;
 
 function wakeAudio(): AudioContext {
   audio ??= new AudioContext();
@@ -10,9 +13,31 @@ function wakeAudio(): AudioContext {
   return audio;
 }
 
+function allowSound(): void {
+  hasBeenTouched = true;
+  wakeAudio();
+}
+
+/** After a reload, a browser may play nothing until the page is touched. */
+export function isSoundHeldBack(): boolean {
+  return !hasBeenTouched;
+}
+
+/** Safari lets sound begin only within a gesture, so each one wakes the audio. */
+export function onSoundAllowed(listener: () => void): () => void {
+  function onGesture(): void {
+    allowSound();
+    listener();
+  }
+  for (const gesture of GESTURES) addEventListener(gesture, onGesture, true);
+  return () => {
+    for (const gesture of GESTURES) removeEventListener(gesture, onGesture, true);
+  };
+}
+
 /** A page cannot wake a locked phone. The tap that starts a timer does earn it the right to sound. */
 export function scheduleAlarm(_alarm: Alarm): Promise<AlarmOutcome> {
-  wakeAudio();
+  allowSound();
   return Promise.resolve('in-app-only');
 }
 

@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   // A wide amount, as with large text, pushes the name onto a line of its own.
   line: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
   amount: { minWidth: 72, maxWidth: '100%' },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * TEXT_SCALE },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 130 * TEXT_SCALE },
 });

@@ -18,7 +18,7 @@ import { useCooking } from '../common/use-cooking';
 import { useScreenOn } from '../common/use-screen-on';
 import { WithRecipe, type RecipeProps } from '../common/with-recipe';
 import { StepText } from '../timers/step-text';
-import { TimerCards } from '../timers/timer-cards';
+import { PinnedTimers } from './pinned-timers';
 
 function CookMode({ recipe, foods }: RecipeProps): ReactNode {
   const styles = useStyles();
@@ -54,7 +54,6 @@ function CookMode({ recipe, foods }: RecipeProps): ReactNode {
       <Body key={step} contentContainerStyle={styles.body}>
         <Text variant="small" color="muted">{`${recipe.title} · ${formatServings(servings)}`}</Text>
         <StepText recipe={recipe} step={step} variant="step" />
-        <TimerCards />
         {positions.length > 0 && (
           <Card>
             <IngredientList recipe={recipe} foods={foods} positions={positions} />
@@ -63,6 +62,7 @@ function CookMode({ recipe, foods }: RecipeProps): ReactNode {
         {step === 0 && <ScalingNote recipe={recipe} />}
         {step === 0 && <NoteCard recipeId={recipe.id} />}
       </Body>
+      <PinnedTimers />
       <Footer>
         <Button
           kind="neutral"

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenFocus } from '../../platform/screen-focus';
+import { TEXT_SCALE } from '../../platform/text-scale';
 import { Button } from '../../ui/button';
 import { Column, Divider, Fill, Pair, Row, useIsWide } from '../../ui/layout';
 import { usePageTitle } from '../../ui/page-title';
@@ -25,6 +26,13 @@ import { PlanningButtons } from './planning-buttons';
 import { ShareButton } from './share-button';
 
 const BAR_HEIGHT = 56;
+
+/** The full wording of the main button, and what is left of it on a screen too narrow for its text. */
+function cookLabels(step: number, width: number): { label: string; 'aria-label': string } {
+  const [full, short, leastWidth] =
+    step > 0 ? [`Continue at step ${step + 1}`, 'Continue', 360] : ['Start cooking', 'Cook', 300];
+  return { label: width / TEXT_SCALE < leastWidth ? short : full, 'aria-label': full };
+}
 
 function RecipePage({ recipe, foods }: RecipeProps): ReactNode {
   const styles = useStyles();
@@ -106,12 +114,7 @@ function RecipePage({ recipe, foods }: RecipeProps): ReactNode {
         </View>
       </ScrollView>
       <Footer>
-        <Button
-          grow
-          label={step > 0 ? `Continue at step ${step + 1}` : 'Start cooking'}
-          glyph={ChefHat}
-          href={`/cook/${recipe.id}`}
-        />
+        <Button grow {...cookLabels(step, width)} glyph={ChefHat} href={`/cook/${recipe.id}`} />
         <PlanningButtons recipe={recipe} />
       </Footer>
     </View>

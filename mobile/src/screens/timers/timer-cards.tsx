@@ -9,7 +9,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { usePreference } from '../../data/queries/preferences';
 import { Button, IconButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
-import { Card, Column, Row } from '../../ui/layout';
+import { Card, Column, Fill, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useNow } from './use-now';
 import { useTimerCommands } from './use-timers';
@@ -27,14 +27,11 @@ function TimerCard({ timer }: { timer: Timer }): ReactNode {
   return (
     <Card role="group" aria-label={`Timer: ${timer.label}`} style={styles.card}>
       <Row wrap spread>
-        <Row>
-          <Icon glyph={isUp ? BellRing : Stopwatch} color={isUp ? 'danger' : 'accent'} size={24} />
-          <View role="timer">
-            <Text variant="clock" color={isUp ? 'danger' : 'text'}>
-              {formatClock(remainingMs(timer, now))}
-            </Text>
-          </View>
-        </Row>
+        <View role="timer">
+          <Text variant="clock" color={isUp ? 'danger' : 'text'}>
+            {formatClock(remainingMs(timer, now))}
+          </Text>
+        </View>
         <Row gap={6}>
           {!isUp && (
             <IconButton
@@ -62,9 +59,14 @@ function TimerCard({ timer }: { timer: Timer }): ReactNode {
           )}
         </Row>
       </Row>
-      <Text variant="small" color="muted" role={isUp ? 'alert' : undefined}>
-        {isUp ? `Time is up. ${timer.label}` : timer.label}
-      </Text>
+      <Row gap={6}>
+        <Icon glyph={isUp ? BellRing : Stopwatch} color={isUp ? 'danger' : 'accent'} size={16} />
+        <Fill>
+          <Text variant="small" color="muted" role={isUp ? 'alert' : undefined}>
+            {isUp ? `Time is up. ${timer.label}` : timer.label}
+          </Text>
+        </Fill>
+      </Row>
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import {
   extendTimer,
+  isFinished,
   pauseTimer,
   resumeTimer,
   startTimer,
@@ -10,10 +11,11 @@ import type { PreferenceStore } from '../../data/preferences';
 import { useServices } from '../../data/services';
 import { cancelAlarm, scheduleAlarm } from '../../platform/alarms';
 import { tick } from '../../platform/haptics';
+import { showToast } from '../../platform/toast';
 import { attempt } from '../common/attempt';
 
 interface TimerCommands {
-  /** Starting a step's time again restarts its timer, since the id is the same. */
+  /** A step's time starts again only once it is up, so that a stray tap loses nothing. */
   start: (request: TimerRequest) => void;
   togglePause: (timer: Timer) => void;
   addMinute: (timer: Timer) => void;
@@ -47,6 +49,14 @@ export function useTimerCommands(): TimerCommands {
 
   return {
     start(request) {
+      const earlier = preferences.get('timers').find(({ id }) => id === request.id);
+      if (earlier && !isFinished(earlier, Date.now())) {
+        showToast(
+          `That timer is ${earlier.state === 'paused' ? 'paused' : 'already running'}`,
+          'done',
+        );
+        return;
+      }
       tick();
       put(startTimer(request, Date.now()));
     },

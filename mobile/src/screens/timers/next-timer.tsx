@@ -1,0 +1,97 @@
+import { formatClock, isFinished, remainingMs, type Timer } from '@keto/core/timers/timer';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Stopwatch from 'lucide-react-native/icons/timer';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { usePreference } from '../../data/queries/preferences';
+import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { Fill, Row } from '../../ui/layout';
+import { Sheet } from '../../ui/sheet';
+import { IS_TEXT_LARGE, Text } from '../../ui/text';
+import { themedStyles } from '../../ui/theme';
+import { MARGIN, TOUCH } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { SoundNotice } from './sound-notice';
+import { TimerCards } from './timer-cards';
+import { useNow } from './use-now';
+import { useTimerCommands } from './use-timers';
+
+interface Props {
+  timers: Timer[];
+  /** The height of the status bar, where it lies under one. */
+  top?: number;
+}
+
+/** One line for the timer that ends next. A tap opens them all. */
+export function NextTimer({ timers, top = 0 }: Props): ReactNode {
+  const styles = useStyles();
+  const now = useNow();
+  const { remove } = useTimerCommands();
+  const isHeardAway = usePreference('ringsWhenAway');
+  const [isOpen, setIsOpen] = useState(false);
+
+  const endOf = (timer: Timer): number =>
+    timer.state === 'running' ? timer.endsAt : Number.MAX_VALUE;
+  const [next] = [...timers].sort((a, b) => endOf(a) - endOf(b));
+  if (!next) return null;
+  const isUp = isFinished(next, now);
+  const clock = formatClock(remainingMs(next, now));
+  const color = isUp ? 'danger' : 'accent';
+  return (
+    <View
+      role="region"
+      aria-label="Timers"
+      style={[styles.bar, isUp && styles.up, { paddingTop: top }]}
+    >
+      <Row>
+        <Touchable
+          accessibilityHint="Shows all timers"
+          style={styles.summary}
+          onPress={() => setIsOpen(true)}
+        >
+          {!IS_TEXT_LARGE && <Icon glyph={isUp ? BellRing : Stopwatch} color={color} size={20} />}
+          <Text
+            variant="figure"
+            color={color}
+            role={isUp ? 'alert' : undefined}
+            style={styles.clock}
+          >
+            {isUp ? 'Time is up' : clock}
+          </Text>
+          <Fill>
+            {!(isUp && IS_TEXT_LARGE) && (
+              <Text variant="small" numberOfLines={1}>
+                {next.state === 'paused' ? `Paused. ${next.label}` : next.label}
+              </Text>
+            )}
+            {!isHeardAway && !isUp && (
+              <Text variant="small" color="muted" numberOfLines={1}>
+                Keep the app open to hear it
+              </Text>
+            )}
+          </Fill>
+          {timers.length > 1 && (
+            <Text variant="label" color={color}>{`+${timers.length - 1}`}</Text>
+          )}
+        </Touchable>
+        {isUp && (
+          <Button kind="plain" label="Stop" aria-label="Stop timer" onPress={() => remove(next)} />
+        )}
+      </Row>
+      <SoundNotice />
+      {isOpen && (
+        <Sheet title="Timers" onClose={() => setIsOpen(false)}>
+          <TimerCards />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { paddingHorizontal: MARGIN, backgroundColor: colors.accentTint },
+  up: { backgroundColor: colors.dangerTint },
+  summary: { flex: 1, minHeight: TOUCH + 4, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  clock: { fontVariant: ['tabular-nums'], flexShrink: 1 },
+}));
