@@ -49,7 +49,7 @@ export function fits(total: Figures, targets: Targets): boolean {
 export function rounded({ netCarbsG, kcal, proteinG }: Figures): Figures {
   return {
     netCarbsG: roundTo(netCarbsG + NOISE, 1),
-    kcal: Math.round(kcal),
-    proteinG: Math.round(proteinG),
+    kcal: Math.round(kcal + NOISE),
+    proteinG: Math.round(proteinG + NOISE),
   };
 }

@@ -62,3 +62,15 @@ test('typed figures take either decimal mark, and refuse what is ambiguous or mi
   for (const bad of ['', '-1', 'four', '1e3', '501']) expect(read(bad)).toBeUndefined();
   expect(read('4', '1,200')).toBeUndefined();
 });
+
+test('a day shows the same figures in whatever order its meals are read', () => {
+  const meals = [24.4, 39.8, 39.3].map((figure) =>
+    meal(1, { dish: { name: 'Snack', netCarbsG: figure, kcal: figure, proteinG: figure } }),
+  );
+  for (const order of [meals, [...meals].reverse()])
+    expect(rounded(totalOf(order, recipes))).toEqual({
+      netCarbsG: 103.5,
+      kcal: 104,
+      proteinG: 104,
+    });
+});

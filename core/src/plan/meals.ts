@@ -16,6 +16,17 @@ export function isPlaceId(id: string): boolean {
   return id.includes('/');
 }
 
+/**
+ * The id that a meal has once it is locked or moved. Two phones arrive at the same one, so that doing
+ * it on both leaves one meal. Undefined if another meal has taken it.
+ */
+export function handIdOf(meal: PlannedMeal, meals: readonly PlannedMeal[]): string | undefined {
+  if (!isPlaceId(meal.id)) return meal.id;
+  if (typeof meal.dish !== 'string') return undefined;
+  const id = `${meal.date}-${meal.slot}-${meal.dish}`;
+  return meals.some((other) => other.id === id) ? undefined : id;
+}
+
 export type RecipesById = ReadonlyMap<string, RecipeOutline>;
 
 /** Undefined for food eaten elsewhere, and for a recipe that has left the catalogue. */

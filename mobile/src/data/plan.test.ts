@@ -1,4 +1,4 @@
-import { placeId, type PlannedMeal } from '@keto/core/plan/meals';
+import { handIdOf, placeId, type PlannedMeal } from '@keto/core/plan/meals';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { changePlan, editOf, undoOf } from './plan';
@@ -71,6 +71,29 @@ test('a meal that was locked here outlives a later plan from a phone that had no
   const dishes = [...(await planIn(here.store)).values()].map(({ dish, locked }) => [dish, locked]);
   expect(dishes).toContainEqual(['r-0003', false]);
   expect(dishes).toContainEqual(['r-0001', true]);
+});
+
+test.each([
+  ['one meal leaves one', 'r-0001', 1],
+  ['different dishes in one place keeps both', 'r-0002', 2],
+])('locking on two offline phones: %s', async (_, dishThere, left) => {
+  const [here, there] = [await openTestDevice(), await openTestDevice()];
+  for (const [{ store }, dish] of [
+    [here, 'r-0001'],
+    [there, dishThere],
+  ] as const) {
+    const planned = meal(placeId('2027-07-19', 'dinner', 0), dish);
+    await changePlan(store, { put: [planned] });
+    await changePlan(store, editOf(planned, { locked: true }, handIdOf(planned, [planned])!));
+  }
+  await createLocalBackend(here).push((await createLocalBackend(there).pull(null)).records);
+  expect((await planIn(here.store)).size).toBe(left);
+});
+
+test('locking never takes the id of a meal that was moved away or swapped', () => {
+  const planned = meal(placeId('2027-07-19', 'dinner', 0));
+  const moved = { ...meal(handIdOf(planned, [])!), date: '2027-07-20' };
+  expect(handIdOf(planned, [planned, moved])).toBeUndefined();
 });
 
 test('a change of which one meal cannot be stored changes nothing', async () => {

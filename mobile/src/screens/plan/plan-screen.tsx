@@ -1,5 +1,5 @@
 import { addDays, weekFrom } from '@keto/core/plan/dates';
-import { batchesOf, mealsOf } from '@keto/core/plan/meals';
+import { batchesOf, handIdOf, mealsOf } from '@keto/core/plan/meals';
 import type { Planning } from '@keto/core/plan/menu';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -79,7 +79,9 @@ function Week({ planning }: { planning: Planning }): ReactNode {
               planning={planning}
               batches={batches}
               onAdd={(place) => setSheet({ name: 'add', place, handId: newId() })}
-              onEdit={({ id }) => setSheet({ name: 'meal', id, handId: newId() })}
+              onEdit={(meal) =>
+                setSheet({ name: 'meal', id: meal.id, handId: handIdOf(meal, meals) ?? newId() })
+              }
             />
           </View>
         ))}
