@@ -138,3 +138,14 @@ test('staples are set aside as the cook chooses, and the shared text has only wh
     'Shopping list\n\nMEAT\n- 500 g ground beef\n\nSPICES\n- 1 tsp salt\n\nALSO\n- Foil & bags\n\nCHECK THE CUPBOARD\n- 50 g butter',
   );
 });
+
+test('bay leaves are counted, not spooned', () => {
+  const bay = aFood('bay leaf', {
+    plural: 'bay leaves',
+    measures: { tsp: 0.6, each: 0.2 },
+    form: 'scooped',
+    aisle: 'spices',
+  });
+  const stew = cooking('Stew', [anIngredient(bay, 2, 'each')], 3);
+  expect(linesOf([stew], { foods: foodsById([bay]) })).toMatchObject([{ text: '2 bay leaves' }]);
+});

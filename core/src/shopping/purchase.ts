@@ -27,6 +27,11 @@ export function purchaseLine(food: Food, grams: number, system: UnitSystem): Ing
   const purchase = purchaseOf(food, grams);
   const scale = { factor: 1, system };
   if (purchase.unit !== 'g') return ingredientLine(purchase, food, scale);
+  // Bay leaves and star anise are counted out of the jar.
+  if (food.aisle === 'spices' && food.measures.each) {
+    const amount = Math.max(1, Math.ceil(grams / food.measures.each - SLACK));
+    return ingredientLine({ amount, unit: 'each' }, food, scale);
+  }
   const ml = volumeOf(grams, food);
   if (ml !== null && food.form !== 'weighed' && grams < SPOONED_GRAMS) {
     return ingredientLine({ amount: ml / ML_IN.tsp, unit: 'tsp' }, food, scale);

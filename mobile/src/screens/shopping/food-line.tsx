@@ -10,6 +10,15 @@ import { CheckRow } from '../../ui/rows';
 import { Text } from '../../ui/text';
 import { attempt } from '../common/attempt';
 
+const MOST_TITLES = 3;
+
+/** Oil is in a dozen of a week's dishes, whose titles would fill a small screen. */
+function neededFor(titles: readonly string[]): string {
+  if (titles.length <= MOST_TITLES) return titles.join(' · ');
+  const named = titles.slice(0, MOST_TITLES - 1);
+  return [...named, `${titles.length - named.length}\u00A0more`].join(' · ');
+}
+
 interface Props {
   line: ShoppingLine;
   isInCupboard: boolean;
@@ -45,7 +54,7 @@ export function FoodLine({ line, isInCupboard, onSetAside }: Props): ReactNode {
             )}
             {!isTicked && (
               <Text variant="small" color="muted">
-                {recipeTitles.join(' · ')}
+                {neededFor(recipeTitles)}
               </Text>
             )}
           </Fill>
