@@ -1,14 +1,17 @@
 import type { Locator } from '@playwright/test';
 import { pair, syncNow } from './support/account';
 import type { App } from './support/app';
-import { CHICKEN, recipeById, recipeWhere } from './support/book';
+import { BOOK, CHICKEN, recipeById, recipeWhere } from './support/book';
 import { expect, test } from './support/fixtures';
-import { stopClock, withClockStopped } from './support/gestures';
+import { boxOf, stopClock, withClockStopped } from './support/gestures';
 import { watchOutside } from './support/outside';
+import { doubleTextSize } from './support/tour';
 
 const day = (app: App, name: string) => app.find('group', new RegExp(`^${name}, `));
 const changeButtons = (within: Locator) => within.getByRole('button', { name: /^Change / });
 const labelOf = async (control: Locator) => (await control.getAttribute('aria-label')) ?? '';
+const dishes = (app: App) =>
+  app.rows.evaluateAll((all) => all.map((link) => link.getAttribute('href')));
 
 async function planWeek(app: App) {
   await app.press('Plan my week');
@@ -42,11 +45,11 @@ test('a week keeps to the limits through a lock, a new plan and a swap', async (
   await app.press('Plan my week');
   await app.press('Foods to avoid');
   await app.press('Tree nuts');
+  await app.press('Done');
   await app.press('Make plan');
   await expect(app.sheet).toBeHidden();
   await expectWithinLimits(app);
-  const links = await app.rows.evaluateAll((all) => all.map((link) => link.getAttribute('href')));
-  const planned = links.map((href) => recipeById(href?.split('/').at(-1) ?? ''));
+  const planned = (await dishes(app)).map((href) => recipeById(href?.split('/').at(-1) ?? ''));
   expect(planned.flatMap(({ allergens }) => allergens)).not.toContain('tree-nut');
 
   const today = day(app, 'Today');
@@ -55,9 +58,9 @@ test('a week keeps to the limits through a lock, a new plan and a swap', async (
   await app.find('switch', 'Lock').click();
   await expect(app.find('switch', 'Lock')).toBeChecked();
   await app.press('Close');
-  const before = await app.rows.allInnerTexts();
+  const before = await dishes(app);
   await planWeek(app);
-  await expect.poll(() => app.rows.allInnerTexts()).not.toEqual(before);
+  await expect.poll(() => dishes(app)).not.toEqual(before);
   await expect(changeButtons(today).first()).toHaveAccessibleName(breakfast);
   await expect(today.getByRole('img', { name: 'Locked' })).toHaveCount(1);
   await expectWithinLimits(app);
@@ -204,4 +207,131 @@ test('a meal planned for 19 July in Los Angeles is on 19 July in Auckland', asyn
     await device.link('Plan').click();
     await expect(device.find('group', name)).toContainText(CHICKEN.title);
   }
+});
+
+test('days later, the new days are planned and the shopped ones stay', async ({ app }) => {
+  await app.page.clock.setSystemTime('2027-07-19T09:00:00Z');
+  await app.start('/plan');
+  await planWeek(app);
+  await app.page.clock.setSystemTime('2027-07-22T09:00:00Z');
+  await app.reload();
+  await expect(app.find('progressbar', /^Net carbs /)).toHaveCount(4);
+  const shopped = await dishes(app);
+
+  await app.press('Plan my week');
+  await expect(app.button('Replan all 7 days')).toBeVisible();
+  await app.press('Plan 3 more days');
+  await expect(app.sheet).toBeHidden();
+  await expectWithinLimits(app);
+  expect((await dishes(app)).slice(0, shopped.length)).toEqual(shopped);
+});
+
+test('a batch says what it leaves spare, and its leftovers say when they were cooked', async ({
+  app,
+}) => {
+  const cake = recipeWhere(
+    ({ title, servings, keeps }) =>
+      title.endsWith('Cheesecake') && servings === 10 && keeps.fridgeDays >= 3,
+  );
+  await app.page.clock.setSystemTime('2027-07-19T09:00:00Z');
+  await app.start(`/recipe/${cake.id}`);
+  for (const name of ['Tomorrow', 'Wednesday', 'Thursday']) {
+    await app.press('Add to plan');
+    await app.press(name);
+    await app.press('Add meal');
+    await expect(app.sheet).toBeHidden();
+  }
+  await app.goto('/plan');
+  for (const name of ['Wednesday', 'Thursday']) {
+    await changeButtons(day(app, name)).click();
+    await app.find('switch', 'Leftovers').click();
+    await app.press('Close');
+  }
+  await expect(day(app, 'Tomorrow')).toContainText('Make 10 servings, for 3 meals, with 7 spare');
+  await expect(day(app, 'Wednesday')).toContainText('Leftovers from the day before');
+  await expect(day(app, 'Thursday')).toContainText('Leftovers from Tuesday');
+  expect(await day(app, 'Thursday').getByRole('link').innerText()).toMatch(/\d\u00A0kcal/);
+});
+
+test('a meal that is locked on two devices before they sync is there once', async ({
+  newDevice,
+}) => {
+  const [a, b] = [await newDevice(), await newDevice()];
+  await pair(a, b);
+  await a.goto('/plan');
+  await planWeek(a);
+  await a.press('Back');
+  await syncNow(a);
+  await syncNow(b);
+  for (const device of [a, b]) {
+    await device.page.context().setOffline(true);
+    await device.tab('Categories');
+    await device.link('Plan').click();
+    await changeButtons(device.screen).first().click();
+    await device.find('switch', 'Lock').click();
+    await device.press('Close');
+    await expect(device.find('img', 'Locked')).toHaveCount(1);
+    await device.press('Back');
+  }
+  for (const device of [a, b]) {
+    await device.goOnline();
+    await syncNow(device);
+  }
+  await b.goto('/plan');
+  await expectWithinLimits(b);
+  await expect(b.find('img', 'Locked')).toHaveCount(1);
+});
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('the targets line up, and a food to avoid is found without scrolling', async ({ app }) => {
+    await app.start('/plan');
+    await app.press('Plan my week');
+    const edges = await Promise.all(
+      (await app.button(/^Increase /).all()).map(async (button) => (await boxOf(button)).x),
+    );
+    expect(edges).toEqual([edges[0], edges[0], edges[0], edges[0]]);
+    await expect(app.button('Foods to avoid')).toBeInViewport({ ratio: 1 });
+    await app.press('Foods to avoid');
+    await app.field('Find a food to avoid').fill('courgette');
+    await expect(app.button('Courgette (zucchini)')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a meal that breaks the limit says so, and a common food names two dishes', async ({
+    app,
+  }) => {
+    const oily = BOOK.recipes
+      .filter(({ ingredients }) => ingredients.some(({ foodId }) => foodId === 'olive-oil'))
+      .filter(({ nutrition }) => nutrition.netCarbsG > 6)
+      .slice(0, 4);
+    await app.start();
+    for (const recipe of oily) {
+      await app.goto(`/recipe/${recipe.id}`);
+      await app.press('Add to plan');
+      if (recipe === oily[3])
+        await expect(app.sheet.getByText(/g over your carb limit/)).toBeInViewport({ ratio: 1 });
+      await app.press('Add meal');
+      await expect(app.sheet).toBeHidden();
+    }
+    await app.goto('/shopping');
+    await expect(app.find('checkbox', / olive oil$/)).toContainText(/[^·]+ · [^·]+ · 2\smore$/);
+  });
+
+  test('at large text, advice leaves room for the settings that it names', async ({ app }) => {
+    await doubleTextSize(app);
+    await app.start('/plan');
+    await app.press('Add to Snacks, Today');
+    await app.press('Food eaten elsewhere');
+    await app.field('Name').fill('Birthday cake');
+    await app.field('Net carbs (g)').fill('21');
+    await app.press('Add food');
+    await app.press('Plan my week');
+    await app.press('Make plan');
+    await expect(app.sheet.getByRole('alert')).toContainText('remove a meal today.');
+    await app.button('Increase net carbs').scrollIntoViewIfNeeded();
+    for (const name of ['Increase net carbs', 'Make plan'])
+      await expect(app.button(name)).toBeInViewport({ ratio: 1 });
+    expect((await boxOf(app.sheet.getByRole('alert'))).y).toBeGreaterThan(568 / 2);
+  });
 });

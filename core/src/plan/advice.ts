@@ -1,5 +1,5 @@
 import { ALLERGEN_NAMES } from '../catalog/vocabulary';
-import { weekdayOf, type PlainDate } from './dates';
+import { dayName, weekdayOf, type PlainDate } from './dates';
 import { keptMeals, planWeek, type PlanRequest } from './plan-week';
 import { TARGET_RANGES, WEEKDAY_MINUTES, type Targets } from './targets';
 
@@ -32,16 +32,20 @@ function relaxationsOf(request: PlanRequest, stuckOn: PlainDate): Relaxation[][]
     change: { avoid: { ...avoid, ...change } },
   });
   const isLockedIn = keptMeals(request).some(({ date }) => date === stuckOn);
+  // As the plan heads it, which for today and tomorrow is not by the weekday.
+  const heading = dayName(stuckOn, request.today);
+  const isWeekday = heading === weekdayOf(stuckOn);
+  const day = isWeekday ? heading : heading.toLowerCase();
 
   return [
     isLockedIn
       ? [
           {
-            advice: `Unlock, shrink or remove a meal on ${weekdayOf(stuckOn)}.`,
+            advice: `Unlock, shrink or remove a meal ${isWeekday ? `on ${day}` : day}.`,
             change: { meals: meals.filter(({ date }) => date !== stuckOn) },
           },
           {
-            advice: `Unlock, shrink or remove some meals, starting with ${weekdayOf(stuckOn)}’s.`,
+            advice: `Unlock, shrink or remove some meals, starting with ${day}’s.`,
             change: { meals: [] },
           },
         ]
@@ -59,7 +63,7 @@ function relaxationsOf(request: PlanRequest, stuckOn: PlainDate): Relaxation[][]
     moved('kcal', [-300, 300, -800, 800], (kcal) => `Set energy to ${kcal} kcal.`),
     [
       ...(avoid.foodIds.length > 0
-        ? [allowing('some of the other foods that you avoid', { foodIds: [] })]
+        ? [allowing('some of the single foods that you avoid', { foodIds: [] })]
         : []),
       ...(avoid.meatAndFish ? [allowing('meat and fish', { meatAndFish: false })] : []),
     ],

@@ -46,11 +46,12 @@ function inTheFridge(batches: readonly Batch[], date: PlainDate): Map<string, Ba
 /** What a day still needs around the meals that it has, and what may fill it. */
 export function openDay(
   date: PlainDate,
+  plannedDays: readonly PlainDate[],
   meals: readonly PlannedMeal[],
   pantry: Pantry,
   planning: Planning,
 ): OpenDay {
-  const { recipes, targets, today } = planning;
+  const { recipes, targets } = planning;
   const kept = meals
     .filter((meal) => meal.date === date)
     .map((meal) => {
@@ -58,9 +59,9 @@ export function openDay(
       return { ...meal, recipe, role: recipe ? roleOf(recipe, meal.slot) : meal.slot };
     });
   const batches = batchesOf(meals, recipes);
-  // What has been cooked already cannot be made any larger.
+  // What has been cooked or shopped for already cannot be made any larger.
   const fridge = inTheFridge(
-    batches.filter(({ cooked }) => cooked.date >= today),
+    batches.filter(({ cooked }) => plannedDays.includes(cooked.date)),
     date,
   );
   const costOf = freshCosts(date, batches, planning);

@@ -7,6 +7,8 @@ import { openDay, pantryOf } from './open-day';
 import { dayCost } from './taste';
 
 export interface PlanRequest extends Planning {
+  /** Only these days of the week are planned, and the others stay as they are. */
+  days?: readonly PlainDate[];
   /** Like Math.random. */
   random: () => number;
   /** Awaited every so often, so that a screen can draw. */
@@ -24,19 +26,31 @@ const ENOUGH_FITS = 100;
 const MOST_DRAWS = 4000;
 const DRAWS_BETWEEN_PAUSES = 32;
 
+/** The days that the planner has not filled, such as those that have come into the week since. */
+export function unplannedDays({ meals, today }: Planning): PlainDate[] {
+  return weekFrom(today).filter(
+    (day) => !meals.some(({ date, locked }) => date === day && !locked),
+  );
+}
+
+function daysOf({ days, today }: PlanRequest): readonly PlainDate[] {
+  return days ?? weekFrom(today);
+}
+
 /**
- * Locked meals stay, and those outside the week. So does the cooking that a locked leftover comes
+ * Locked meals stay, and those on other days. So does the cooking that a locked leftover comes
  * from, and what is already in the fridge, unless the cook now avoids it.
  */
-export function keptMeals({ meals, recipes, today, avoid, foods }: Planning): PlannedMeal[] {
-  const week = weekFrom(today);
+export function keptMeals(request: PlanRequest): PlannedMeal[] {
+  const { meals, recipes, today, avoid, foods } = request;
+  const days = daysOf(request);
   const spokenFor = batchesOf(meals, recipes).flatMap((batch) => {
     if (batch.cooked.date < today)
       return avoidedIn(batch.recipe, avoid, foods).length > 0 ? [] : batch.leftovers;
     return mealsOf(batch).some(({ locked }) => locked) ? [batch.cooked] : [];
   });
   return meals.filter(
-    (meal) => meal.locked || !week.includes(meal.date) || spokenFor.includes(meal),
+    (meal) => meal.locked || !days.includes(meal.date) || spokenFor.includes(meal),
   );
 }
 
@@ -60,13 +74,14 @@ function freeId(date: PlainDate, slot: string, meals: readonly PlannedMeal[]): s
   }
 }
 
-/** Fills the seven days from today around the kept meals. Every day meets the targets, or none is planned. */
+/** Fills the days around the kept meals. Every day meets the targets, or none is planned. */
 export async function planWeek(request: PlanRequest): Promise<WeekPlan> {
   const pantry = pantryOf(request);
   const kept = keptMeals(request);
   const meals = [...kept];
-  for (const date of weekFrom(request.today)) {
-    const day = await bestDay(openDay(date, meals, pantry, request), request);
+  const days = daysOf(request);
+  for (const date of days) {
+    const day = await bestDay(openDay(date, days, meals, pantry, request), request);
     if (!day) return { stuckOn: date };
     for (const { recipe, slot, portion, leftover } of day.servings) {
       meals.push({

@@ -1,7 +1,8 @@
-import { dayName } from '@keto/core/plan/dates';
+import { daysBetween, weekdayOf, type PlainDate } from '@keto/core/plan/dates';
 import { rounded, totalOf } from '@keto/core/plan/day-totals';
 import {
   recipeOf,
+  servingsEaten,
   servingsToCook,
   type Batch,
   type PlannedMeal,
@@ -26,7 +27,7 @@ import { attempt } from '../common/attempt';
 import { Photo } from '../common/photo';
 import { useAvoided } from '../common/use-avoided';
 import { counted } from '../common/words';
-import { formatPortion } from './place';
+import { formatPortion, SLOT_NAMES } from './place';
 
 export function titleOf(meal: PlannedMeal, recipes: RecipesById): string {
   return typeof meal.dish === 'string'
@@ -34,14 +35,29 @@ export function titleOf(meal: PlannedMeal, recipes: RecipesById): string {
     : meal.dish.name;
 }
 
-/** "Cook 4 servings, for 2 meals", or "Leftovers, cooked on Monday". */
+/** Keeps a figure and its unit on one line. */
+function unbroken(words: string): string {
+  return words.replaceAll(' ', '\u00A0');
+}
+
+/** When a leftover was cooked, as seen from the day on which it is eaten. */
+function whenCooked(cooked: PlannedMeal, eatenOn: PlainDate, today: PlainDate): string {
+  const age = daysBetween(cooked.date, eatenOn);
+  if (age === 0) return SLOT_NAMES[cooked.slot].toLowerCase();
+  if (age === 1) return eatenOn === today ? 'yesterday' : 'the day before';
+  return weekdayOf(cooked.date);
+}
+
+/** "Make 4 servings, for 2 meals", or "Leftovers from Monday". */
 function cookingLine(meal: PlannedMeal, batch: Batch, { today, targets }: Planning): string {
-  if (batch.cooked.id !== meal.id) {
-    const day = dayName(batch.cooked.date, today);
-    return `Leftovers from ${batch.cooked.date < today ? day : day.replace(/^To/, 'to')}`;
-  }
-  const meals = batch.leftovers.length > 0 ? `, for ${batch.leftovers.length + 1} meals` : '';
-  return `Make ${counted(servingsToCook(batch, targets.people), 'serving')}${meals}`;
+  if (batch.cooked.id !== meal.id)
+    return `Leftovers from ${whenCooked(batch.cooked, meal.date, today)}`;
+  const servings = servingsToCook(batch, targets.people);
+  const spare = Math.floor(servings - servingsEaten(batch, targets.people));
+  const parts = [`Make ${counted(servings, 'serving')}`];
+  if (batch.leftovers.length > 0) parts.push(`for ${batch.leftovers.length + 1} meals`);
+  if (spare > 0) parts.push(`with ${spare} spare`);
+  return parts.join(', ');
 }
 
 interface Props {
@@ -94,10 +110,11 @@ export function MealRow({ meal, batch, planning, onEdit }: Props): ReactNode {
         )}
         <View style={BESIDE_PICTURE}>
           <Text variant="strong">{title}</Text>
-          <Text
-            variant="small"
-            color="muted"
-          >{`${formatPortion(meal.portion)} · ${netCarbsG.toFixed(1)} g net · ${kcal} kcal`}</Text>
+          <Text variant="small" color="muted">
+            {[formatPortion(meal.portion), `${netCarbsG.toFixed(1)} g net`, `${kcal} kcal`]
+              .map(unbroken)
+              .join(' · ')}
+          </Text>
           {batch && (
             <Text variant={isLeftover ? 'label' : 'small'} color={isLeftover ? 'accent' : 'muted'}>
               {cookingLine(meal, batch, planning)}

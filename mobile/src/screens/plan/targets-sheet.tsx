@@ -1,14 +1,16 @@
 import type { Avoid } from '@keto/core/catalog/avoid';
 import { adviceFor } from '@keto/core/plan/advice';
+import { weekFrom, type PlainDate } from '@keto/core/plan/dates';
 import type { Planning } from '@keto/core/plan/menu';
-import { planWeek } from '@keto/core/plan/plan-week';
+import { planWeek, unplannedDays } from '@keto/core/plan/plan-week';
 import { TARGET_RANGES, WEEKDAY_MINUTES, type Targets } from '@keto/core/plan/targets';
 import { useMutation } from '@tanstack/react-query';
 import Ban from 'lucide-react-native/icons/ban';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { PlanChange } from '../../data/plan';
 import { useServices } from '../../data/services';
+import { TEXT_SCALE } from '../../platform/text-scale';
 import { Button } from '../../ui/button';
 import { Choices } from '../../ui/chip';
 import { Column, Row } from '../../ui/layout';
@@ -20,6 +22,7 @@ import { Text } from '../../ui/text';
 import { AvoidEditor } from '../avoid/avoid-editor';
 import { describeAvoid } from '../avoid/describe-avoid';
 import { attempt } from '../common/attempt';
+import { counted } from '../common/words';
 
 const STEPPERS = [
   { name: 'netCarbsG', label: 'Net carbs, at most', noun: 'net carbs', unit: ' g' },
@@ -32,6 +35,9 @@ const TIMES = [
   ...WEEKDAY_MINUTES.map((value) => ({ value, label: `${value} min` })),
   { value: null, label: 'Any' },
 ];
+
+/** Of the screen's height. Longer advice scrolls, and leaves room for the settings that it names. */
+const ADVICE_SHARE = 0.3;
 
 /** Half a frame of work at a time, so that the screen keeps drawing. */
 const SLICE_MS = 8;
@@ -53,6 +59,7 @@ interface Props {
 
 export function TargetsSheet({ planning, onPlanned, onClose }: Props): ReactNode {
   const { records } = useServices();
+  const { height } = useWindowDimensions();
   // Only the cook's own changes are held, so that what a pull brings meanwhile is not written over.
   const [changed, setChanged] = useState<Partial<Targets>>();
   const [changedAvoid, setAvoid] = useState<Avoid>();
@@ -69,9 +76,9 @@ export function TargetsSheet({ planning, onPlanned, onClose }: Props): ReactNode
 
   const making = useMutation({
     /** Resolves with advice if no plan was found. */
-    async mutationFn(): Promise<string[] | null> {
+    async mutationFn(days: PlainDate[]): Promise<string[] | null> {
       await saveSettings();
-      const request = { ...planning, targets, avoid, random: Math.random, pause: breather() };
+      const request = { ...planning, targets, avoid, days, random: Math.random, pause: breather() };
       const plan = await planWeek(request);
       if ('stuckOn' in plan) return adviceFor(request, plan.stuckOn);
       await onPlanned({ remove: plan.replaced, put: plan.added });
@@ -85,25 +92,65 @@ export function TargetsSheet({ planning, onPlanned, onClose }: Props): ReactNode
     onClose();
   }
 
+  if (editsAvoid) {
+    const done = (): void => setEditsAvoid(false);
+    return (
+      <Sheet
+        tall
+        title="Foods to avoid"
+        onClose={done}
+        footer={<Button label="Done" onPress={done} />}
+      >
+        <AvoidEditor avoid={avoid} onChange={setAvoid} />
+      </Sheet>
+    );
+  }
+
+  const week = weekFrom(planning.today);
+  const unplanned = unplannedDays(planning);
+  const planButton = (label: string, days: PlainDate[], kind?: 'plain'): ReactNode => (
+    <Button
+      kind={kind}
+      label={label}
+      disabled={making.isPending}
+      busy={making.isPending && making.variables.length === days.length}
+      onPress={() => making.mutate(days)}
+    />
+  );
   const footer = (
     <>
       {making.error && (
         <Notice tone="error">{`The plan could not be saved: ${making.error.message}`}</Notice>
       )}
       {making.data && (
-        <Notice tone="error">
-          {['No week fits these settings, so your plan is unchanged.', ...making.data].join('\n')}
-        </Notice>
+        <ScrollView tabIndex={0} style={{ maxHeight: height * ADVICE_SHARE }}>
+          <Notice tone="error">
+            {['No week fits these settings, so your plan is unchanged.', ...making.data].join('\n')}
+          </Notice>
+        </ScrollView>
       )}
-      <Button label="Make plan" busy={making.isPending} onPress={() => making.mutate()} />
+      {unplanned.length > 0 && unplanned.length < week.length ? (
+        <>
+          {planButton(`Plan ${counted(unplanned.length, 'more day')}`, unplanned)}
+          {planButton('Replan all 7 days', week, 'plain')}
+        </>
+      ) : (
+        planButton('Make plan', week)
+      )}
     </>
   );
   return (
     <Sheet title="Your targets for a day" onClose={close} footer={footer}>
       <Column gap={8}>
+        <ActionRow
+          label="Foods to avoid"
+          detail={describeAvoid(avoid, planning.foods)}
+          glyph={Ban}
+          onPress={() => setEditsAvoid(true)}
+        />
         {STEPPERS.map(({ name, label, noun, unit }) => (
           <Row key={name} wrap spread>
-            <Text>{label}</Text>
+            <Text style={styles.label}>{label}</Text>
             <Stepper
               text={`${targets[name]}${unit}`}
               lessLabel={`Decrease ${noun}`}
@@ -124,14 +171,6 @@ export function TargetsSheet({ planning, onPlanned, onClose }: Props): ReactNode
           onChange={(weekdayMinutes) => change({ weekdayMinutes })}
         />
       </View>
-      <ActionRow
-        label="Foods to avoid"
-        detail={describeAvoid(avoid, planning.foods)}
-        glyph={Ban}
-        aria-expanded={editsAvoid}
-        onPress={() => setEditsAvoid(!editsAvoid)}
-      />
-      {editsAvoid && <AvoidEditor avoid={avoid} onChange={setAvoid} />}
       <Text variant="small" color="muted">
         Meals that you added or locked stay where they are. These targets are your own choice, not
         medical advice.
@@ -139,3 +178,8 @@ export function TargetsSheet({ planning, onPlanned, onClose }: Props): ReactNode
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // It wraps beside its stepper, and takes a line of its own only at large text.
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 100 * TEXT_SCALE },
+});

@@ -1,5 +1,6 @@
 import type { Recipe } from '@keto/core/catalog/schema';
 import { dayName } from '@keto/core/plan/dates';
+import { missesOf, rounded, totalOf } from '@keto/core/plan/day-totals';
 import { formatServings } from '@keto/core/quantities/scaled-recipe';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
@@ -31,6 +32,11 @@ function AddToPlanSheet({ recipe, onClose }: { recipe: Recipe; onClose: () => vo
   const [portion, setPortion] = useState(1);
   const [id] = useState(newId);
   const meal = placedByHand(id, { ...place, dish: recipe.id, portion });
+  const others = planning?.meals.filter((other) => other.date === place.date && other.id !== id);
+  const day = [...(others ?? []), meal];
+  const over = planning
+    ? rounded(missesOf(totalOf(day, planning.recipes), planning.targets)).netCarbsG
+    : 0;
 
   async function add(): Promise<void> {
     await changePlan(records, { put: [meal] });
@@ -42,20 +48,25 @@ function AddToPlanSheet({ recipe, onClose }: { recipe: Recipe; onClose: () => vo
     <Sheet
       title={recipe.title}
       onClose={onClose}
-      footer={<Button label="Add meal" onPress={() => attempt(add())} />}
+      footer={
+        <>
+          {/* On a small phone, the day's bars are out of sight. */}
+          {over > 0 && (
+            <Text
+              variant="label"
+              color="danger"
+            >{`That day would be ${over} g over your carb limit.`}</Text>
+          )}
+          <Button label="Add meal" onPress={() => attempt(add())} />
+        </>
+      }
     >
       <PlacePicker place={place} today={today} onChange={setPlace} />
       <PortionRow portion={portion} onChange={setPortion} />
       {planning && (
         <Card style={{ gap: 6, paddingVertical: 12 }}>
           <Text variant="label">That day, with this meal</Text>
-          <DayBars
-            meals={[
-              ...planning.meals.filter((other) => other.date === place.date && other.id !== id),
-              meal,
-            ]}
-            planning={planning}
-          />
+          <DayBars meals={day} planning={planning} />
         </Card>
       )}
     </Sheet>
