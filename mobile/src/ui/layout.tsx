@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Text } from './text';
 import { themedStyles } from './theme';
-import { RADIUS, WIDE } from './tokens';
+import { RADIUS, SHORT, WIDE } from './tokens';
 
 interface BoxProps extends ViewProps {
   gap?: number;
@@ -71,6 +71,10 @@ export function Section({ title, caption, aside, children }: SectionProps): Reac
 
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= WIDE;
+}
+
+export function useIsShort(): boolean {
+  return useWindowDimensions().height < SHORT;
 }
 
 /** Side by side on a tablet, one under the other on a phone. */

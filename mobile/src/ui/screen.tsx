@@ -1,16 +1,27 @@
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { createContext, use, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenFocus } from '../platform/screen-focus';
 import { IconButton } from './button';
 import { useFieldInView } from './field-in-view';
-import { Fill, Row } from './layout';
+import { Fill, Row, useIsShort } from './layout';
 import { usePageTitle } from './page-title';
 import { Text } from './text';
 import { themedStyles } from './theme';
-import { COLUMN_WIDTH, MARGIN, PAGE_WIDTH } from './tokens';
+import { COLUMN_WIDTH, FORM_WIDTH, MARGIN, PAGE_WIDTH, TOUCH } from './tokens';
+
+/** The width that the tabs leave for their screens. Null for a screen that covers the tabs. */
+export const TabWidthContext = createContext<number | null>(null);
+
+/** The empty room on each side of a screen's column. */
+const GutterContext = createContext(0);
+
+export function useScreenWidth(): number {
+  const { width } = useWindowDimensions();
+  return use(TabWidthContext) ?? width;
+}
 
 /** A link or a reload can open a screen that has nothing behind it. */
 export function goBack(otherwise = '/'): void {
@@ -34,15 +45,29 @@ interface ScreenProps {
   /** Before the title, such as a BackButton. Without it the screen is a tab's, with a large title. */
   leading?: ReactNode;
   actions?: ReactNode;
-  /** Uses a tablet's whole width, instead of one readable column. */
+  /** Uses a tablet's whole width, instead of one readable column. A tab's screen always does. */
   wide?: boolean;
+  /** Keeps to the width of a short form. */
+  narrow?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ title, leading, actions, wide, children }: ScreenProps): ReactNode {
+export function Screen({
+  title,
+  leading,
+  actions,
+  wide,
+  narrow,
+  children,
+}: ScreenProps): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const focus = useScreenFocus();
+  const isInTabs = use(TabWidthContext) !== null;
+  const columnWidth = narrow ? FORM_WIDTH : COLUMN_WIDTH;
+  const maxWidth = wide || isInTabs ? PAGE_WIDTH : columnWidth;
+  const gutter = Math.max(0, (useScreenWidth() - left - right - maxWidth) / 2);
+  const isShort = useIsShort();
   usePageTitle(title);
   return (
     <View
@@ -50,33 +75,39 @@ export function Screen({ title, leading, actions, wide, children }: ScreenProps)
       {...focus}
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      <View style={[styles.page, { maxWidth: wide ? PAGE_WIDTH : COLUMN_WIDTH }]}>
-        <Row gap={2} style={leading ? styles.bar : styles.largeBar}>
+      <View style={[styles.page, { maxWidth }]}>
+        <Row gap={2} style={[leading ? styles.bar : styles.largeBar, isShort && styles.lowBar]}>
           {leading}
           <Fill>
-            <Text variant={leading ? 'bar' : 'display'} level={1} numberOfLines={2}>
+            <Text variant={leading || isShort ? 'bar' : 'display'} level={1} numberOfLines={2}>
               {title}
             </Text>
           </Fill>
           {actions}
         </Row>
-        {children}
+        <GutterContext value={gutter}>{children}</GutterContext>
       </View>
     </View>
   );
 }
 
-/** A screen's scrolling content, inside the margins. */
-export function Body({ contentContainerStyle, ...rest }: ScrollViewProps): ReactNode {
+/** A screen's scrolling content. It also scrolls from the gutters, where thumbs hold a tablet. */
+export function Body({ style, contentContainerStyle, ...rest }: ScrollViewProps): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const gutter = use(GutterContext);
   const fieldInView = useFieldInView();
   return (
     <ScrollView
       {...fieldInView}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.body, { paddingBottom: bottom + 24 }, contentContainerStyle]}
+      style={[{ marginHorizontal: -gutter }, style]}
+      contentContainerStyle={[
+        styles.body,
+        { marginHorizontal: gutter, paddingBottom: bottom + 24 },
+        contentContainerStyle,
+      ]}
       {...rest}
     />
   );
@@ -110,6 +141,7 @@ const useStyles = themedStyles((colors) => ({
     paddingTop: 16,
     paddingBottom: 8,
   },
+  lowBar: { minHeight: TOUCH, paddingTop: 0, paddingBottom: 0 },
   body: { paddingHorizontal: MARGIN, paddingTop: 4, gap: 24 },
   footer: {
     paddingHorizontal: MARGIN,

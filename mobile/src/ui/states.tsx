@@ -5,7 +5,7 @@ import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { useAnnouncement } from './announce';
 import { Button } from './button';
 import { Icon, type Glyph } from './icon';
-import { Fill, Row } from './layout';
+import { Fill, Row, useIsShort } from './layout';
 import { Text } from './text';
 import { themedStyles, useColors } from './theme';
 import { RADIUS } from './tokens';
@@ -20,15 +20,18 @@ interface EmptyStateProps {
 
 export function EmptyState({ glyph, title, message, children }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const isShort = useIsShort();
   return (
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.centred}
+      contentContainerStyle={[styles.centred, isShort && styles.tight]}
     >
-      <View style={styles.badge}>
-        <Icon glyph={glyph} size={32} color="accent" />
-      </View>
+      {!isShort && (
+        <View style={styles.badge}>
+          <Icon glyph={glyph} size={32} color="accent" />
+        </View>
+      )}
       {title !== undefined && (
         <Text variant="heading" level={2} style={styles.words}>
           {title}
@@ -101,6 +104,7 @@ export function Notice({ tone = 'info', children }: NoticeProps): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 24, gap: 14 },
+  tight: { paddingVertical: 8, gap: 6 },
   badge: {
     width: 72,
     height: 72,

@@ -48,5 +48,10 @@ export const TOUCH = 44;
 
 /** From this width, a screen may put two things side by side. */
 export const WIDE = 760;
+/** From this width, the tabs stand beside the screen. No phone reaches it, even on its side. */
+export const WIDEST = 1000;
+/** Below this height, as on a phone with its keyboard up, a screen leaves out what it can. */
+export const SHORT = 480;
+export const FORM_WIDTH = 480;
 export const COLUMN_WIDTH = 720;
 export const PAGE_WIDTH = 1120;

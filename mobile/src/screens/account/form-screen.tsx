@@ -11,7 +11,7 @@ interface Props {
 
 export function FormScreen({ title, intro, form }: Props): ReactNode {
   return (
-    <Screen title={title} leading={<BackButton />}>
+    <Screen narrow title={title} leading={<BackButton />}>
       <Body contentContainerStyle={{ gap: 16 }}>
         <Text color="muted">{intro}</Text>
         <WithCloud part={form} />

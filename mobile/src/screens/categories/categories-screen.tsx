@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { CategoryTile } from '../../data/catalog/store';
 import { useCategories } from '../../data/queries/catalog';
 import { TEXT_SCALE } from '../../platform/text-scale';
-import { Body, Screen } from '../../ui/screen';
+import { Body, Screen, useScreenWidth } from '../../ui/screen';
 import { Pending } from '../../ui/states';
 import { IS_TEXT_LARGE, Text } from '../../ui/text';
 import { MARGIN, PAGE_WIDTH, RADIUS } from '../../ui/tokens';
@@ -29,11 +29,11 @@ function Tile({ category }: { category: CategoryTile }): ReactNode {
 
 export function CategoriesScreen(): ReactNode {
   const categories = useCategories();
-  const { width } = useWindowDimensions();
+  const width = useScreenWidth();
   const fitting = Math.floor(Math.min(width, PAGE_WIDTH) / LEAST_TILE_WIDTH / TEXT_SCALE);
   const columns = Math.max(IS_TEXT_LARGE ? 1 : 2, fitting);
   return (
-    <Screen wide title="Categories" actions={<PlanningLinks />}>
+    <Screen title="Categories" actions={<PlanningLinks />}>
       {categories.data ? (
         <Body contentContainerStyle={styles.grid}>
           {categories.data.map((category) => (

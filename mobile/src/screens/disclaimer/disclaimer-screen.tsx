@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
-import { Card, Column } from '../../ui/layout';
+import { Card, Column, useIsWide } from '../../ui/layout';
 import { Body, Footer } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
@@ -23,6 +23,9 @@ export function DisclaimerText(): ReactNode {
 export function DisclaimerScreen({ onAccept }: { onAccept: () => void }): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  // On a tall tablet, the foot of the screen is far from the words that the button answers.
+  const wide = useIsWide();
+  const button = <Button grow={!wide} label="I understand" onPress={onAccept} />;
   return (
     <View role="main" style={[styles.screen, { paddingTop: top }]}>
       <Body contentContainerStyle={styles.page}>
@@ -43,10 +46,9 @@ export function DisclaimerScreen({ onAccept }: { onAccept: () => void }): ReactN
           </Text>
           <DisclaimerText />
         </Card>
+        {wide && button}
       </Body>
-      <Footer>
-        <Button grow label="I understand" onPress={onAccept} />
-      </Footer>
+      {!wide && <Footer>{button}</Footer>}
     </View>
   );
 }

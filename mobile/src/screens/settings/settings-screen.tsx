@@ -6,7 +6,7 @@ import { useFoods } from '../../data/queries/catalog';
 import { useAvoid } from '../../data/queries/records';
 import { requestShakePermission } from '../../platform/shake';
 import { showToast } from '../../platform/toast';
-import { Card, Row, Section } from '../../ui/layout';
+import { Card, Pair, Row, Section } from '../../ui/layout';
 import { ActionRow, SwitchRow } from '../../ui/rows';
 import { Body, Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
@@ -54,35 +54,45 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title="Settings">
       <Body>
-        <Section title="Sync">
-          <WithCloud part={SyncStatus} />
-          <WithCloud part={AccountRows} />
-        </Section>
-        <Section title="Cooking">
-          <CookingSettings />
-        </Section>
-        <Section
-          title="Photos"
-          caption="Recipes always work offline. A photo is stored when you first see it."
-        >
-          <PhotoDownloadCard />
-        </Section>
-        <Section title="Your data">
-          <WithCloud part={YourData} />
-        </Section>
-        <Card>
-          <ActionRow
-            label="Disclaimer"
-            glyph={Stethoscope}
-            onPress={() => setShowsDisclaimer(true)}
-          />
-          <ActionRow
-            label="About"
-            detail="How the recipes, figures and pictures are made"
-            glyph={Info}
-            href="/about"
-          />
-        </Card>
+        <Pair
+          first={
+            <>
+              <Section title="Sync">
+                <WithCloud part={SyncStatus} />
+                <WithCloud part={AccountRows} />
+              </Section>
+              <Section title="Cooking">
+                <CookingSettings />
+              </Section>
+            </>
+          }
+          second={
+            <>
+              <Section
+                title="Photos"
+                caption="Recipes always work offline. A photo is stored when you first see it."
+              >
+                <PhotoDownloadCard />
+              </Section>
+              <Section title="Your data">
+                <WithCloud part={YourData} />
+              </Section>
+              <Card>
+                <ActionRow
+                  label="Disclaimer"
+                  glyph={Stethoscope}
+                  onPress={() => setShowsDisclaimer(true)}
+                />
+                <ActionRow
+                  label="About"
+                  detail="How the recipes, figures and pictures are made"
+                  glyph={Info}
+                  href="/about"
+                />
+              </Card>
+            </>
+          }
+        />
       </Body>
       {showsDisclaimer && (
         <Sheet title="Disclaimer" onClose={() => setShowsDisclaimer(false)}>

@@ -1,7 +1,12 @@
 import { Stack } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { TabBar, TABS } from './tab-bar';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TabWidthContext } from '../../ui/screen';
+import { IS_TEXT_LARGE } from '../../ui/text';
+import { WIDEST } from '../../ui/tokens';
+import { SIDEBAR_WIDTH, TabBar, TABS } from './tab-bar';
 
 /** Each screen draws its own header. */
 const OPTIONS = { headerShown: false };
@@ -11,11 +16,26 @@ export function ScreenStack(): ReactNode {
 }
 
 export function MainTabs(): ReactNode {
+  const { width } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  const isBeside = width >= WIDEST && !IS_TEXT_LARGE;
+  // With no bar under them, the screens must clear the home bar themselves.
+  const beside = {
+    ...OPTIONS,
+    tabBarPosition: 'left',
+    sceneStyle: { paddingBottom: bottom },
+  } as const;
   return (
-    <Tabs screenOptions={OPTIONS} backBehavior="history" tabBar={(props) => <TabBar {...props} />}>
-      {TABS.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} />
-      ))}
-    </Tabs>
+    <TabWidthContext value={isBeside ? width - SIDEBAR_WIDTH : width}>
+      <Tabs
+        screenOptions={isBeside ? beside : OPTIONS}
+        backBehavior="history"
+        tabBar={(props) => <TabBar {...props} isBeside={isBeside} />}
+      >
+        {TABS.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+    </TabWidthContext>
   );
 }

@@ -9,7 +9,7 @@ import { Keyboard, View } from 'react-native';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
-import { COLUMN_WIDTH } from '../../ui/tokens';
+import { COLUMN_WIDTH, RADIUS } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
 export const TABS = [
@@ -19,6 +19,8 @@ export const TABS = [
   { name: 'search', label: 'Search', glyph: Search },
   { name: 'settings', label: 'Settings', glyph: Settings },
 ];
+
+export const SIDEBAR_WIDTH = 220;
 
 function useIsKeyboardUp(): boolean {
   const [isUp, setIsUp] = useState(false);
@@ -32,16 +34,30 @@ function useIsKeyboardUp(): boolean {
   return isUp;
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+interface Props extends BottomTabBarProps {
+  /** A sidebar, in place of a bar at the foot. */
+  isBeside: boolean;
+}
+
+export function TabBar({ state, navigation, insets, isBeside }: Props): ReactNode {
   const styles = useStyles();
-  if (useIsKeyboardUp()) return null;
+  if (useIsKeyboardUp() && !isBeside) return null;
   return (
     <View
       role="navigation"
       aria-label="Main"
-      style={[styles.bar, { paddingBottom: insets.bottom }]}
+      style={
+        isBeside
+          ? [styles.sidebar, { paddingTop: insets.top }]
+          : [styles.bar, { paddingBottom: insets.bottom }]
+      }
     >
-      <View role="tablist" style={styles.tabs}>
+      {isBeside && (
+        <Text variant="bar" color="accent" style={styles.name}>
+          Keto Recipe
+        </Text>
+      )}
+      <View role="tablist" style={isBeside ? styles.sideTabs : styles.tabs}>
         {TABS.map(({ name, label, glyph }) => {
           const isOpen = state.routes[state.index]?.name === name;
           const color = isOpen ? 'accent' : 'muted';
@@ -59,12 +75,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               aria-selected={isOpen}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={label}
-              style={styles.tab}
+              style={isBeside ? [styles.sideTab, isOpen && styles.openSideTab] : styles.tab}
               onPress={open}
             >
               <Icon glyph={glyph} size={23} color={color} />
               <Text
-                variant="tab"
+                variant={isBeside ? 'body' : 'tab'}
                 color={color}
                 numberOfLines={1}
                 adjustsFontSizeToFit
@@ -97,5 +113,23 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     gap: 3,
   },
+  sidebar: {
+    width: SIDEBAR_WIDTH,
+    paddingHorizontal: 12,
+    borderRightWidth: 1,
+    borderRightColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  name: { paddingHorizontal: 12, paddingTop: 26, paddingBottom: 20 },
+  sideTabs: { gap: 4 },
+  sideTab: {
+    minHeight: 48,
+    paddingHorizontal: 12,
+    borderRadius: RADIUS,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  openSideTab: { backgroundColor: colors.accentTint },
   open: { fontWeight: '700' },
 }));
