@@ -1,5 +1,6 @@
+import { usePathname } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button';
@@ -69,10 +70,21 @@ function Panel({ title, onClose, footer, tall, children }: SheetProps): ReactNod
   );
 }
 
+/** A browser's Back changes the screen under a sheet, which would stay open over the new one. */
+function useCloseOnLeaving(onClose: () => void): void {
+  const path = usePathname();
+  const [openedAt] = useState(path);
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    if (path !== openedAt) close();
+  }, [path, openedAt]);
+}
+
 /** Open for as long as it is rendered: from the bottom on a phone, in the middle on a tablet. */
 export function Sheet(props: SheetProps): ReactNode {
   const { title, onClose } = props;
   useEffect(countOpenSheet, []);
+  useCloseOnLeaving(onClose);
   // A keyboard that is already up would cover the sheet, which never heard it open.
   useEffect(() => Keyboard.dismiss(), []);
   return (
@@ -140,10 +152,13 @@ const useStyles = themedStyles((colors) => ({
     flexShrink: 1,
     borderTopLeftRadius: 22,
     borderTopRightRadius: 22,
+    // In the dark theme the scrim alone hardly parts a sheet from the screen.
+    borderTopWidth: 1,
+    borderColor: colors.line,
     backgroundColor: colors.background,
   },
   tall: { flexGrow: 1, maxHeight: 860 },
-  floating: { borderRadius: 22, paddingBottom: MARGIN, marginBottom: 24 },
+  floating: { borderWidth: 1, borderRadius: 22, paddingBottom: MARGIN, marginBottom: 24 },
   bar: { paddingLeft: MARGIN, paddingRight: 6, paddingTop: 10, paddingBottom: 4 },
   content: { paddingHorizontal: MARGIN, paddingVertical: 4, gap: 16 },
   footer: { paddingHorizontal: MARGIN, paddingTop: 14 },
