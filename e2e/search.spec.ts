@@ -146,3 +146,47 @@ test('under 2 characters, the last 10 searches show, also after a restart', asyn
   await expect(app.field('Search recipes')).toHaveValue('tuna');
   await expect(app.rows.first()).toContainText(/tuna/i);
 });
+
+test('a search that finds nothing offers the parts of it that find a dish', async ({ app }) => {
+  const offers = app.find('group', 'Shorter searches').getByRole('button');
+  await app.start('/search');
+  await app.search('zzqx pulled pork with qqzx');
+  await expect(offers).toHaveText(['pulled pork']);
+  await app.search('dairy free zzqx chicken');
+  await expect(offers).toHaveText(['chicken dairy free']);
+  await offers.click();
+  await expect(app.rows.first()).toContainText(/chicken/i);
+  await expect(app.button(/^Remove No (dairy|milk)$/)).toBeVisible();
+
+  await app.search('zzqx soup no eggs');
+  await expect(offers).toHaveText(['soup no eggs']);
+  await app.search('zzqx qqzx');
+  await expect(app.link('Browse categories')).toBeVisible();
+});
+
+test('only matches that follow better ones are called close', async ({ app }) => {
+  await app.start('/search');
+  await firstResults(app, 'chaffle');
+  await expect(app.heading('Close matches')).toBeVisible();
+  await firstResults(app, 'lunch');
+  await expect(app.heading('Close matches')).toBeHidden();
+});
+
+test('a small phone shows an answer above its keyboard', async ({ app }) => {
+  await app.page.setViewportSize({ width: 320, height: 310 });
+  await app.start('/search');
+  await app.search('zzqx');
+  await expect(app.heading('No recipes found')).toBeInViewport({ ratio: 1 });
+  await app.search('cloud bread');
+  await expect(app.rows.first()).toBeInViewport({ ratio: 1 });
+});
+
+test('the browser’s Back does not leave a sheet over another screen', async ({ app }) => {
+  await app.start('/settings');
+  await app.tab('Search');
+  await app.press('Filters');
+  await expect(app.sheet).toBeVisible();
+  await app.page.goBack();
+  await expect(app.sheet).toBeHidden();
+  await expect(app.heading('Settings')).toBeVisible();
+});

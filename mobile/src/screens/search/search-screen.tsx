@@ -5,12 +5,12 @@ import { withRecentSearch } from '@keto/core/search/recent';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../data/services';
 import { Button } from '../../ui/button';
 import { Chip, Choices } from '../../ui/chip';
 import { SearchField } from '../../ui/fields';
-import { Column, Row } from '../../ui/layout';
+import { Column, Row, useIsShort } from '../../ui/layout';
 import { Body, Screen } from '../../ui/screen';
 import { EmptyState, Pending } from '../../ui/states';
 import { IS_TEXT_LARGE, Text } from '../../ui/text';
@@ -36,11 +36,13 @@ export function SearchScreen(): ReactNode {
   const [scope, setScope] = useState<SearchScope>('all');
   const [filters, setFilters] = useState<SearchFilters>({});
   const [isFiltering, setIsFiltering] = useState(false);
-  const { result, queries } = useSearch({ query, scope, filters });
+  const { result, offers, queries } = useSearch({ query, scope, filters });
   const count = result ? result.exact.length + result.forgiving.length : undefined;
   const entries = useMemo((): ListEntry[] => {
     const { exact = [], forgiving = [] } = result ?? {};
-    return forgiving.length > 0 ? [...exact, 'Close matches', ...forgiving] : exact;
+    // With nothing above it, the heading would call the best answers to "lunch" second best.
+    const heading = exact.length > 0 && forgiving.length > 0 ? ['Close matches'] : [];
+    return [...exact, ...heading, ...forgiving];
   }, [result]);
 
   /** A search is worth remembering once the cook submits it, opens a result or leaves the field. */
@@ -76,10 +78,7 @@ export function SearchScreen(): ReactNode {
 
   const options = (
     <Column gap={2}>
-      <Row wrap spread>
-        <Choices label="Search in" options={SCOPES} value={scope} onChange={setScope} />
-        <Chip label="Filters" glyph={SlidersHorizontal} onPress={() => setIsFiltering(true)} />
-      </Row>
+      <Choices label="Search in" options={SCOPES} value={scope} onChange={setScope} />
       <ActiveFilters
         filters={filters}
         fromQuery={result?.queryFilters ?? []}
@@ -88,8 +87,8 @@ export function SearchScreen(): ReactNode {
       />
     </Column>
   );
-  // With large text they would leave a small screen no room for the results.
-  const optionsScroll = IS_TEXT_LARGE && (result === null || entries.length > 0);
+  // With large text or the keyboard up, they would leave a small screen no room for the results.
+  const optionsScroll = (useIsShort() || IS_TEXT_LARGE) && (result === null || entries.length > 0);
 
   function results(): ReactNode {
     if (result === undefined) return <Pending queries={queries} />;
@@ -103,16 +102,24 @@ export function SearchScreen(): ReactNode {
       );
     if (entries.length === 0) {
       const isNarrowed = hasFilters(filters) || scope !== 'all' || result.queryFilters.length > 0;
+      const advice =
+        offers.length > 0 ? 'Try fewer words:' : 'Try fewer words, or another name for the dish.';
       return (
         <EmptyState
           glyph={Search}
           title="No recipes found"
-          message={
-            isNarrowed
-              ? 'Try clearing the filter, or use fewer words.'
-              : 'Try fewer words, or another name for the dish.'
-          }
+          message={isNarrowed ? 'Try clearing the filter, or use fewer words.' : advice}
         >
+          {offers.length > 0 && (
+            <Row wrap gap={6} role="group" aria-label="Shorter searches" style={styles.offers}>
+              {offers.map((offer) => (
+                <Chip key={offer} label={offer} glyph={Search} onPress={() => submit(offer)} />
+              ))}
+            </Row>
+          )}
+          {!isNarrowed && offers.length === 0 && (
+            <Button kind="tinted" label="Browse categories" href="/" />
+          )}
           {isNarrowed && <Button kind="tinted" label="Clear filters" onPress={clearFilters} />}
         </EmptyState>
       );
@@ -140,7 +147,14 @@ export function SearchScreen(): ReactNode {
   }
 
   return (
-    <Screen title="Search">
+    <Screen
+      title="Search"
+      actions={
+        <View style={styles.action}>
+          <Chip label="Filters" glyph={SlidersHorizontal} onPress={() => setIsFiltering(true)} />
+        </View>
+      }
+    >
       <Column gap={2} style={styles.margins}>
         <SearchField
           label="Search recipes"
@@ -168,5 +182,7 @@ export function SearchScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   margins: { paddingHorizontal: MARGIN, paddingBottom: 4 },
+  action: { paddingRight: 10 },
+  offers: { justifyContent: 'center', maxWidth: '100%' },
   idle: { paddingTop: 12 },
 });

@@ -4,6 +4,7 @@ import { createSearch, type SearchRequest, type SearchResult } from '@keto/core/
 import { useEffect, useMemo, useState } from 'react';
 import { useCategories, useFoods, useOutlines } from '../../data/queries/catalog';
 import type { Awaiting } from '../../ui/states';
+import { shorterSearches } from './shorter-searches';
 
 const DEBOUNCE_MS = 250;
 
@@ -20,6 +21,8 @@ export function useSettled(typed: string): [settled: string, settleNow: (text: s
 interface Searching {
   /** Null with neither a query nor a filter; undefined until the book is read. */
   result: SearchResult | null | undefined;
+  /** What to try instead, when nothing was found. */
+  offers: string[];
   queries: Awaiting[];
 }
 
@@ -43,5 +46,12 @@ export function useSearch({ query, scope, filters }: Required<SearchRequest>): S
     () => (isSearchable(query) || hasFilters(filters) ? search?.({ query, scope, filters }) : null),
     [search, query, scope, filters],
   );
-  return { result, queries: [outlines, foods, categories] };
+  const offers = useMemo(
+    () =>
+      search && result && result.exact.length + result.forgiving.length === 0
+        ? shorterSearches(query, (text) => search({ query: text, scope, filters }))
+        : [],
+    [search, result, query, scope, filters],
+  );
+  return { result, offers, queries: [outlines, foods, categories] };
 }
