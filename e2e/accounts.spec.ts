@@ -113,6 +113,32 @@ test('deleting the account needs its password, and leaves the device’s copy', 
   await expect(app.screen.getByRole('alert')).toContainText('is wrong');
 });
 
+test('a password can be shown, to check it for slips', async ({ app }) => {
+  await app.start('/account/create');
+  const password = app.field('Password');
+  await password.fill('butter and sage');
+  await expect(password).toHaveJSProperty('type', 'password');
+  await app.press('Show password');
+  await expect(password).toHaveJSProperty('type', 'text');
+  await expect(password).toHaveValue('butter and sage');
+  await app.press('Hide password');
+  await expect(password).toHaveJSProperty('type', 'password');
+});
+
+test('a new link is one tap from the sign-in form, and from a link that has expired', async ({
+  app,
+}) => {
+  await app.start('/account/sign-in');
+  await app.field('Email address').fill('cook+keto@example.com');
+  await app.link('Forgotten your password?').click();
+  await expect(app.button('Send the link')).toBeVisible();
+  await expect(app.field('Email address')).toHaveValue('cook+keto@example.com');
+
+  await app.goto('/reset-password?token=expired');
+  await app.link('Ask for a new link').click();
+  await expect(app.button('Send the link')).toBeVisible();
+});
+
 /** The server must be told its own address before it starts. */
 async function freePort(): Promise<number> {
   const probe = createServer();

@@ -1,6 +1,8 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useAnnouncement } from './announce';
 import { IconButton } from './button';
@@ -34,17 +36,30 @@ interface TextFieldProps extends InputProps {
   error?: string;
 }
 
-export function TextField({ hint, error, ...rest }: TextFieldProps): ReactNode {
+export function TextField({ hint, error, secureTextEntry, ...rest }: TextFieldProps): ReactNode {
   const styles = useStyles();
+  const [isRevealed, setIsRevealed] = useState(false);
   useAnnouncement(error);
   return (
     <Column gap={6}>
       <Text variant="label">{rest.label}</Text>
-      <Input
-        aria-invalid={error !== undefined}
-        style={error !== undefined && styles.invalid}
-        {...rest}
-      />
+      <View style={styles.withButton}>
+        <Input
+          aria-invalid={error !== undefined}
+          secureTextEntry={secureTextEntry && !isRevealed}
+          style={[secureTextEntry && styles.secret, error !== undefined && styles.invalid]}
+          {...rest}
+        />
+        {secureTextEntry && (
+          <IconButton
+            label={`${isRevealed ? 'Hide' : 'Show'} ${rest.label.toLowerCase()}`}
+            glyph={isRevealed ? EyeOff : Eye}
+            color="muted"
+            style={styles.button}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+      </View>
       {error !== undefined && (
         <Text variant="small" color="danger" role="alert">
           {error}
@@ -67,7 +82,7 @@ interface SearchFieldProps extends InputProps {
 export function SearchField(props: SearchFieldProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.search}>
+    <View style={styles.withButton}>
       <Input
         autoCapitalize="none"
         autoCorrect={false}
@@ -83,7 +98,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
           label="Clear text"
           glyph={X}
           color="muted"
-          style={styles.clear}
+          style={styles.button}
           onPress={() => props.onChangeText('')}
         />
       )}
@@ -104,8 +119,9 @@ const useStyles = themedStyles((colors) => ({
     color: colors.text,
   },
   invalid: { borderColor: colors.danger },
-  search: { justifyContent: 'center' },
+  secret: { paddingRight: TOUCH },
+  withButton: { justifyContent: 'center' },
   searchInput: { paddingHorizontal: TOUCH },
   lens: { position: 'absolute', left: 14, pointerEvents: 'none' },
-  clear: { position: 'absolute', right: 2 },
+  button: { position: 'absolute', right: 2 },
 }));

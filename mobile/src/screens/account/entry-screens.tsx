@@ -7,7 +7,7 @@ import { goBack } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { attempt } from '../common/attempt';
-import { Form } from '../common/form';
+import { Form, type Field } from '../common/form';
 import type { CloudProps } from '../common/with-cloud';
 import { counted } from '../common/words';
 import { EMAIL, NEW_PASSWORD, PASSWORD } from './fields';
@@ -60,7 +60,13 @@ function useEntry(): [finish: (question: OwnershipQuestion | null) => void, shee
 
 function SignInForm({ cloud: { account, sync } }: CloudProps): ReactNode {
   const [finish, sheet] = useEntry();
-  const email = { ...EMAIL, defaultValue: sync.state().email ?? '' };
+  const lastUsed = sync.state().email ?? '';
+  const [typed, setTyped] = useState(lastUsed);
+  const email: Field = {
+    ...EMAIL,
+    defaultValue: lastUsed,
+    onChange: ({ nativeEvent }) => setTyped(nativeEvent.text),
+  };
   return (
     <>
       <Form
@@ -69,7 +75,11 @@ function SignInForm({ cloud: { account, sync } }: CloudProps): ReactNode {
         submitLabel="Sign in"
         onSubmit={(form) => account.signIn(form).then(finish)}
       />
-      <Button kind="plain" label="Forgotten your password?" href="/account/forgot-password" />
+      <Button
+        kind="plain"
+        label="Forgotten your password?"
+        href={`/account/forgot-password?email=${encodeURIComponent(typed)}`}
+      />
       {sheet}
     </>
   );

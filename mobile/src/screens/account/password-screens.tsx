@@ -6,6 +6,7 @@ import {
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { showToast } from '../../platform/toast';
+import { Button } from '../../ui/button';
 import { goBack } from '../../ui/screen';
 import { Notice } from '../../ui/states';
 import { Form } from '../common/form';
@@ -34,6 +35,7 @@ function ChangePasswordForm({ cloud: { account } }: CloudProps): ReactNode {
 }
 
 function ForgotPasswordForm({ cloud: { account } }: CloudProps): ReactNode {
+  const { email: defaultValue } = useLocalSearchParams<{ email?: string }>();
   const [sentTo, setSentTo] = useState<string>();
   if (sentTo !== undefined)
     return (
@@ -42,7 +44,7 @@ function ForgotPasswordForm({ cloud: { account } }: CloudProps): ReactNode {
   return (
     <Form
       schema={requestPasswordResetSchema}
-      fields={{ email: EMAIL }}
+      fields={{ email: { ...EMAIL, defaultValue } }}
       submitLabel="Send the link"
       onSubmit={({ email }) => account.requestPasswordReset(email).then(() => setSentTo(email))}
     />
@@ -52,16 +54,19 @@ function ForgotPasswordForm({ cloud: { account } }: CloudProps): ReactNode {
 function ResetPasswordForm({ cloud: { account } }: CloudProps): ReactNode {
   const { token = '' } = useLocalSearchParams<{ token?: string }>();
   return (
-    <Form
-      schema={RESET}
-      fields={{ newPassword: NEW_PASSWORD }}
-      submitLabel="Set password"
-      onSubmit={async ({ newPassword }) => {
-        await account.resetPassword({ token, newPassword });
-        showToast('Password changed. Sign in with the new one.', 'done');
-        router.replace('/settings');
-      }}
-    />
+    <>
+      <Form
+        schema={RESET}
+        fields={{ newPassword: NEW_PASSWORD }}
+        submitLabel="Set password"
+        onSubmit={async ({ newPassword }) => {
+          await account.resetPassword({ token, newPassword });
+          showToast('Password changed. Sign in with the new one.', 'done');
+          router.replace('/settings');
+        }}
+      />
+      <Button kind="plain" label="Ask for a new link" href="/account/forgot-password" />
+    </>
   );
 }
 
