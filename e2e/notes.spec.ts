@@ -40,6 +40,33 @@ test('the browser’s Back button does not lose typed text', async ({ app }) => 
   await expect(app.page).toHaveURL(`/recipe/${CHICKEN.id}`);
 });
 
+test('after the browser’s Back, the draft is announced and listed under Notes', async ({ app }) => {
+  await app.press('Note');
+  await app.field('Note text').fill('Half a thought');
+  await app.page.goBack();
+  await expect(app.toast('kept as a draft')).toBeVisible();
+  await app.press('Back');
+  await app.tab('Bookmarks');
+  await app.press('Notes');
+  await expect(app.row(CHICKEN)).toContainText('Unsaved draft');
+});
+
+test('typing goes on at the end of a note, or wherever the caret is put', async ({ app }) => {
+  const { keyboard } = app.page;
+  await app.writeNote('Less salt');
+  await app.press('Note');
+  await expect(app.field('Note text')).toBeFocused();
+  await keyboard.type(', more lime');
+  await keyboard.press('Home');
+  await keyboard.type('Tip: ');
+  await expect(app.field('Note text')).toHaveValue('Tip: Less salt, more lime');
+  await app.press('Cancel');
+  await app.press('Discard');
+  await expect(app.link('Less salt')).toBeVisible();
+  await app.storageIdle();
+  expect(await app.toast('kept as a draft').count()).toBe(0);
+});
+
 test('a note without a bookmark is listed under Notes, and can be deleted', async ({ app }) => {
   await app.writeNote('<b>Not bold</b>');
   await app.press('Back');

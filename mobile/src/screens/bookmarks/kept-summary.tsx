@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function KeptSummary({
-  kept: { recipe, title, note },
+  kept: { recipe, title, note, reminder },
   warning,
   noteLines,
 }: Props): ReactNode {
@@ -34,10 +34,16 @@ export function KeptSummary({
       </Fill>
     </Row>
   );
+  const reminderLine = reminder !== undefined && (
+    <Text variant="label" color="accent">
+      {reminder}
+    </Text>
+  );
   if (recipe)
     return (
       <RecipeSummary recipe={recipe} warning={warning}>
         {noteLine}
+        {reminderLine}
       </RecipeSummary>
     );
   return (
@@ -48,6 +54,7 @@ export function KeptSummary({
       <View style={BESIDE_PICTURE}>
         <Text variant="strong">{title}</Text>
         {noteLine}
+        {reminderLine}
       </View>
     </>
   );

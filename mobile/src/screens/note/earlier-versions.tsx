@@ -2,6 +2,7 @@ import { NOTE_MAX_LENGTH } from '@keto/core/notes/limit';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEarlierVersions } from '../../data/queries/records';
+import type { EarlierVersion } from '../../data/records/store';
 import { useServices } from '../../data/services';
 import { Button } from '../../ui/button';
 import { Card, Row } from '../../ui/layout';
@@ -14,14 +15,25 @@ interface Props {
   /** The text in the editor. */
   current: string;
   onUse: (text: string) => void;
+  offerUndo: (message: string, undo: () => void) => void;
 }
 
 /** Texts that lost to a newer one from another device, or that an import brought. */
-export function EarlierVersions({ recipeId, current, onUse }: Props): ReactNode {
+export function EarlierVersions({ recipeId, current, onUse, offerUndo }: Props): ReactNode {
   const { records } = useServices();
-  return useEarlierVersions(recipeId).data?.map(({ id, text, updatedAt }) => {
+
+  async function dismiss({ id, text, updatedAt }: EarlierVersion): Promise<void> {
+    await records.dismissEarlierVersion(id);
+    offerUndo('Earlier version dismissed', () =>
+      attempt(records.write([{ kind: 'earlier', id, value: { text }, createdAt: updatedAt }])),
+    );
+  }
+
+  return useEarlierVersions(recipeId).data?.map((version) => {
+    const { id, text, updatedAt } = version;
+    const isTaken = current.includes(text);
     const joined = `${current}\n\n${text}`;
-    const canAdd = current !== '' && !current.includes(text) && joined.length <= NOTE_MAX_LENGTH;
+    const canAdd = current !== '' && !isTaken && joined.length <= NOTE_MAX_LENGTH;
     return (
       <Card key={id} style={styles.card}>
         <Row wrap spread>
@@ -33,14 +45,15 @@ export function EarlierVersions({ recipeId, current, onUse }: Props): ReactNode 
           </Text>
         </Row>
         <Text selectable>{text}</Text>
+        <Text variant="small" color="muted">
+          {isTaken
+            ? 'This is in your note now, so saving clears it from here.'
+            : 'Kept because another device, or an import, had a different text.'}
+        </Text>
         <Row wrap gap={0} style={styles.actions}>
           <Button kind="plain" label="Use this text" onPress={() => onUse(text)} />
           {canAdd && <Button kind="plain" label="Add below" onPress={() => onUse(joined)} />}
-          <Button
-            kind="plain"
-            label="Dismiss"
-            onPress={() => attempt(records.dismissEarlierVersion(id))}
-          />
+          <Button kind="plain" label="Dismiss" onPress={() => attempt(dismiss(version))} />
         </Row>
       </Card>
     );

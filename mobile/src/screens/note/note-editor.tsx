@@ -12,6 +12,7 @@ import { Body, Footer, goBack, Screen } from '../../ui/screen';
 import { Confirm } from '../../ui/sheet';
 import { Notice } from '../../ui/states';
 import { Text } from '../../ui/text';
+import { useUndo } from '../../ui/undo';
 import { EarlierVersions } from './earlier-versions';
 import { useNoteDraft } from './use-note-draft';
 
@@ -26,6 +27,12 @@ export function NoteEditor({ recipeId, title, saved }: Props): ReactNode {
   const draft = useNoteDraft(recipeId, saved);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   const [isDeleting, setIsDeleting] = useState(false);
+  // A browser would start before the first word. Once the field has the focus, the caret is free.
+  const [caret, setCaret] = useState<{ start: number; end: number } | undefined>({
+    start: draft.text.length,
+    end: draft.text.length,
+  });
+  const { offerUndo, undoBar } = useUndo();
   const isSettled = useRef(false);
   const close = (): void => goBack(`/recipe/${recipeId}`);
 
@@ -86,6 +93,8 @@ export function NoteEditor({ recipeId, title, saved }: Props): ReactNode {
           label="Note text"
           multiline
           autoFocus
+          selection={caret}
+          onFocus={() => setCaret(undefined)}
           maxLength={NOTE_MAX_LENGTH}
           placeholder="A swap that worked, a timing, a rating…"
           textAlignVertical="top"
@@ -93,8 +102,14 @@ export function NoteEditor({ recipeId, title, saved }: Props): ReactNode {
           onChangeText={draft.type}
           style={styles.input}
         />
-        <EarlierVersions recipeId={recipeId} current={draft.text} onUse={draft.type} />
+        <EarlierVersions
+          recipeId={recipeId}
+          current={draft.text}
+          onUse={draft.type}
+          offerUndo={offerUndo}
+        />
       </Body>
+      {undoBar}
       <Footer>
         <Button
           grow

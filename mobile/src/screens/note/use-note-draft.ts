@@ -1,7 +1,9 @@
 import { capNote } from '@keto/core/notes/limit';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import type { NoteDraft } from '../../data/preferences';
 import { useServices } from '../../data/services';
+import { showToast } from '../../platform/toast';
 
 interface Drafting {
   text: string;
@@ -23,6 +25,15 @@ export function useNoteDraft(recipeId: string, saved: string): Drafting {
   const [draft, setDraft] = useState(stored);
   const [wasRestored] = useState(draft !== undefined);
   const [isAtRisk, setIsAtRisk] = useState(false);
+
+  // A browser's Back cannot be held up for a question, so the cook hears what became of the text.
+  useEffect(
+    () => () => {
+      if (Platform.OS === 'web' && preferences.get('noteDrafts')[recipeId])
+        showToast('Unsaved text kept as a draft');
+    },
+    [preferences, recipeId],
+  );
 
   function store(next: NoteDraft | undefined): void {
     preferences.set('noteDrafts', { ...preferences.get('noteDrafts'), [recipeId]: next }).then(
@@ -47,7 +58,12 @@ export function useNoteDraft(recipeId: string, saved: string): Drafting {
       const latest = stored() ?? { text: saved, basedOn: saved };
       const text = given ?? latest.text;
       const isEmpty = text.trim() === '';
+      // An earlier version whose every word is in the note has nothing left to offer.
+      const taken = (await records.earlierVersions(recipeId)).filter((earlier) =>
+        text.includes(earlier.text),
+      );
       await records.write([
+        ...taken.map(({ id }) => ({ kind: 'earlier' as const, id, value: null })),
         { kind: 'note', id: recipeId, value: isEmpty ? null : { text }, basedOn: latest.basedOn },
       ]);
       store(undefined);
