@@ -9,10 +9,12 @@ import { useServices } from '../../data/services';
 import type { ImportSummary } from '../../data/transfer/import';
 import { pickTextFile, saveTextFile } from '../../platform/files';
 import { showToast } from '../../platform/toast';
+import { Button } from '../../ui/button';
 import { Card } from '../../ui/layout';
 import { ActionRow } from '../../ui/rows';
-import { Confirm } from '../../ui/sheet';
+import { Confirm, Sheet } from '../../ui/sheet';
 import { Notice } from '../../ui/states';
+import { Text } from '../../ui/text';
 import { attempt } from '../common/attempt';
 import type { CloudProps } from '../common/with-cloud';
 import { counted } from '../common/words';
@@ -20,7 +22,7 @@ import { counted } from '../common/words';
 function describeImport({ added, keptAsEarlier, unchanged }: ImportSummary): string {
   const differing =
     keptAsEarlier > 0
-      ? ` ${counted(keptAsEarlier, 'differing note')} kept as an earlier version, in the note editor.`
+      ? ` ${counted(keptAsEarlier, 'differing note')} kept as an earlier version, marked under Notes in Bookmarks.`
       : '';
   return `Imported: ${counted(added, 'item')} added, ${unchanged} already here.${differing}`;
 }
@@ -44,7 +46,6 @@ export function YourData({ cloud }: CloudProps): ReactNode {
 
   async function deleteAll(): Promise<void> {
     setIsConfirming(false);
-    importing.reset();
     await records.deleteAll();
     await preferences.set('noteDrafts', {});
     showToast('Notes and bookmarks deleted', 'done');
@@ -72,8 +73,16 @@ export function YourData({ cloud }: CloudProps): ReactNode {
           onPress={() => setIsConfirming(true)}
         />
       </Card>
-      {importing.error && <Notice tone="error">{importing.error.message}</Notice>}
-      {importing.data && <Notice>{describeImport(importing.data)}</Notice>}
+      {(importing.error ?? importing.data) && (
+        <Sheet
+          title={importing.error ? 'Not imported' : 'Import finished'}
+          onClose={importing.reset}
+          footer={<Button label="Done" onPress={importing.reset} />}
+        >
+          {importing.error && <Notice tone="error">{importing.error.message}</Notice>}
+          {importing.data && <Text>{describeImport(importing.data)}</Text>}
+        </Sheet>
+      )}
       {isConfirming && (
         <Confirm
           title="Delete all?"
