@@ -178,7 +178,7 @@ test('a small phone shows an answer above its keyboard', async ({ app }) => {
   await app.search('zzqx');
   await expect(app.heading('No recipes found')).toBeInViewport({ ratio: 1 });
   await app.search('cloud bread');
-  await expect(app.rows.first()).toBeInViewport({ ratio: 1 });
+  await expect(app.rows.first().getByText(/g net$/)).toBeInViewport({ ratio: 1 });
 });
 
 test('the browser’s Back does not leave a sheet over another screen', async ({ app }) => {
