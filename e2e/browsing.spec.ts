@@ -2,7 +2,7 @@ import { byTitle } from '@keto/core/catalog/sort';
 import { BOOK, CHICKEN, recipeById, SECOND } from './support/book';
 import { expect, test } from './support/fixtures';
 import { centreOf, drag, shake } from './support/gestures';
-import { scrollThrough, topRowId } from './support/lists';
+import { scrollThrough, topRowId, widestGapWhileScrolling } from './support/lists';
 
 const A_TO_Z = BOOK.recipes.toSorted(byTitle);
 const firstUnder = (letter: string) =>
@@ -22,6 +22,13 @@ test('jump to M, open a recipe and go back: the same row', async ({ app }) => {
   await app.tab('Settings');
   await app.tab('All');
   await expect.poll(() => topRowId(app)).toBe(recipe.id);
+});
+
+test('rows fill the view in every frame of a scroll that turns back and forth', async ({ app }) => {
+  await app.start('/all');
+  await app.press('M');
+  await expect.poll(() => topRowId(app)).toBe(firstUnder('M').id);
+  expect(await widestGapWhileScrolling(app, [1500, -900, 600, -2000, 1200])).toBeLessThan(2);
 });
 
 for (const pointer of ['touch', 'mouse'] as const) {

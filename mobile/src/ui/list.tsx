@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactNode, Ref } from 'react';
 import { Platform } from 'react-native';
 import { ListCell } from '../platform/list-cell';
+import { LIST_SCROLLING } from '../platform/list-scroller';
 import { MARGIN } from './tokens';
 
 const CONTENT = { paddingBottom: MARGIN };
@@ -21,6 +22,7 @@ export function List<Item>(
       maintainVisibleContentPosition={STAY_PUT}
       contentContainerStyle={CONTENT}
       CellRendererComponent={ListCell}
+      {...LIST_SCROLLING}
       {...props}
     />
   );

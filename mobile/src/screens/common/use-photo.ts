@@ -16,15 +16,16 @@ export function usePhoto(picture: Picture, size: PhotoSize): string | undefined 
 
   useEffect(() => {
     if (uri !== undefined) return;
-    const gone = new AbortController();
+    let gone: AbortController | undefined;
     async function load(): Promise<void> {
+      gone = new AbortController();
       if ((await photos.load(picture, size, gone.signal)) !== null && !gone.signal.aborted)
         redraw();
     }
     const cancel = whenCalm(() => void load(), size === 'thumbnail' ? SETTLE_MS : 0);
     return () => {
       cancel();
-      gone.abort();
+      gone?.abort();
     };
   }, [photos, picture, size, uri, round]);
 

@@ -1,0 +1,7 @@
+import type { FlashListProps } from '@shopify/flash-list';
+
+/** A phone scrolls on another thread, so the list's own scroll view will do. */
+export const LIST_SCROLLING: Pick<
+  FlashListProps<unknown>,
+  'renderScrollComponent' | 'drawDistance'
+> = {};
