@@ -5,7 +5,7 @@ categories: [drinks]
 cuisine: american
 course: drink
 meals: [breakfast]
-alsoCalled: [keto coffee, fat coffee]
+alsoCalled: [bulletproof coffee, keto coffee, fat coffee]
 standsInFor: [latte]
 servings: 1
 serving: 1 mug, about 300 ml (1¼ cups)

@@ -111,6 +111,20 @@ it.each([
   expect(found(query).map(({ id }) => id)).toEqual(expect.arrayContaining(idsUsing(foodId)));
 });
 
+it.each([
+  ['no mayo', /^mayonnaise/],
+  ['without parm', /^parmesan/],
+])('"%s" leaves out the food that it is short for', (query, foodId) => {
+  const using = idsUsing(foodId);
+  expect(using).not.toEqual([]);
+  expect(found(query)).not.toEqual([]);
+  expect(found(query).filter(({ id }) => using.includes(id))).toEqual([]);
+});
+
+it('does not take "meal prep" for prepared horseradish', () => {
+  expect(found('chicken meal prep')).toEqual(expect.arrayContaining(found('chicken', {}, 'title')));
+});
+
 it.each(['%%', 'chicken zzqx'])('finds nothing for "%s"', (query) => {
   expect(found(query)).toEqual([]);
 });

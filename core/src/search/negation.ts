@@ -26,6 +26,11 @@ const METHODS = new Set(['bake', 'cook', 'churn']);
 const REFUSAL =
   /\b(?:(?:do|does|can|wo|must) ?no?t|cannot|cant) (?:like|eat|have|want|contain|use|stand)\b|\bnothing (?:with|containing)\b/g;
 const AFFIXED = /^non?(.{3,})$|^(.{3,})(?:free|less)$/;
+const LEAST_SHORT_NAME = 4;
+
+function foodsAmong(phrases: Term): Term {
+  return phrases.filter(({ place }) => place === PLACE.ingredient);
+}
 
 /** Three allergens in a row, as in "no dairy eggs or nuts", are a list. Two may not be: "no dairy fish". */
 function withCommas(tokens: readonly string[]): string[] {
@@ -69,12 +74,14 @@ export type NegationReader = (query: string) => Negations;
 
 export function createNegationReader({ recipes }: Book, lexicon: Lexicon): NegationReader {
   function foodsNamed(word: string): Term {
-    return (lexicon.phrasesWith(word) ?? []).filter(({ place }) => place === PLACE.ingredient);
+    return foodsAmong(lexicon.phrasesWith(word) ?? []);
   }
 
-  function withoutFood(words: readonly string[]): Wish | undefined {
+  function withoutFood(
+    words: readonly string[],
+    phrases = words.map(foodsNamed).reduce(shared),
+  ): Wish | undefined {
     const name = words.join(' ');
-    const phrases = words.map(foodsNamed).reduce(shared);
     if (phrases.length === 0) return undefined;
     const excluded = new Set(phrases.flatMap((phrase) => phrase.recipes));
     // Lard and gelatin are pork, though their names do not say so.
@@ -84,10 +91,20 @@ export function createNegationReader({ recipes }: Book, lexicon: Lexicon): Negat
     return wishFor(`No ${name}`, `no ${name}`, (_, position) => !excluded.has(position));
   }
 
+  /** A food's name may be cut short, as in "no mayo". */
+  function withoutShortened(word: string): Wish | undefined {
+    if (word.length < LEAST_SHORT_NAME) return undefined;
+    return withoutFood([word], foodsAmong(lexicon.phrasesNear(word)));
+  }
+
   function wishWithout(word: string): Wish | undefined {
     const known = dietWithout(word) ?? withoutFood([word]);
-    if (known || lexicon.phrasesWith(word)) return known;
-    return nearestDietWithout(word) ?? withoutFood([lexicon.spell(word)?.word ?? word]);
+    if (known || lexicon.phrasesWith(word)) return known ?? withoutShortened(word);
+    return (
+      nearestDietWithout(word) ??
+      withoutShortened(word) ??
+      withoutFood([lexicon.spell(word)?.word ?? word])
+    );
   }
 
   /** Reads what is named from `at` on, which may be one food of two words. */

@@ -4,7 +4,7 @@ const FILLER = new Set(
    do is have use using im ive we got want need like please but that it from at any anything
    food foods product products tonight today weeknight takeaway takeout
    instead substitute alternative replacement swap version friendly
-   keto ketogenic low carb carbs lowcarb lchf recipe recipes dish dishes meal meals idea ideas style
+   keto ketogenic low carb carbs lowcarb lchf recipe recipes dish dishes meal meals prep idea ideas style
    easy simple best healthy homemade`.split(/\s+/),
 );
 
