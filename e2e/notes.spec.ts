@@ -78,6 +78,9 @@ test('a note without a bookmark is listed under Notes, and can be deleted', asyn
   await app.press('Delete');
   await app.press('Delete note');
   await expect(app.toast('Note deleted')).toBeVisible();
+  await app.press('Note');
+  await expect(app.button('Delete')).toBeDisabled();
+  await app.press('Cancel');
   await app.press('Back');
   await expect(app.text(/^No notes yet/)).toBeVisible();
 });

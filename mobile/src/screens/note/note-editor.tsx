@@ -63,7 +63,12 @@ export function NoteEditor({ recipeId, title, saved }: Props): ReactNode {
       title="Your note"
       leading={<Button kind="plain" label="Cancel" onPress={close} />}
       actions={
-        saved !== '' && <Button kind="plain" label="Delete" onPress={() => setIsDeleting(true)} />
+        <Button
+          kind="plain"
+          label="Delete"
+          disabled={saved === ''}
+          onPress={() => setIsDeleting(true)}
+        />
       }
     >
       <Body contentContainerStyle={styles.body}>
