@@ -121,6 +121,14 @@ it.each([
   expect(found(query).filter(({ id }) => using.includes(id))).toEqual([]);
 });
 
+it('does not find tuna in a name that only ends that way', () => {
+  expect(
+    found('tuna')
+      .map(({ id }) => id)
+      .sort(),
+  ).toEqual(idsUsing(/tuna/).sort());
+});
+
 it('does not take "meal prep" for prepared horseradish', () => {
   expect(found('chicken meal prep')).toEqual(expect.arrayContaining(found('chicken', {}, 'title')));
 });

@@ -17,11 +17,14 @@ export interface Lexicon {
 const LEAST_ENDING = 4;
 
 /** The known word that ends a compound: "burger" in "cheeseburger", "berry" in "raspberry". */
-function endingOf(word: string, known: ReadonlyMap<string, Phrase[]>): Phrase[] | undefined {
+function endingOf(
+  word: string,
+  known: ReadonlyMap<string, Phrase[]>,
+): { ending: Phrase[]; front: string } | undefined {
   for (let at = 3; at <= word.length - LEAST_ENDING; at++) {
     const phrases = known.get(stemOf(word.slice(at)));
     // Only the words of titles count, which keeps chance endings rare.
-    if (phrases?.[0]?.place === PLACE.title) return phrases;
+    if (phrases?.[0]?.place === PLACE.title) return { ending: phrases, front: word.slice(0, at) };
   }
   return undefined;
 }
@@ -67,8 +70,10 @@ export function createLexicon(phrases: readonly Phrase[]): Lexicon {
   }
 
   for (const [word, list] of byWord) {
-    const ending = endingOf(word, byStem);
+    const { ending, front = '' } = endingOf(word, byStem) ?? {};
     if (!ending || ending === list) continue;
+    // A dish's other names are in many languages: "aceitunas" have nothing to do with tuna.
+    if (!byWord.has(front) && list.every(({ place }) => place === PLACE.otherName)) continue;
     // A food's other names are left out: "hamburger" means ground beef, which is not a burger.
     // So are kinds of dish: "Caribbean" is not a bean.
     ending.push(...list.filter(({ isAlias, place }) => !isAlias && place !== PLACE.tag));
