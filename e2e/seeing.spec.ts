@@ -7,6 +7,8 @@ import { boxOf } from './support/gestures';
 import { doubleTextSize, stillness, TOURS } from './support/tour';
 
 async function seriousFindings(app: App, rules?: string[]): Promise<string[]> {
+  // A toast that began to fade during the check would be measured half faded.
+  await app.page.addStyleTag({ content: '[data-sonner-toast] { transition: none !important }' });
   const axe = new AxeBuilder({ page: app.page }).setLegacyMode();
   const { violations } = await (rules ? axe.withRules(rules) : axe).analyze();
   return violations

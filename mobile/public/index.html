@@ -28,11 +28,13 @@
       }
       :root {
         --background: #fbf8f2;
+        --text: #1f2420;
         --accent: #2f6b3f;
       }
       @media (prefers-color-scheme: dark) {
         :root {
           --background: #141713;
+          --text: #f1efe8;
           --accent: #8fd19b;
         }
       }
@@ -56,6 +58,10 @@
         visibility: hidden;
       }
 
+      /* Lets the browser keep the paint of the rows that have not changed. */
+      [data-list-index] {
+        contain: layout paint style;
+      }
       /* Dragging a row swipes it, and must not pick up its link. */
       a {
         -webkit-user-drag: none;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 function indexOf(cell: Element): number {
   return Number(cell.getAttribute('data-list-index'));
@@ -23,9 +23,6 @@ document.addEventListener(
   { capture: true },
 );
 
-/** Lets the browser keep the paint of the rows that have not changed. */
-const { contained } = StyleSheet.create({ contained: { contain: 'layout paint style' } as object });
-
-export function ListCell({ index, style, ...rest }: ViewProps & { index: number }): ReactNode {
-  return <View {...rest} style={[contained, style]} {...{ dataSet: { listIndex: index } }} />;
+export function ListCell({ index, ...rest }: ViewProps & { index: number }): ReactNode {
+  return <View {...rest} {...{ dataSet: { listIndex: index } }} />;
 }

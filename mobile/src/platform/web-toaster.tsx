@@ -6,8 +6,17 @@ import { TOAST_SECONDS, type ToastKind } from './toast-kind';
 /** Clear of the tab bar and of a screen's own bottom actions. */
 const OFFSET = { bottom: 'calc(40px + 3rem + env(safe-area-inset-bottom))' };
 
-/** It follows the browser's text size, and lets taps through to what it covers. */
-const LOOK = { style: { fontSize: '0.875rem', pointerEvents: 'none' } } as const;
+/** Like the Undo bar. It follows the browser's text size, and lets taps through to what it covers. */
+const LOOK = {
+  style: {
+    color: 'var(--background)',
+    background: 'var(--text)',
+    border: 'none',
+    borderRadius: 14,
+    font: '1rem -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+    pointerEvents: 'none',
+  },
+} as const;
 
 interface Props {
   /** Each new object is shown once. */

@@ -30,14 +30,23 @@ function Words({ label, detail, color }: Wording & { color?: ColorName }): React
 interface ActionRowProps extends Wording, Omit<TouchableProps, 'children'> {
   glyph?: Glyph;
   danger?: boolean;
+  /** Whether it opens another view, as a link does. */
+  leadsOn?: boolean;
 }
 
-export function ActionRow({ label, detail, glyph, danger, ...rest }: ActionRowProps): ReactNode {
+export function ActionRow({
+  label,
+  detail,
+  glyph,
+  danger,
+  leadsOn,
+  ...rest
+}: ActionRowProps): ReactNode {
   return (
     <Touchable aria-label={label} accessibilityHint={detail} style={useStyles().row} {...rest}>
       {glyph && <Icon glyph={glyph} color={danger ? 'danger' : 'accent'} />}
       <Words label={label} detail={detail} color={danger ? 'danger' : 'text'} />
-      {rest.href ? <Icon glyph={ChevronRight} color="muted" size={18} /> : null}
+      {leadsOn || rest.href ? <Icon glyph={ChevronRight} color="muted" size={18} /> : null}
     </Touchable>
   );
 }

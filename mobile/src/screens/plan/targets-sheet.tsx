@@ -146,6 +146,7 @@ export function TargetsSheet({ planning, onPlanned, onClose }: Props): ReactNode
           label="Foods to avoid"
           detail={describeAvoid(avoid, planning.foods)}
           glyph={Ban}
+          leadsOn
           onPress={() => setEditsAvoid(true)}
         />
         {STEPPERS.map(({ name, label, noun, unit }) => (
