@@ -47,10 +47,6 @@ const LEAST_WEIGHED_GRAMS = 2;
 const LEAST_COUNT = 0.11;
 /** A scaled count this close to a whole number becomes it: 4 eggs, not 3½. */
 const NEARLY_WHOLE = 0.12;
-/** From one up, a piece no heavier than a clove of garlic is not worth cutting. */
-const LIGHT_PIECE_GRAMS = 3;
-/** A leaf or a sprig is never cut. */
-const LEAF_GRAMS = 0.5;
 /** "4 salmon fillets", but "4 cloves garlic". */
 const UNITS_AFTER_NAME: readonly CountUnit[] = ['leaf', 'fillet', 'pod'];
 
@@ -92,12 +88,9 @@ function uncountedName(food: NamedFood, system: UnitSystem, isPlural: boolean): 
 }
 
 /** The count that a cook would take for what scaling makes. */
-function practicalCount(exact: number, pieceGrams: number): number {
-  const whole = Math.max(1, Math.round(exact));
-  const isWhole =
-    pieceGrams <= (exact > 1 ? LIGHT_PIECE_GRAMS : LEAF_GRAMS) ||
-    Math.abs(whole - exact) <= NEARLY_WHOLE * exact;
-  return isWhole ? whole : exact;
+function practicalCount(exact: number): number {
+  const whole = Math.round(exact);
+  return Math.abs(whole - exact) <= NEARLY_WHOLE * exact ? whole : exact;
 }
 
 function fromCount(
@@ -138,7 +131,7 @@ function amountAndName(
   if (factor === 1) return fromCount(scaled, unit, food, system);
 
   const pieceGrams = weightOf(1, unit, food) ?? Infinity;
-  const count = practicalCount(scaled, pieceGrams);
+  const count = practicalCount(scaled);
   const [counted, countedName] = fromCount(count, unit, food, system);
   // Part of an egg cannot be cut off, but it can be weighed.
   return food.kind === 'egg' && count >= LEAST_COUNT && !Number.isInteger(count)

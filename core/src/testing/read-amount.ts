@@ -61,12 +61,10 @@ function scalesFor(first: Unit, second: Unit, food: Food): ((part: Part) => numb
 }
 
 /** The error that is allowed however small the amount. */
-function leastStepOf(unit: Unit, food: Food): Part {
+function leastStepOf(unit: Unit): Part {
   if (isVolumeUnit(unit)) return { amount: 1 / 8, unit: 'tsp' };
   if (unit === 'oz') return { amount: 1 / 8, unit };
-  if (isWeightUnit(unit)) return { amount: 0.1, unit: 'g' };
-  const pieceGrams = weightOf(1, unit, food) ?? Infinity;
-  return { amount: pieceGrams <= 0.5 ? 1 : pieceGrams <= 3 ? 1 / 2 : 1 / 8, unit };
+  return isWeightUnit(unit) ? { amount: 0.1, unit: 'g' } : { amount: 1 / 8, unit };
 }
 
 const KITCHEN_ROUNDING = 0.12;
@@ -91,10 +89,7 @@ export function faultInAmount(
     if (first.amount > (MOST_SPOONS[first.unit] ?? Infinity)) return 'is too many spoons';
     const isClose = scalesFor(first.unit, unit, food).some((sizeOf) => {
       const shown = parts.reduce((sum, part) => sum + sizeOf(part), 0);
-      const allowed = Math.max(
-        KITCHEN_ROUNDING * sizeOf(truth),
-        sizeOf(leastStepOf(first.unit, food)),
-      );
+      const allowed = Math.max(KITCHEN_ROUNDING * sizeOf(truth), sizeOf(leastStepOf(first.unit)));
       return Math.abs(shown - sizeOf(truth)) <= allowed + 1e-9;
     });
     if (!isClose) return `is not ${truth.amount} ${unit}`;
