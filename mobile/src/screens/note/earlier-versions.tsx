@@ -1,3 +1,4 @@
+import { holdsEarlierText } from '@keto/core/notes/earlier-text';
 import { NOTE_MAX_LENGTH } from '@keto/core/notes/limit';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -31,7 +32,7 @@ export function EarlierVersions({ recipeId, current, onUse, offerUndo }: Props):
 
   return useEarlierVersions(recipeId).data?.map((version) => {
     const { id, text, updatedAt } = version;
-    const isTaken = current.includes(text);
+    const isTaken = holdsEarlierText(current, text);
     const joined = `${current}\n\n${text}`;
     const canAdd = current !== '' && !isTaken && joined.length <= NOTE_MAX_LENGTH;
     return (

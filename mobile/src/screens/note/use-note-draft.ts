@@ -1,3 +1,4 @@
+import { holdsEarlierText } from '@keto/core/notes/earlier-text';
 import { capNote } from '@keto/core/notes/limit';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
@@ -58,9 +59,9 @@ export function useNoteDraft(recipeId: string, saved: string): Drafting {
       const latest = stored() ?? { text: saved, basedOn: saved };
       const text = given ?? latest.text;
       const isEmpty = text.trim() === '';
-      // An earlier version whose every word is in the note has nothing left to offer.
+      // An earlier version that the note holds whole has nothing left to offer.
       const taken = (await records.earlierVersions(recipeId)).filter((earlier) =>
-        text.includes(earlier.text),
+        holdsEarlierText(text, earlier.text),
       );
       await records.write([
         ...taken.map(({ id }) => ({ kind: 'earlier' as const, id, value: null })),
