@@ -1,10 +1,10 @@
 import { hasFilters } from '@keto/core/search/filters';
 import { isSearchable } from '@keto/core/search/query';
 import { createSearch, type SearchRequest, type SearchResult } from '@keto/core/search/search';
+import { shorterSearches } from '@keto/core/search/shorter-searches';
 import { useEffect, useMemo, useState } from 'react';
 import { useCategories, useFoods, useOutlines } from '../../data/queries/catalog';
 import type { Awaiting } from '../../ui/states';
-import { shorterSearches } from './shorter-searches';
 
 const DEBOUNCE_MS = 250;
 

@@ -1,6 +1,6 @@
-import { needleOf } from '@keto/core/search/query';
-import type { SearchResult } from '@keto/core/search/search';
-import { fold } from '@keto/core/text/fold';
+import { needleOf } from './query';
+import type { SearchResult } from './search';
+import { fold } from '../text/fold';
 
 const MOST_WORDS = 8;
 const MOST_OFFERS = 3;
