@@ -28,7 +28,31 @@ test('rows fill the view in every frame of a scroll that turns back and forth', 
   await app.start('/all');
   await app.press('M');
   await expect.poll(() => topRowId(app)).toBe(firstUnder('M').id);
-  expect(await widestGapWhileScrolling(app, [1500, -900, 600, -2000, 1200])).toBeLessThan(2);
+  expect(await widestGapWhileScrolling(app, [1500, -900, 600, -2000, 1200], 30)).toBeLessThan(2);
+  expect(await widestGapWhileScrolling(app, [7000, -600, 2400, -7000], 120)).toBeLessThan(2);
+});
+
+test('a list under a recipe is hidden from sight and from the keyboard', async ({ app }) => {
+  await app.start('/all');
+  const row = app.page.locator(`a[href="/recipe/${firstUnder('A').id}"]`);
+  await row.click();
+  await expect(app.button('Note')).toBeVisible();
+  await expect(row).toBeAttached();
+  await expect(row).toBeHidden();
+  expect(await row.evaluate((link) => (link.focus(), link.matches(':focus')))).toBe(false);
+});
+
+test('a row and its bookmark show that they are pressed', async ({ app }) => {
+  await app.start('/all');
+  const recipe = firstUnder('A');
+  for (const control of [app.row(recipe), app.button(`Bookmark ${recipe.title}`)]) {
+    await control.hover();
+    await expect(control).toHaveCSS('opacity', '1');
+    await app.page.mouse.down();
+    await expect(control).toHaveCSS('opacity', '0.6');
+    await app.page.mouse.move(0, 0);
+    await app.page.mouse.up();
+  }
 });
 
 for (const pointer of ['touch', 'mouse'] as const) {

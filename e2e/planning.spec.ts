@@ -74,7 +74,7 @@ test('a week keeps to the limits through a lock, a new plan and a swap', async (
     if (await choice.isVisible()) break;
     await app.press('Close');
   }
-  const title = await choice.locator('[dir]:not([aria-hidden] *)').first().innerText();
+  const title = await choice.locator('div:not(:has(*), [aria-hidden] *)').first().innerText();
   await choice.click();
   await expect(app.button(`Change ${title}`).first()).toBeVisible();
   await expectWithinLimits(app);

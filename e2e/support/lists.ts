@@ -33,28 +33,33 @@ export async function scrollThrough(app: App): Promise<string[]> {
   });
 }
 
-/** Scrolls by each distance in turn, and gives the most pixels at either end of the view that had no row. */
-export function widestGapWhileScrolling(app: App, distances: number[]): Promise<number> {
-  return app.rows.first().evaluate(async (row, legs) => {
-    const step = 30;
-    let list = row;
-    while (!/auto|scroll/.test(getComputedStyle(list).overflowY)) list = list.parentElement!;
-    let widest = 0;
-    for (const distance of legs) {
-      for (let moved = 0; moved < Math.abs(distance); moved += step) {
-        list.scrollTop += Math.sign(distance) * step;
-        await new Promise(requestAnimationFrame);
-        const view = list.getBoundingClientRect();
-        const cells = [...list.querySelectorAll('[data-list-index]')].map((cell) =>
-          cell.getBoundingClientRect(),
-        );
-        const top = Math.min(...cells.map((cell) => cell.top));
-        const bottom = Math.max(...cells.map((cell) => cell.bottom));
-        widest = Math.max(widest, top - view.top, view.bottom - bottom);
+/** Scrolls by each distance in turn, and gives the most pixels of the view that had no row. */
+export function widestGapWhileScrolling(
+  app: App,
+  distances: number[],
+  step: number,
+): Promise<number> {
+  return app.rows.first().evaluate(
+    async (row, { legs, step }) => {
+      let list = row;
+      while (!/auto|scroll/.test(getComputedStyle(list).overflowY)) list = list.parentElement!;
+      let widest = 0;
+      for (const distance of legs) {
+        for (let moved = 0; moved < Math.abs(distance); moved += step) {
+          list.scrollTop += Math.sign(distance) * step;
+          await new Promise(requestAnimationFrame);
+          const view = list.getBoundingClientRect();
+          const covered = [...list.querySelectorAll('[data-list-index]')]
+            .map((cell) => cell.getBoundingClientRect())
+            .map(({ top, bottom }) => Math.min(bottom, view.bottom) - Math.max(top, view.top))
+            .reduce((sum, height) => sum + Math.max(height, 0), 0);
+          widest = Math.max(widest, view.height - covered);
+        }
       }
-    }
-    return widest;
-  }, distances);
+      return widest;
+    },
+    { legs: distances, step },
+  );
 }
 
 /** The id of the highest row that a finger could land on. */

@@ -56,11 +56,27 @@
       #root [style*='display: none']:has([role='main']) {
         display: flex !important;
         visibility: hidden;
+        --rows: hidden;
       }
 
-      /* Lets the browser keep the paint of the rows that have not changed. */
+      /* A layer that holds rows and nothing else, so the browser need not repaint it as it scrolls. */
+      [data-list] > * > :has(> [data-list-index]) {
+        will-change: transform;
+        visibility: hidden;
+      }
       [data-list-index] {
+        position: absolute;
+        display: flex;
+        flex-direction: column;
+        visibility: var(--rows, visible);
+        /* Lets the browser keep the paint of the rows that have not changed. */
         contain: layout paint style;
+      }
+      [data-list-index] svg {
+        overflow: visible;
+      }
+      [data-list-index] :is(a, button):active {
+        opacity: 0.6;
       }
       /* Dragging a row swipes it, and must not pick up its link. */
       a {

@@ -1,20 +1,33 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import type { BitmapProps } from './bitmap-props';
+import { StyleSheet, View } from 'react-native';
+import { SHADE, type BitmapProps } from './bitmap-props';
 
-/** Covers its parent with a stored picture. */
-export function Bitmap({ uri, thumbhash, label }: BitmapProps): ReactNode {
+/** A frame that a stored picture covers. */
+export function Bitmap({ uri, thumbhash, label, style, children }: BitmapProps): ReactNode {
   return (
-    <Image
-      source={uri}
-      placeholder={{ thumbhash }}
-      placeholderContentFit="cover"
-      recyclingKey={thumbhash}
-      cachePolicy="memory"
-      accessible={label !== ''}
-      accessibilityLabel={label}
-      style={StyleSheet.absoluteFill}
-    />
+    <View aria-hidden={label === undefined} style={[styles.frame, style]}>
+      <Image
+        source={uri}
+        placeholder={{ thumbhash }}
+        placeholderContentFit="cover"
+        recyclingKey={thumbhash}
+        cachePolicy="memory"
+        accessible={label !== undefined}
+        accessibilityLabel={label}
+        style={StyleSheet.absoluteFill}
+      />
+      {uri === undefined && <View style={styles.shade}>{children}</View>}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  shade: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: `rgba(0, 0, 0, ${SHADE})`,
+  },
+});

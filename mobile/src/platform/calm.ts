@@ -1,5 +1,12 @@
-/** Runs `work` after `ms`, unless the returned function is called first. A phone scrolls on another thread. */
-export function whenCalm(work: () => void, ms: number): () => void {
+/** Runs `work` after `ms`, unless the returned function is called first. */
+export type WhenCalm = (work: () => void, ms: number) => () => void;
+
+const after: WhenCalm = (work, ms) => {
   const timeout = setTimeout(work, ms);
   return () => clearTimeout(timeout);
+};
+
+/** A phone scrolls on another thread, so it is always calm. */
+export function useWhenCalm(): WhenCalm {
+  return after;
 }

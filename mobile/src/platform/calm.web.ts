@@ -1,6 +1,12 @@
+import { use, useCallback } from 'react';
+import type { WhenCalm } from './calm';
+import { CellContext } from './cell-context';
+
 /** Pixels a millisecond. Faster than this, nobody is looking at the pictures. */
 const FLING_SPEED = 1.2;
 const CALM_AFTER_MS = 100;
+/** Pictures keep ahead of any scroll that is not a fling. */
+const WAIT_MS_A_PIXEL = 0.5 / FLING_SPEED;
 
 let last = { top: 0, at: 0 };
 let fastScrolls = 0;
@@ -31,21 +37,40 @@ function noteScroll({ target, timeStamp: at }: Event): void {
   releaseOnceCalm();
 }
 
-document.addEventListener('scroll', noteScroll, { capture: true, passive: true });
+window.addEventListener('scroll', noteScroll, { capture: true, passive: true });
+
+function pixelsOutOfView(element: Element | null | undefined): number {
+  const { top = 0, bottom = 0 } = element?.getBoundingClientRect() ?? {};
+  return Math.max(0, -bottom, top - window.innerHeight);
+}
 
 /**
- * Runs `work` once `ms` have passed with no list being flung, unless the returned function is called
- * first. In a browser, storing and decoding pictures takes frames from the list.
+ * In a browser, storing and decoding pictures takes frames from the list. So the work waits for a
+ * time with no list being flung, and then for the rows that are nearer the view.
  */
-export function whenCalm(work: () => void, ms: number): () => void {
-  let timeout: ReturnType<typeof setTimeout> | undefined;
-  function wait(): void {
-    if (held) held.add(wait);
-    else timeout = setTimeout(() => (held ? wait() : work()), ms);
-  }
-  wait();
-  return () => {
-    clearTimeout(timeout);
-    held?.delete(wait);
-  };
+export function useWhenCalm(): WhenCalm {
+  const cell = use(CellContext);
+  return useCallback(
+    (work, ms) => {
+      let timeout: ReturnType<typeof setTimeout> | undefined;
+      function after(delay: number, next: () => void): void {
+        timeout = setTimeout(() => (held ? wait() : next()), delay);
+      }
+      function takeTurn(): void {
+        const distance = pixelsOutOfView(cell?.current);
+        if (distance === 0) work();
+        else after(distance * WAIT_MS_A_PIXEL, work);
+      }
+      function wait(): void {
+        if (held) held.add(wait);
+        else after(ms, takeTurn);
+      }
+      wait();
+      return () => {
+        clearTimeout(timeout);
+        held?.delete(wait);
+      };
+    },
+    [cell],
+  );
 }

@@ -1,7 +1,9 @@
 import type { FlashListProps } from '@shopify/flash-list';
 
 /** A phone scrolls on another thread, so the list's own scroll view will do. */
-export const LIST_SCROLLING: Pick<
+export function useListScrolling(): Pick<
   FlashListProps<unknown>,
-  'renderScrollComponent' | 'drawDistance'
-> = {};
+  'renderScrollComponent' | 'drawDistance' | 'overrideProps'
+> {
+  return {};
+}

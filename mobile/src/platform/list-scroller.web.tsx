@@ -1,3 +1,4 @@
+import type { FlashListProps } from '@shopify/flash-list';
 import {
   forwardRef,
   useEffect,
@@ -6,12 +7,9 @@ import {
   useState,
   type ReactNode,
 } from 'react';
+import { flushSync } from 'react-dom';
 import { View, type ScrollViewProps } from 'react-native';
-
-/** About three rows. Most of what an update of the list costs is the same for one row as for three. */
-const STRIDE = 280;
-/** The list draws 1.4 times this ahead: a stride more than it would by itself. */
-const DRAW_DISTANCE = 700;
+import { createPace, FIRST_GEAR, type Gear } from './list-pace';
 
 const SCROLLER = {
   flex: 1,
@@ -19,61 +17,82 @@ const SCROLLER = {
   overflow: 'hidden auto',
   // The list moves its cells about, and the browser must not follow one.
   overflowAnchor: 'none',
-  // One layer for the whole list, which the browser scrolls without the page's help.
+  // The browser then scrolls it without the page's help.
   transform: 'translateZ(0)',
   willChange: 'scroll-position',
 } as const;
+const SAME_SCROLL_MS = 100;
 
 /**
- * Says whether the list is due to hear of a position. Strides start short after each turn, because
- * it needs a few reports to face the new way.
+ * Tells of each scroll of the list before React and react-native-web, which would search the whole
+ * tree for handlers in every frame. They hear only of its start, which cancels a press.
  */
-function createStrides(): (top: number) => boolean {
-  let [last, reported, turnedAt, direction] = [0, 0, 0, 1];
-  return (top) => {
-    if (Math.sign(top - last) === -direction)
-      [turnedAt, reported, direction] = [last, last, -direction];
-    last = top;
-    const isDue = Math.abs(top - reported) >= Math.min(STRIDE, Math.abs(reported - turnedAt));
-    if (isDue) reported = top;
-    return isDue;
-  };
+function followAlone(list: Element, follow: (at: number) => void): () => void {
+  const listening = new AbortController();
+  const options = { capture: true, passive: true, signal: listening.signal };
+  let lastAt = -Infinity;
+  function scrolled(event: Event): void {
+    if (event.target !== list) return;
+    if (event.timeStamp - lastAt < SAME_SCROLL_MS) event.stopPropagation();
+    lastAt = event.timeStamp;
+    follow(lastAt);
+  }
+  function wheeled(event: Event): void {
+    if (event.timeStamp - lastAt < SAME_SCROLL_MS) event.stopPropagation();
+  }
+  window.addEventListener('scroll', scrolled, options);
+  window.addEventListener('wheel', wheeled, options);
+  return () => listening.abort();
 }
 
 type ScrollEvent = Parameters<NonNullable<ScrollViewProps['onScroll']>>[0];
 
+interface Props extends ScrollViewProps {
+  onGear?: (gear: Gear) => void;
+}
+
 // FlashList would call a plain function instead of rendering it.
 const Scroller = forwardRef(function Scroller(
-  { onScroll, contentContainerStyle, children }: ScrollViewProps,
+  { onScroll, onGear, contentContainerStyle, children }: Props,
   ref,
 ): ReactNode {
   const scroller = useRef<HTMLDivElement>(null);
-  useImperativeHandle(
-    ref,
-    () => ({
-      scrollTo: ({ y }: { y: number }) => scroller.current?.scrollTo({ top: y }),
-      scrollToEnd: () => scroller.current?.scrollTo({ top: scroller.current.scrollHeight }),
-    }),
-    [],
-  );
-
-  const [isDue] = useState(createStrides);
-  useEffect(() => {
-    const element = scroller.current;
-    function follow(): void {
-      const y = element?.scrollTop ?? 0;
-      if (isDue(y)) onScroll?.({ nativeEvent: { contentOffset: { x: 0, y } } } as ScrollEvent);
+  const [pace] = useState(createPace);
+  useImperativeHandle(ref, () => {
+    function jump(top: number): void {
+      pace.restart();
+      scroller.current?.scrollTo({ top });
     }
-    element?.addEventListener('scroll', follow, { passive: true });
-    return () => element?.removeEventListener('scroll', follow);
-  }, [isDue, onScroll]);
+    return {
+      scrollTo: ({ y }: { y: number }) => jump(y),
+      scrollToEnd: () => jump(scroller.current?.scrollHeight ?? 0),
+    };
+  }, [pace]);
+
+  useEffect(() => {
+    const list = scroller.current;
+    if (!list) return;
+    return followAlone(list, (at) => {
+      const y = list.scrollTop;
+      const gear = pace.pass(y, at);
+      if (!gear) return;
+      // The new rows are then painted in this frame, and do not hold up another.
+      flushSync(() => {
+        onGear?.(gear);
+        onScroll?.({ nativeEvent: { contentOffset: { x: 0, y } } } as ScrollEvent);
+      });
+    });
+  }, [pace, onGear, onScroll]);
 
   return (
-    <div ref={scroller} style={SCROLLER}>
+    <div ref={scroller} data-list style={SCROLLER}>
       <View style={contentContainerStyle}>{children}</View>
     </div>
   );
 });
 
 /** In a browser the list's script shares a thread with everything else, so it is told of less. */
-export const LIST_SCROLLING = { renderScrollComponent: Scroller, drawDistance: DRAW_DISTANCE };
+export function useListScrolling(): Partial<FlashListProps<unknown>> {
+  const [{ drawDistance }, onGear] = useState(FIRST_GEAR);
+  return { renderScrollComponent: Scroller, drawDistance, overrideProps: { onGear } };
+}

@@ -4,7 +4,7 @@ import { Icon, type Glyph } from './icon';
 import { IS_TEXT_LARGE, Text } from './text';
 import { useColors } from './theme';
 import { RADIUS, TOUCH, type ColorName } from './tokens';
-import { Touchable, type TouchableProps } from './touchable';
+import { RowTouchable, Touchable, type TouchableProps } from './touchable';
 
 const KINDS = {
   primary: { ground: 'accent', ink: 'onAccent' },
@@ -92,6 +92,20 @@ export function IconButton({
         filled={filled}
       />
     </Touchable>
+  );
+}
+
+type RowButtonProps = Pick<
+  IconButtonProps,
+  'label' | 'glyph' | 'color' | 'filled' | 'toggled' | 'onPress'
+>;
+
+/** The bare icon button at the end of a row in a long list. */
+export function RowButton({ label, glyph, color, filled, ...rest }: RowButtonProps): ReactNode {
+  return (
+    <RowTouchable aria-label={label} style={styles.icon} {...rest}>
+      <Icon glyph={glyph} color={color} filled={filled} />
+    </RowTouchable>
   );
 }
 

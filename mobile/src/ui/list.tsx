@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactNode, Ref } from 'react';
 import { Platform } from 'react-native';
 import { ListCell } from '../platform/list-cell';
-import { LIST_SCROLLING } from '../platform/list-scroller';
+import { useListScrolling } from '../platform/list-scroller';
 import { MARGIN } from './tokens';
 
 const CONTENT = { paddingBottom: MARGIN };
@@ -15,6 +15,7 @@ const KEYBOARD_DISMISSAL = Platform.OS === 'web' ? 'none' : 'on-drag';
 export function List<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactNode {
+  const scrolling = useListScrolling();
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
@@ -22,7 +23,7 @@ export function List<Item>(
       maintainVisibleContentPosition={STAY_PUT}
       contentContainerStyle={CONTENT}
       CellRendererComponent={ListCell}
-      {...LIST_SCROLLING}
+      {...scrolling}
       {...props}
     />
   );

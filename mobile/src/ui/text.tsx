@@ -6,6 +6,8 @@ import {
   type TextProps,
   type TextStyle,
 } from 'react-native';
+import { PlainText } from '../platform/plain';
+import type { PlainTextProps } from '../platform/plain-props';
 import { TEXT_SCALE } from '../platform/text-scale';
 import { themedStyles } from './theme';
 import { HEADING_FONT, type ColorName } from './tokens';
@@ -63,28 +65,33 @@ const useInks = themedStyles(
     >,
 );
 
-interface Props extends TextProps {
+interface Look extends Pick<TextProps, 'style'> {
   variant?: TextVariant;
   color?: ColorName;
+}
+
+function useLook({ variant = 'body', color = 'text', style }: Look): PlainTextProps {
+  const inks = useInks();
+  const maxScales: Partial<Record<TextVariant, number>> = MAX_SCALE;
+  return {
+    maxFontSizeMultiplier: maxScales[variant],
+    style: [variants[variant], inks[color], style],
+  };
+}
+
+interface Props extends Look, TextProps {
   /** Makes it a heading of this level for screen readers. */
   level?: 1 | 2 | 3;
 }
 
-export function Text({
-  variant = 'body',
-  color = 'text',
-  level,
-  style,
-  ...rest
-}: Props): ReactNode {
-  const inks = useInks();
-  const maxScales: Partial<Record<TextVariant, number>> = MAX_SCALE;
+export function Text({ variant, color, style, level, ...rest }: Props): ReactNode {
+  const look = useLook({ variant, color, style });
   return (
-    <NativeText
-      {...(level && { role: 'heading', 'aria-level': level })}
-      maxFontSizeMultiplier={maxScales[variant]}
-      style={[variants[variant], inks[color], style]}
-      {...rest}
-    />
+    <NativeText {...(level && { role: 'heading', 'aria-level': level })} {...look} {...rest} />
   );
+}
+
+/** For the rows of a long list, where it costs less than Text. */
+export function RowText({ variant, color, style, ...rest }: Look & PlainTextProps): ReactNode {
+  return <PlainText {...useLook({ variant, color, style })} {...rest} />;
 }

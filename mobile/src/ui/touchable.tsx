@@ -9,6 +9,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { PlainPressable } from '../platform/plain';
 import { SwipeContext } from './swipe-context';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
@@ -23,16 +24,12 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 
 const IS_WEB = Platform.OS === 'web';
 
-/** Everything that can be tapped: it shows the press, and works from a keyboard. */
-export function Touchable({
-  style,
-  href,
-  onPress,
-  toggled,
-  disabled,
-  role = href ? 'link' : 'button',
-  ...rest
-}: TouchableProps): ReactNode {
+type Tap = Pick<TouchableProps, 'href' | 'onPress' | 'toggled'>;
+
+/** The props that make a pressable follow its link, and tell of its state. */
+function useTap({ href, onPress, toggled }: Tap): {
+  onPress: (event: GestureResponderEvent) => void;
+} {
   const swipe = use(SwipeContext);
 
   function press(event: GestureResponderEvent): void {
@@ -46,6 +43,24 @@ export function Touchable({
     if (href) router.navigate(href);
   }
 
+  const platformProps = IS_WEB
+    ? { href, 'aria-pressed': toggled }
+    : toggled !== undefined && { 'aria-selected': toggled };
+  return { onPress: press, ...platformProps };
+}
+
+/** Everything that can be tapped: it shows the press, and works from a keyboard. */
+export function Touchable({
+  style,
+  href,
+  onPress,
+  toggled,
+  disabled,
+  role = href ? 'link' : 'button',
+  ...rest
+}: TouchableProps): ReactNode {
+  const tap = useTap({ href, onPress, toggled });
+
   // react-native-web gives the space bar to buttons alone.
   function pressOnSpace(event: KeyboardEvent): void {
     if (event.key !== ' ' || role === 'button' || href || disabled) return;
@@ -53,16 +68,27 @@ export function Touchable({
     onPress?.();
   }
 
-  const platformProps = IS_WEB
-    ? { href, onKeyDown: pressOnSpace, 'aria-pressed': toggled }
-    : toggled !== undefined && { 'aria-selected': toggled };
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={press}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
-      {...platformProps}
+      {...tap}
+      {...(IS_WEB && { onKeyDown: pressOnSpace })}
+      {...rest}
+    />
+  );
+}
+
+type RowProps = Tap & Pick<TouchableProps, 'style' | 'aria-label' | 'children'>;
+
+/** A link or a button in a row of a long list, where it costs less than Touchable. */
+export function RowTouchable({ style, href, onPress, toggled, ...rest }: RowProps): ReactNode {
+  return (
+    <PlainPressable
+      role={href ? 'link' : 'button'}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...useTap({ href, onPress, toggled })}
       {...rest}
     />
   );

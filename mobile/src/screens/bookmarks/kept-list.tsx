@@ -2,7 +2,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { IconButton } from '../../ui/button';
+import { RowButton } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { CheckRow } from '../../ui/rows';
@@ -57,7 +57,7 @@ const KeptRow = memo(function KeptRow({
       </LinkRow>
     );
   const remove = (
-    <IconButton
+    <RowButton
       filled
       label={`Remove ${title}`}
       glyph={Bookmark}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useIsBookmarked } from '../../data/queries/records';
 import { useServices } from '../../data/services';
 import { tick } from '../../platform/haptics';
-import { IconButton } from '../../ui/button';
+import { RowButton } from '../../ui/button';
 import { attempt } from './attempt';
 
 export function useBookmark(recipeId: string): [isBookmarked: boolean, toggle: () => void] {
@@ -28,7 +28,7 @@ export function BookmarkButton({
 }): ReactNode {
   const [isBookmarked, toggle] = useBookmark(recipeId);
   return (
-    <IconButton
+    <RowButton
       label={`Bookmark ${title}`}
       glyph={Bookmark}
       color={isBookmarked ? 'accent' : 'muted'}

@@ -1,10 +1,9 @@
 import type { Picture } from '@keto/core/catalog/outline';
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import type { PhotoSize } from '../../data/photos/store';
 import { Bitmap } from '../../platform/bitmap';
-import { Text } from '../../ui/text';
-import { themedStyles } from '../../ui/theme';
+import { RowText } from '../../ui/text';
 import { usePhoto } from './use-photo';
 
 interface Props {
@@ -17,28 +16,12 @@ interface Props {
 
 /** A recipe's picture or, until it is stored, its initial over a blur of it. */
 export function Photo({ picture, size = 'thumbnail', label, style }: Props): ReactNode {
-  const styles = useStyles();
   const uri = usePhoto(picture, size);
   return (
-    <View aria-hidden={label === undefined} style={[styles.frame, style]}>
-      <Bitmap uri={uri} thumbhash={picture.thumbhash} label={label ?? ''} />
-      {uri === undefined && (
-        <View testID="photo-placeholder" style={styles.shade}>
-          <Text variant="title" color="onPicture">
-            {picture.titleSort.charAt(0).toUpperCase()}
-          </Text>
-        </View>
-      )}
-    </View>
+    <Bitmap uri={uri} thumbhash={picture.thumbhash} label={label} style={style}>
+      <RowText testID="photo-placeholder" variant="title" color="onPicture">
+        {picture.titleSort.charAt(0).toUpperCase()}
+      </RowText>
+    </Bitmap>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  frame: { overflow: 'hidden', backgroundColor: colors.line },
-  shade: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: 'rgba(0, 0, 0, 0.22)',
-  },
-}));

@@ -1,12 +1,12 @@
 import type { RecipeOutline } from '@keto/core/catalog/outline';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { PlainView } from '../../platform/plain';
 import { Icon } from '../../ui/icon';
-import { BESIDE_PICTURE, Text } from '../../ui/text';
+import { BESIDE_PICTURE, RowText } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
 import { MARGIN, RADIUS } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
+import { RowTouchable } from '../../ui/touchable';
 import { BookmarkButton } from './bookmark';
 import { Photo } from './photo';
 
@@ -28,31 +28,31 @@ export function RecipeSummary({ recipe, reason, warning, children }: SummaryProp
   return (
     <>
       <Photo picture={recipe} style={THUMBNAIL} />
-      <View style={styles.words}>
-        <Text variant="strong">{recipe.title}</Text>
-        <View style={styles.figures}>
-          <Text
+      <PlainView style={styles.words}>
+        <RowText variant="strong">{recipe.title}</RowText>
+        <PlainView style={styles.figures}>
+          <RowText
             variant="label"
             color="accent"
             style={styles.carbs}
-          >{`${recipe.netCarbsG.toFixed(1)} g net`}</Text>
-          <Text variant="small" color="muted">{`${recipe.kcal} kcal`}</Text>
-        </View>
+          >{`${recipe.netCarbsG.toFixed(1)} g net`}</RowText>
+          <RowText variant="small" color="muted">{`${recipe.kcal} kcal`}</RowText>
+        </PlainView>
         {reason !== undefined && (
-          <Text variant="small" color="muted">
+          <RowText variant="small" color="muted">
             {reason}
-          </Text>
+          </RowText>
         )}
         {warning !== undefined && (
-          <View style={styles.warning}>
+          <PlainView style={styles.warning}>
             <Icon glyph={TriangleAlert} size={14} color="danger" />
-            <Text variant="small" color="danger" style={styles.words}>
+            <RowText variant="small" color="danger" style={styles.words}>
               {warning}
-            </Text>
-          </View>
+            </RowText>
+          </PlainView>
         )}
         {children}
-      </View>
+      </PlainView>
     </>
   );
 }
@@ -68,12 +68,12 @@ interface LinkRowProps {
 export function LinkRow({ recipeId, action, onOpen, children }: LinkRowProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.row}>
-      <Touchable href={`/recipe/${recipeId}`} onPress={onOpen} style={styles.link}>
+    <PlainView style={styles.row}>
+      <RowTouchable href={`/recipe/${recipeId}`} onPress={onOpen} style={styles.link}>
         {children}
-      </Touchable>
+      </RowTouchable>
       {action}
-    </View>
+    </PlainView>
   );
 }
 
@@ -111,7 +111,6 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: 8,
     paddingVertical: 2,
     borderRadius: 11,
-    overflow: 'hidden',
     backgroundColor: colors.accentTint,
   },
   warning: { flexDirection: 'row', alignItems: 'center', gap: 4 },

@@ -2,7 +2,7 @@ import type { Picture } from '@keto/core/catalog/outline';
 import { useEffect, useReducer, useSyncExternalStore } from 'react';
 import type { PhotoSize } from '../../data/photos/store';
 import { useServices } from '../../data/services';
-import { whenCalm } from '../../platform/calm';
+import { useWhenCalm } from '../../platform/calm';
 
 /** A row that is flung past in less than this asks for nothing. */
 const SETTLE_MS = 80;
@@ -10,6 +10,7 @@ const SETTLE_MS = 80;
 /** The stored picture's address, fetching it on first view. Undefined until then, or on failure. */
 export function usePhoto(picture: Picture, size: PhotoSize): string | undefined {
   const { photos } = useServices();
+  const whenCalm = useWhenCalm();
   const [, redraw] = useReducer((draws: number) => draws + 1, 0);
   const round = useSyncExternalStore(photos.rounds.subscribe, photos.rounds.get);
   const uri = photos.peek(picture, size);
@@ -27,7 +28,7 @@ export function usePhoto(picture: Picture, size: PhotoSize): string | undefined 
       cancel();
       gone?.abort();
     };
-  }, [photos, picture, size, uri, round]);
+  }, [photos, picture, size, uri, round, whenCalm]);
 
   return uri ?? photos.peek(picture, size === 'full' ? 'thumbnail' : 'full');
 }
