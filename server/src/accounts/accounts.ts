@@ -57,6 +57,16 @@ export function createAccounts({ db, kind }: Database, secret: string): Accounts
     await db.deleteFrom('verification').where('value', '=', accountId).execute();
   }
 
+  /** Better Auth ends the sessions before its new password is visible, so one can begin in between. */
+  async function afterNewPassword(accountId: string, keptSessionId = ''): Promise<void> {
+    await db
+      .deleteFrom('session')
+      .where('userId', '=', accountId)
+      .where('id', '!=', keptSessionId)
+      .execute();
+    await voidResetLinks(accountId);
+  }
+
   const { api } = betterAuth({
     // Only its unmounted handler would use this address.
     baseURL: 'http://localhost',
@@ -76,7 +86,7 @@ export function createAccounts({ db, kind }: Database, secret: string): Accounts
         Object.assign(call.getStore() ?? {}, { resetToken: token });
         return Promise.resolve();
       },
-      onPasswordReset: ({ user }) => voidResetLinks(user.id),
+      onPasswordReset: ({ user }) => afterNewPassword(user.id),
     },
     session: { expiresIn: SESSION_SECONDS },
     verification: { storeIdentifier: 'hashed' },
@@ -157,7 +167,7 @@ export function createAccounts({ db, kind }: Database, secret: string): Accounts
           returnHeaders: true,
         }),
       );
-      await voidResetLinks(session.account.id);
+      await afterNewPassword(session.account.id, renewed.id);
       return renewed;
     },
 

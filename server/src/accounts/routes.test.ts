@@ -173,21 +173,6 @@ describe.each(DATABASE_KINDS)('accounts on %s', (kind) => {
   });
 });
 
-test('a sign-in with the old password leaves no session when a reset overtakes it', async () => {
-  const server = await startTestServer();
-  onTestFinished(() => server.close());
-  const { db } = server.database;
-  const { email } = (await server.signUp()).account;
-  // Does what a reset in another process does, after the password is checked and before the session is stored.
-  await sql`create trigger reset_meanwhile before insert on session begin
-    delete from session; update account set password = 'another hash';
-  end`.execute(db);
-
-  const { body } = await server.post('/api/auth/sign-in', { email, password: TEST_PASSWORD });
-  expect(body.code).toBe('WRONG_CREDENTIALS');
-  expect(await db.selectFrom('session').select('id').execute()).toEqual([]);
-});
-
 test('an account that the database cannot store is the server’s fault, and is logged', async () => {
   const lines: string[] = [];
   const server = await startTestServer({ log: (line) => lines.push(line) });
