@@ -133,6 +133,7 @@ test('a new link is one tap from the sign-in form, and from a link that has expi
   await app.link('Forgotten your password?').click();
   await expect(app.button('Send the link')).toBeVisible();
   await expect(app.field('Email address')).toHaveValue('cook+keto@example.com');
+  expect(app.page.url()).not.toContain('example.com');
 
   await app.goto('/reset-password?token=expired');
   await app.link('Ask for a new link').click();

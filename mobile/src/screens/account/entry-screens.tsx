@@ -12,6 +12,7 @@ import type { CloudProps } from '../common/with-cloud';
 import { counted } from '../common/words';
 import { EMAIL, NEW_PASSWORD, PASSWORD } from './fields';
 import { FormScreen } from './form-screen';
+import { noteTypedEmail } from './typed-email';
 
 const CREDENTIALS = { email: true, password: true } as const;
 const SIGN_IN = signInSchema.pick(CREDENTIALS);
@@ -78,7 +79,8 @@ function SignInForm({ cloud: { account, sync } }: CloudProps): ReactNode {
       <Button
         kind="plain"
         label="Forgotten your password?"
-        href={`/account/forgot-password?email=${encodeURIComponent(typed)}`}
+        href="/account/forgot-password"
+        onPress={() => noteTypedEmail(typed)}
       />
       {sheet}
     </>

@@ -13,6 +13,7 @@ import { Form } from '../common/form';
 import type { CloudProps } from '../common/with-cloud';
 import { EMAIL, NEW_PASSWORD, PASSWORD } from './fields';
 import { FormScreen } from './form-screen';
+import { typedEmail } from './typed-email';
 
 const RESET = resetPasswordSchema.omit({ token: true });
 
@@ -35,7 +36,7 @@ function ChangePasswordForm({ cloud: { account } }: CloudProps): ReactNode {
 }
 
 function ForgotPasswordForm({ cloud: { account } }: CloudProps): ReactNode {
-  const { email: defaultValue } = useLocalSearchParams<{ email?: string }>();
+  const [defaultValue] = useState(typedEmail);
   const [sentTo, setSentTo] = useState<string>();
   if (sentTo !== undefined)
     return (
