@@ -7,20 +7,23 @@ const BANDS = 16;
 const BAND_LENGTH = FREQUENCIES ** 2 / BANDS;
 
 const WAVES = Array.from({ length: FREQUENCIES }, (_, frequency) =>
-  Array.from({ length: HASHED_SIDE }, (_, x) =>
+  Float64Array.from({ length: HASHED_SIDE }, (_, x) =>
     Math.cos(((x + 0.5) * frequency * Math.PI) / HASHED_SIDE),
   ),
 );
 
-function dot(wave: readonly number[], values: ArrayLike<number>): number {
-  return wave.reduce((sum, weight, x) => sum + weight * (values[x] ?? 0), 0);
+function dot(wave: Float64Array, values: Float64Array): number {
+  let sum = 0;
+  for (let x = 0; x < HASHED_SIDE; x += 1) sum += (wave[x] ?? 0) * (values[x] ?? 0);
+  return sum;
 }
 
 /** A string of 0s and 1s: which of the picture's coarsest cosine waves are stronger than the median. */
 export function perceptualHash(grey: Uint8Array): string {
-  const rows = Array.from({ length: HASHED_SIDE }, (_, y) => grey.subarray(y * HASHED_SIDE));
+  const shades = new Float64Array(grey);
+  const rows = Array.from({ length: HASHED_SIDE }, (_, y) => shades.subarray(y * HASHED_SIDE));
   const strengths = WAVES.flatMap((across) => {
-    const column = rows.map((row) => dot(across, row));
+    const column = new Float64Array(rows.map((row) => dot(across, row)));
     return WAVES.map((down) => dot(down, column));
   });
   const median = [...strengths].sort((a, b) => a - b)[strengths.length / 2] ?? 0;
