@@ -1,6 +1,6 @@
 // Bare elements. react-native-web's own parts set up measuring and gestures, and are painted one by one.
 import type { ReactNode } from 'react';
-import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { unstable_createElement as createElement } from 'react-native-web';
 import type { PlainPressableProps, PlainTextProps, PlainViewProps } from './plain-props';
 
@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     minHeight: 0,
     boxSizing: 'border-box',
   },
-  text: { fontFamily: 'System', wordWrap: 'break-word', maxWidth: '100%' } as TextStyle,
+  text: { fontFamily: 'System', wordWrap: 'break-word', maxWidth: '100%' },
   control: {
     padding: 0,
     borderWidth: 0,
