@@ -28,8 +28,29 @@ test('rows fill the view in every frame of a scroll that turns back and forth', 
   await app.start('/all');
   await app.press('M');
   await expect.poll(() => topRowId(app)).toBe(firstUnder('M').id);
-  expect(await widestGapWhileScrolling(app, [1500, -900, 600, -2000, 1200], 30)).toBeLessThan(2);
-  expect(await widestGapWhileScrolling(app, [7000, -600, 2400, -7000], 120)).toBeLessThan(2);
+  expect(
+    await widestGapWhileScrolling(app, [1500, -900, 600, -2000, 1200], { step: 30 }),
+  ).toBeLessThan(2);
+  expect(await widestGapWhileScrolling(app, [7000, -600, 2400, -7000], { step: 120 })).toBeLessThan(
+    2,
+  );
+  const clicksOfAWheel = { step: 500, pauseMs: 200 };
+  expect(await widestGapWhileScrolling(app, [-5000, 5000], clicksOfAWheel)).toBeLessThan(2);
+});
+
+test('a list keeps its place when the tabs move to the side and back', async ({ app }) => {
+  const recipe = firstUnder('M');
+  await app.start('/all');
+  await app.press('M');
+  for (const width of [390, 1024, 390]) {
+    await app.page.setViewportSize({ width, height: 844 });
+    await expect
+      .poll(async () => (await app.row(recipe).boundingBox())?.width)
+      .toBeGreaterThan(width / 2);
+    await expect.poll(async () => (await app.row(recipe).boundingBox())?.width).toBeLessThan(width);
+    await expect.poll(() => topRowId(app)).toBe(recipe.id);
+  }
+  expect(await app.screen.ariaSnapshot()).toContain(recipe.title);
 });
 
 test('a list under a recipe is hidden from sight and from the keyboard', async ({ app }) => {

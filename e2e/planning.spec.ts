@@ -74,7 +74,9 @@ test('a week keeps to the limits through a lock, a new plan and a swap', async (
     if (await choice.isVisible()) break;
     await app.press('Close');
   }
-  const title = await choice.locator('div:not(:has(*), [aria-hidden] *)').first().innerText();
+  const words = choice.locator('div:not(:has(*), [aria-hidden] *)').first();
+  await expect(words).toHaveCSS('text-align', 'left');
+  const title = await words.innerText();
   await choice.click();
   await expect(app.button(`Change ${title}`).first()).toBeVisible();
   await expectWithinLimits(app);

@@ -37,10 +37,10 @@ export async function scrollThrough(app: App): Promise<string[]> {
 export function widestGapWhileScrolling(
   app: App,
   distances: number[],
-  step: number,
+  { step, pauseMs = 0 }: { step: number; pauseMs?: number },
 ): Promise<number> {
   return app.rows.first().evaluate(
-    async (row, { legs, step }) => {
+    async (row, { legs, step, pauseMs }) => {
       let list = row;
       while (!/auto|scroll/.test(getComputedStyle(list).overflowY)) list = list.parentElement!;
       let widest = 0;
@@ -54,11 +54,12 @@ export function widestGapWhileScrolling(
             .map(({ top, bottom }) => Math.min(bottom, view.bottom) - Math.max(top, view.top))
             .reduce((sum, height) => sum + Math.max(height, 0), 0);
           widest = Math.max(widest, view.height - covered);
+          if (pauseMs > 0) await new Promise((resolve) => setTimeout(resolve, pauseMs));
         }
       }
       return widest;
     },
-    { legs: distances, step },
+    { legs: distances, step, pauseMs },
   );
 }
 

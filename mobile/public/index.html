@@ -56,19 +56,17 @@
       #root [style*='display: none']:has([role='main']) {
         display: flex !important;
         visibility: hidden;
-        --rows: hidden;
       }
 
       /* A layer that holds rows and nothing else, so the browser need not repaint it as it scrolls. */
       [data-list] > * > :has(> [data-list-index]) {
         will-change: transform;
-        visibility: hidden;
+        width: 0;
       }
       [data-list-index] {
         position: absolute;
         display: flex;
         flex-direction: column;
-        visibility: var(--rows, visible);
         /* Lets the browser keep the paint of the rows that have not changed. */
         contain: layout paint style;
       }

@@ -7,6 +7,8 @@ const FLING_SPEED = 1.2;
 const CALM_AFTER_MS = 100;
 /** Pictures keep ahead of any scroll that is not a fling. */
 const WAIT_MS_A_PIXEL = 0.5 / FLING_SPEED;
+/** A jump can bring any row into view. */
+const LONGEST_WAIT_MS = 600;
 
 let last = { top: 0, at: 0 };
 let fastScrolls = 0;
@@ -59,7 +61,7 @@ export function useWhenCalm(): WhenCalm {
       function takeTurn(): void {
         const distance = pixelsOutOfView(cell?.current);
         if (distance === 0) work();
-        else after(distance * WAIT_MS_A_PIXEL, work);
+        else after(Math.min(distance * WAIT_MS_A_PIXEL, LONGEST_WAIT_MS), work);
       }
       function wait(): void {
         if (held) held.add(wait);

@@ -15,9 +15,18 @@ const GEARS: Gear[] = [
 const SHIFT_UP_UNDER_MS = 800;
 const SLOW_OVER_MS = 2500;
 
+/** The list has drawn 420 pixels or more behind it, so a finger may waver by this much. */
+const TURN_PIXELS = 40;
+
+export interface Course {
+  gear: Gear;
+  /** 1 towards the list's end, and -1 towards its start. */
+  heading: number;
+}
+
 export interface Pace {
-  /** The gear to go on in, if the list is due to hear of this position. */
-  pass: (top: number, at: number) => Gear | undefined;
+  /** How to go on, if the list is due to hear of this position. */
+  pass: (top: number, at: number) => Course | undefined;
   /** Before a jump, which redraws every row and says nothing of speed. */
   restart: () => void;
 }
@@ -27,31 +36,26 @@ export interface Pace {
  * further it draws ahead, and it is updated about once a second.
  */
 export function createPace(): Pace {
-  let gear = FIRST_GEAR;
-  let told = { top: 0, at: -Infinity };
-  let [last, turnedAt, direction] = [0, 0, 1];
+  let told: (Course & { top: number; at: number }) | undefined;
 
-  function restart(): void {
-    gear = FIRST_GEAR;
-    told = { top: last, at: -Infinity };
-    turnedAt = last;
+  function courseAt(top: number, at: number): Course | undefined {
+    if (!told) return { gear: FIRST_GEAR, heading: 1 };
+    const { gear, heading } = told;
+    const [ahead, ms] = [(top - told.top) * heading, at - told.at];
+    if (ahead < -TURN_PIXELS) return { gear: FIRST_GEAR, heading: -heading };
+    if (ahead < gear.stride) return undefined;
+    const hasLeapt = ahead > gear.stride + gear.drawDistance;
+    if (hasLeapt || ms > SLOW_OVER_MS) return { gear: FIRST_GEAR, heading };
+    const next = ms < SHIFT_UP_UNDER_MS ? GEARS[GEARS.indexOf(gear) + 1] : gear;
+    return { gear: next ?? gear, heading };
   }
 
-  function pass(top: number, at: number): Gear | undefined {
-    const hasTurned = Math.sign(top - last) === -direction;
-    if (hasTurned) direction = -direction;
-    if (hasTurned || Math.abs(top - last) > gear.drawDistance) restart();
-    last = top;
-
-    const moved = Math.abs(top - told.top);
-    // Strides start short after a turn, because the list needs a few reports to face the new way.
-    if (moved < Math.min(gear.stride, Math.abs(told.top - turnedAt))) return undefined;
-    if (at - told.at > SLOW_OVER_MS) gear = FIRST_GEAR;
-    else if (moved >= gear.stride && at - told.at < SHIFT_UP_UNDER_MS)
-      gear = GEARS[GEARS.indexOf(gear) + 1] ?? gear;
-    told = { top, at };
-    return gear;
-  }
-
-  return { pass, restart };
+  return {
+    pass(top, at) {
+      const course = courseAt(top, at);
+      if (course) told = { ...course, top, at };
+      return course;
+    },
+    restart: () => (told = undefined),
+  };
 }

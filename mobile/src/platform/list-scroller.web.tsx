@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { flushSync } from 'react-dom';
 import { View, type ScrollViewProps } from 'react-native';
+import { followScrolling } from './follow-scrolling';
 import { createPace, FIRST_GEAR, type Gear } from './list-pace';
 
 const SCROLLER = {
@@ -21,29 +22,8 @@ const SCROLLER = {
   transform: 'translateZ(0)',
   willChange: 'scroll-position',
 } as const;
-const SAME_SCROLL_MS = 100;
-
-/**
- * Tells of each scroll of the list before React and react-native-web, which would search the whole
- * tree for handlers in every frame. They hear only of its start, which cancels a press.
- */
-function followAlone(list: Element, follow: (at: number) => void): () => void {
-  const listening = new AbortController();
-  const options = { capture: true, passive: true, signal: listening.signal };
-  let lastAt = -Infinity;
-  function scrolled(event: Event): void {
-    if (event.target !== list) return;
-    if (event.timeStamp - lastAt < SAME_SCROLL_MS) event.stopPropagation();
-    lastAt = event.timeStamp;
-    follow(lastAt);
-  }
-  function wheeled(event: Event): void {
-    if (event.timeStamp - lastAt < SAME_SCROLL_MS) event.stopPropagation();
-  }
-  window.addEventListener('scroll', scrolled, options);
-  window.addEventListener('wheel', wheeled, options);
-  return () => listening.abort();
-}
+/** FlashList faces the way of three of its last five moves, so each report ends in three tiny ones. */
+const APPROACH = [0.03, 0.02, 0.01, 0];
 
 type ScrollEvent = Parameters<NonNullable<ScrollViewProps['onScroll']>>[0];
 
@@ -72,14 +52,16 @@ const Scroller = forwardRef(function Scroller(
   useEffect(() => {
     const list = scroller.current;
     if (!list) return;
-    return followAlone(list, (at) => {
-      const y = list.scrollTop;
-      const gear = pace.pass(y, at);
-      if (!gear) return;
+    return followScrolling(list, (top, at) => {
+      const course = pace.pass(top, at);
+      if (!course) return;
       // The new rows are then painted in this frame, and do not hold up another.
       flushSync(() => {
-        onGear?.(gear);
-        onScroll?.({ nativeEvent: { contentOffset: { x: 0, y } } } as ScrollEvent);
+        onGear?.(course.gear);
+        for (const short of APPROACH) {
+          const y = top - short * course.heading;
+          onScroll?.({ nativeEvent: { contentOffset: { x: 0, y } } } as ScrollEvent);
+        }
       });
     });
   }, [pace, onGear, onScroll]);

@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     minHeight: 0,
     boxSizing: 'border-box',
   },
-  text: { fontFamily: 'System', wordWrap: 'break-word', maxWidth: '100%' },
+  text: { fontFamily: 'System', textAlign: 'left', wordWrap: 'break-word', maxWidth: '100%' },
   control: {
     padding: 0,
     borderWidth: 0,
