@@ -158,6 +158,16 @@ describe('filters', () => {
   });
 });
 
+it('a prepared search answers without reading the foods again', () => {
+  const book = { ...SMALL_BOOK, recipes: SMALL_BOOK.recipes.map(outlineOf) };
+  const expected = createSearch(book)({ query: 'courgette' });
+  const prepared = createSearch(book);
+  prepared.prepare();
+  Object.defineProperty(book, 'foods', { get: () => expect.unreachable() });
+  expect(expected.forgiving).not.toEqual([]);
+  expect(prepared({ query: 'courgette' })).toEqual(expected);
+});
+
 describe('filters in words', () => {
   it.each([
     ['dairy free dessert', ['Desserts', 'No dairy'], ''],

@@ -5,6 +5,7 @@ import { allOf, testsOf, type RecipeTest, type SearchFilters } from './filters';
 import { createForgivingMatcher } from './forgiving';
 import { remainingHits, type Gathering, type SearchHit, type SearchScope } from './hits';
 import { createLexicon } from './lexicon';
+import { once } from './once';
 import { PLACE, phrasesOf, usedFoods, type Book } from './phrases';
 import { needleOf } from './query';
 import { createWishReader } from './wishes';
@@ -36,7 +37,11 @@ export interface SearchResult {
   remainingQuery: string;
 }
 
-export type Search = (request: SearchRequest) => SearchResult;
+export interface Search {
+  (request: SearchRequest): SearchResult;
+  /** Builds the index now, so that the first query does not wait for it. */
+  prepare: () => void;
+}
 
 function testsOfWish({ filters, passes }: Wish): RecipeTest[] {
   const tests = testsOf(filters);
@@ -101,10 +106,10 @@ function indexedSearch(book: Book): (needle: string, gathering: Gathering) => Se
   };
 }
 
-/** Costs nothing until the first query, which builds the index. Make a new one when the book changes. */
+/** Costs nothing until it is prepared or first asked. Make a new one when the book changes. */
 export function createSearch(book: Book): Search {
-  let searchIndex: ReturnType<typeof indexedSearch> | undefined;
-  return ({ query, scope = 'all', filters = {} }) => {
+  const indexed = once(() => indexedSearch(book));
+  function search({ query, scope = 'all', filters = {} }: SearchRequest): SearchResult {
     const { recipes } = book;
     const gathering = {
       recipes,
@@ -122,7 +127,7 @@ export function createSearch(book: Book): Search {
         remainingQuery: '',
       };
     }
-    searchIndex ??= indexedSearch(book);
-    return searchIndex(needle, gathering);
-  };
+    return indexed()(needle, gathering);
+  }
+  return Object.assign(search, { prepare: () => void indexed() });
 }

@@ -7,6 +7,8 @@ import { useCategories, useFoods, useOutlines } from '../../data/queries/catalog
 import type { Awaiting } from '../../ui/states';
 
 const DEBOUNCE_MS = 250;
+/** Once the screen is drawn, and before anyone has typed two letters and paused. */
+const PREPARE_AFTER_MS = 300;
 
 /** The typed text once typing has stopped, and a way to skip the wait. */
 export function useSettled(typed: string): [settled: string, settleNow: (text: string) => void] {
@@ -42,6 +44,11 @@ export function useSearch({ query, scope, filters }: Required<SearchRequest>): S
       }),
     [outlines.data, foods.data, categories.data],
   );
+  useEffect(() => {
+    if (!search) return;
+    const timeout = setTimeout(search.prepare, PREPARE_AFTER_MS);
+    return () => clearTimeout(timeout);
+  }, [search]);
   const result = useMemo(
     () => (isSearchable(query) || hasFilters(filters) ? search?.({ query, scope, filters }) : null),
     [search, query, scope, filters],
