@@ -70,9 +70,11 @@
         /* Lets the browser keep the paint of the rows that have not changed. */
         contain: layout paint style;
       }
+      /* An icon's clip would split its row's paint in two. */
       [data-list-index] svg {
         overflow: visible;
       }
+      /* Touchable's pressed look, for rows, which keep no pressed state. */
       [data-list-index] :is(a, button):active {
         opacity: 0.6;
       }
